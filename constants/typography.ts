@@ -1,0 +1,16 @@
+export const fontFamilies = {
+  regular: 'Roboto_400Regular',
+  medium: 'Roboto_500Medium',
+  bold: 'Roboto_700Bold',
+} as const;
+
+export const typography = {
+  display: { fontFamily: fontFamilies.bold, fontSize: 36, lineHeight: 44 },
+  title: { fontFamily: fontFamilies.medium, fontSize: 28, lineHeight: 34 },
+  heading: { fontFamily: fontFamilies.bold, fontSize: 18, lineHeight: 24 },
+  label: { fontFamily: fontFamilies.medium, fontSize: 16, lineHeight: 22 },
+  body: { fontFamily: fontFamilies.regular, fontSize: 16, lineHeight: 22 },
+  caption: { fontFamily: fontFamilies.regular, fontSize: 14, lineHeight: 19 },
+} as const;
+
+export type TextVariant = keyof typeof typography;
