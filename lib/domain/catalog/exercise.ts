@@ -3,7 +3,15 @@ import type { CategoryId } from './categories';
 /** A level's exercises are ordered in balanced blocks of this size. */
 export const EXERCISE_BLOCK_SIZE = 10;
 
-export type Level = { level: number; title: string; concepts: string[] };
+export type Level = {
+  level: number;
+  title: string;
+  concepts: string[];
+  /** The number of words in a direction that the child must remember. */
+  keywordCount: number;
+  /** The text of the level's first exercise. */
+  example: string;
+};
 
 export type HighlightCue = {
   /** Index into `text.split(' ')`. */
