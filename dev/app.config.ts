@@ -1,0 +1,14 @@
+import type { ExpoConfig } from 'expo/config';
+
+import rootConfig from '../app.json';
+
+/** The root configuration without its native build settings, and with the browser as a platform. */
+const config: ExpoConfig = {
+  ...(rootConfig.expo as ExpoConfig),
+  platforms: ['ios', 'android', 'web'],
+  icon: '../assets/images/icon.png',
+  android: undefined,
+  plugins: [],
+};
+
+export default config;

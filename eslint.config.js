@@ -1,0 +1,73 @@
+const expoConfig = require('eslint-config-expo/flat');
+const prettierConfig = require('eslint-config-prettier/flat');
+const { defineConfig } = require('eslint/config');
+
+/** Each layer may import only the layers after it. */
+const LAYERS = [
+  ['app'],
+  ['components'],
+  ['lib/hooks'],
+  ['lib/store'],
+  ['lib/storage'],
+  ['lib/services', 'data'],
+  ['lib/domain'],
+  ['constants', 'lib/api'],
+];
+const PRODUCTION_PATHS = ['index.tsx', ...LAYERS.flat()];
+
+const importZones = [
+  ...LAYERS.slice(1).map((layer, index) => ({
+    target: layer,
+    from: LAYERS.slice(0, index + 1).flat(),
+    message: 'Imports run one way: see docs/architecture.md.',
+  })),
+  {
+    target: LAYERS.flat().filter((directory) => directory !== 'lib/services'),
+    from: 'lib/services/device',
+    message: 'Only an entry point imports the device services.',
+  },
+  {
+    target: PRODUCTION_PATHS,
+    from: ['dev', 'test', 'scripts'],
+    message: 'Production code must work with this directory deleted.',
+  },
+];
+
+module.exports = defineConfig([
+  { ignores: ['**/dist', '**/.expo', '.cache', 'server', 'test-results', 'android', 'ios'] },
+  expoConfig,
+  prettierConfig,
+  {
+    settings: { 'import/resolver': { typescript: { project: 'tsconfig.json' } } },
+    rules: {
+      'import/no-restricted-paths': ['error', { zones: importZones }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling']],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    ignores: ['test/**'],
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+    },
+  },
+  {
+    files: ['lib/domain/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^@?(react|expo)', message: 'lib/domain holds pure rules only.' }] },
+      ],
+    },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+]);

@@ -1,0 +1,78 @@
+const omit = require('lodash/omit');
+
+// Reports show local dates. This zone has a daylight-saving change and differs from UTC.
+process.env.TZ = 'America/New_York';
+
+const SOURCE_PATTERN = '\\.[jt]sx?$';
+const DEVICE_TESTS = '<rootDir>/test/lib/services/device/';
+
+/** Packages that ship untranspiled code. Each entry matches the start of a package name. */
+const UNTRANSPILED_PACKAGES = [
+  '@expo',
+  '@react-native',
+  '@react-navigation',
+  '@sentry/react-native',
+  'expo',
+  'fast-check',
+  'gifted-charts-core',
+  'immer',
+  'pure-rand',
+  'react-native',
+  'react-redux',
+  'standard-navigation',
+];
+
+const sharedOptions = {
+  roots: ['<rootDir>/test'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  // Testing Library's queries hang after a gesture if microtasks are faked.
+  fakeTimers: { doNotFake: ['queueMicrotask'] },
+};
+
+/** Returns the preset's transforms with React Compiler enabled, as it is in the bundle. */
+function createTransform(preset) {
+  const [babelJest, options] = preset.transform[SOURCE_PATTERN];
+  const caller = { ...options.caller, supportsReactCompiler: true };
+  return {
+    [`/node_modules/.+${SOURCE_PATTERN}`]: [babelJest, options],
+    ...preset.transform,
+    [SOURCE_PATTERN]: [babelJest, { ...options, caller }],
+  };
+}
+
+function createPhoneProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...omit(preset, 'watchPlugins', 'passWithNoTests'),
+    ...sharedOptions,
+    displayName: platform,
+    testMatch: ['<rootDir>/test/**/*.test.tsx', `${DEVICE_TESTS}**/*.test.ts`],
+    resolver: 'react-native-reanimated/jest/resolver',
+    transform: createTransform(preset),
+    moduleNameMapper: {
+      '\\.svg$': '<rootDir>/test/support/SvgMock.tsx',
+      ...preset.moduleNameMapper,
+    },
+    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/set-up-phone.ts'],
+  };
+}
+
+const unitProject = {
+  ...sharedOptions,
+  displayName: 'unit',
+  testMatch: ['<rootDir>/test/**/*.test.ts'],
+  testPathIgnorePatterns: [DEVICE_TESTS],
+  transform: require('jest-expo/ios/jest-preset').transform,
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+};
+
+module.exports = {
+  projects: [unitProject, createPhoneProject('ios'), createPhoneProject('android')],
+  // The first test of a file also compiles the app when the transform cache is empty.
+  testTimeout: 120_000,
+};
