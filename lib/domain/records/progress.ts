@@ -1,0 +1,25 @@
+import type { CategoryId } from '../catalog/categories';
+import type { Support } from '../scoring/supports';
+
+export type Goal = {
+  id: string;
+  categoryId: CategoryId;
+  level: number;
+  targetPercent: number;
+  consecutiveSessionCount: number;
+  unassisted: boolean;
+  minimumNoiseLevel: number;
+  createdAt: string;
+};
+
+/** A passed level, with the supports of the pass that used the fewest. */
+export type PassedLevel = { categoryId: CategoryId; level: number; supports: Support[] };
+
+export type StudentProgress = {
+  /** The exercises seen since their level's pool was last used up. */
+  usedExerciseIds: string[];
+  passedLevels: PassedLevel[];
+  goals: Goal[];
+};
+
+export const EMPTY_PROGRESS: StudentProgress = { usedExerciseIds: [], passedLevels: [], goals: [] };

@@ -1,0 +1,36 @@
+import type { FileLocation } from './file-store';
+
+/** `interrupted` is a pause that the system caused, such as a call or unplugged headphones. */
+export type PlaybackOutcome = 'finished' | 'interrupted' | 'failed';
+
+export type Playback = {
+  /** Stops and releases the player. No listener is called afterwards. Safe to call twice. */
+  stop(): void;
+};
+
+export type NoisePlayback = Playback & { setGain(gain: number): void };
+
+export type SpeechRequest = {
+  location: FileLocation;
+  durationMs: number;
+  /** Called once, when the clip becomes audible, with the playback position at that moment. */
+  onStart(positionMs: number): void;
+  /** Called once, after the player is released. */
+  onEnd(outcome: PlaybackOutcome): void;
+};
+
+export type NoiseRequest = {
+  location: FileLocation;
+  /** From 0 to 1. */
+  gain: number;
+  /** Called once, after the player is released, if the loop stops by itself. */
+  onEnd(outcome: Exclude<PlaybackOutcome, 'finished'>): void;
+};
+
+/** Speech, noise and sound effects overlap; none pauses another. */
+export type AudioPlayer = {
+  playSpeech(request: SpeechRequest): Playback;
+  playNoise(request: NoiseRequest): NoisePlayback;
+  /** Plays a bundled sound and releases its player at the end. */
+  playSoundEffect(assetId: number): Playback;
+};
