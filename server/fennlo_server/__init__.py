@@ -1,0 +1,1 @@
+"""Builds and serves Fennlo's spoken directions and noise loops."""

@@ -1,0 +1,73 @@
+import re
+
+from flask import Response, current_app, request, send_from_directory
+from flask_smorest import Blueprint
+from werkzeug.exceptions import BadRequest, NotFound
+
+from fennlo_server.clip_files import (
+    AUDIO_KEY_PATTERN,
+    SHA256_PATTERN,
+    get_file_name,
+    get_media_type,
+)
+from fennlo_server.models import Clip, db
+
+IMMUTABLE_CACHE_CONTROL = "public, max-age=31536000, immutable"
+
+BINARY_SCHEMA = {"type": "string", "format": "binary"}
+PARAMETERS = [
+    {
+        "name": "audioKey",
+        "in": "path",
+        "required": True,
+        "schema": {"type": "string", "pattern": AUDIO_KEY_PATTERN},
+    },
+    {
+        "name": "v",
+        "in": "query",
+        "description": "The clip's sha256.",
+        "schema": {"type": "string", "pattern": SHA256_PATTERN},
+    },
+]
+
+blueprint = Blueprint("audio", __name__, description="Speech clips and noise loops.")
+
+
+@blueprint.route("/content/audio/<audioKey>", parameters=PARAMETERS)
+@blueprint.doc(operationId="getAudio")
+@blueprint.alt_response(200, schema=BINARY_SCHEMA, content_type="audio/*", success=True)
+@blueprint.alt_response(206, schema=BINARY_SCHEMA, content_type="audio/*", success=True)
+@blueprint.alt_response(304, "NOT_MODIFIED")
+@blueprint.alt_response(400, "BAD_REQUEST")
+@blueprint.alt_response(404, "NOT_FOUND")
+def get_audio(audioKey: str) -> Response:  # noqa: N803 (the name appears in openapi.json)
+    """Get a clip, or a byte range of it.
+
+    With `v` the response is immutable and stays available after later publishes. Without `v` it is
+    the current clip, which must not be cached.
+    """
+    if not re.fullmatch(AUDIO_KEY_PATTERN, audioKey):
+        raise BadRequest(f"audioKey must match {AUDIO_KEY_PATTERN}.")
+
+    sha256 = request.args.get("v")
+    if sha256 is None:
+        clip = db.get_or_404(Clip, audioKey, description=f"No clip has audioKey {audioKey}.")
+        return send_clip(audioKey, clip.sha256, cache_control="no-store")
+
+    if not re.fullmatch(SHA256_PATTERN, sha256):
+        raise BadRequest(f"v must match {SHA256_PATTERN}.")
+    return send_clip(audioKey, sha256, cache_control=IMMUTABLE_CACHE_CONTROL)
+
+
+def send_clip(audio_key: str, sha256: str, cache_control: str) -> Response:
+    try:
+        response = send_from_directory(
+            current_app.config["CONTENT_DIRECTORY"],
+            get_file_name(audio_key, sha256),
+            mimetype=get_media_type(audio_key),
+            etag=sha256,
+        )
+    except NotFound:
+        raise NotFound(f"No clip has audioKey {audio_key} and sha256 {sha256}.") from None
+    response.headers["Cache-Control"] = cache_control
+    return response
