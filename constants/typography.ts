@@ -14,3 +14,6 @@ export const typography = {
 } as const;
 
 export type TextVariant = keyof typeof typography;
+
+/** Caps the system font scale for text in an area that does not scroll, such as a header. */
+export const MAX_FIXED_FONT_SCALE = 1.2;

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { colors } from '@/constants/colors';
+import { radii, spacing } from '@/constants/spacing';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+type Props = {
+  label: string;
+  role?: 'radio' | 'checkbox';
+  icon?: IconName;
+  isSelected: boolean;
+  onPress: () => void;
+};
+
+export function Chip({ label, role = 'radio', icon, isSelected, onPress }: Props): ReactElement {
+  const contentColor = isSelected ? 'onPrimary' : 'primary';
+  return (
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.chip, isSelected && styles.selectedChip]}
+    >
+      {icon && <Icon name={icon} color={contentColor} size={18} />}
+      <AppText variant="label" color={contentColor} style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.surfaceTint,
+  },
+  selectedChip: { backgroundColor: colors.primary },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,70 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors } from '@/constants/colors';
+import { spacing } from '@/constants/spacing';
+
+import { AppText } from './AppText';
+import { Card } from './Card';
+
+type Props = {
+  title: string;
+  message?: string;
+  /** Buttons, the main one first. They stay visible while the content scrolls. */
+  actions: ReactNode;
+  /** Called for Android's back button. */
+  onDismiss: () => void;
+  /** Pass false when `children` is a list that scrolls by itself. */
+  isScrollable?: boolean;
+  children?: ReactNode;
+};
+
+/** Shown while mounted. iOS presents one modal at a time, so mount one dialog at a time. */
+export function Dialog({
+  title,
+  message,
+  actions,
+  onDismiss,
+  isScrollable = true,
+  children,
+}: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+  const verticalPadding = Math.max(insets.top, insets.bottom) + spacing.lg;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onDismiss}
+    >
+      <View style={[styles.scrim, { paddingVertical: verticalPadding }]}>
+        <Card title={title} style={styles.card}>
+          {isScrollable ? (
+            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+              {message !== undefined && <AppText>{message}</AppText>}
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          <View style={styles.actions}>{actions}</View>
+        </Card>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colors.scrim,
+  },
+  card: { width: '100%', maxWidth: 440, flexShrink: 1 },
+  content: { gap: spacing.md },
+  actions: { gap: spacing.sm, paddingTop: spacing.xs },
+});

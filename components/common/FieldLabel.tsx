@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { AppText } from './AppText';
+
+type Props = { label: string; description?: string; style?: StyleProp<ViewStyle> };
+
+export function FieldLabel({ label, description, style }: Props): ReactElement {
+  return (
+    <View style={style}>
+      <AppText variant="label">{label}</AppText>
+      {description !== undefined && (
+        <AppText variant="caption" color="mutedText">
+          {description}
+        </AppText>
+      )}
+    </View>
+  );
+}

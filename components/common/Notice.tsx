@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type ColorName, colors } from '@/constants/colors';
+import { radii, spacing } from '@/constants/spacing';
+
+import { AppText } from './AppText';
+import { commonStyles } from './common-styles';
+import { Icon, type IconName } from './Icon';
+
+const TONES = {
+  info: { icon: 'information-circle', color: 'text', tint: 'noticeTint' },
+  success: { icon: 'checkmark-circle', color: 'success', tint: 'successTint' },
+  error: { icon: 'alert-circle', color: 'error', tint: 'errorTint' },
+} satisfies Record<string, { icon: IconName; color: ColorName; tint: ColorName }>;
+
+type Props = {
+  tone?: keyof typeof TONES;
+  message: string;
+  /** Buttons that act on the message. */
+  children?: ReactNode;
+};
+
+export function Notice({ tone = 'info', message, children }: Props): ReactElement {
+  const { icon, color, tint } = TONES[tone];
+  return (
+    <View style={[styles.notice, { backgroundColor: colors[tint] }]}>
+      <View style={styles.messageRow}>
+        <Icon name={icon} color={color} size={20} />
+        <AppText
+          role={tone === 'error' ? 'alert' : undefined}
+          aria-live="polite"
+          variant="caption"
+          color={color}
+          style={commonStyles.fill}
+        >
+          {message}
+        </AppText>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { gap: spacing.sm, padding: spacing.md, borderRadius: radii.field },
+  messageRow: { flexDirection: 'row', gap: spacing.sm },
+});

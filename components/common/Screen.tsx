@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { type Edge, SafeAreaView } from 'react-native-safe-area-context';
+
+import { colors } from '@/constants/colors';
+import { spacing } from '@/constants/spacing';
+
+import { commonStyles } from './common-styles';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+/** The tab bar already covers the bottom inset. */
+const TAB_EDGES: Edge[] = ['top', 'left', 'right'];
+
+type Props = ScreenHeaderProps & {
+  isTab?: boolean;
+  /** Pass false when `children` is a list that scrolls by itself. */
+  isScrollable?: boolean;
+  /** Stays visible below the content and above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+};
+
+export function Screen({
+  isTab = false,
+  isScrollable = true,
+  footer,
+  children,
+  ...headerProps
+}: Props): ReactElement {
+  return (
+    <SafeAreaView edges={isTab ? TAB_EDGES : undefined} style={styles.screen}>
+      {/* Android draws edge to edge and no longer resizes the window, so both platforms need padding. */}
+      <KeyboardAvoidingView behavior="padding" style={commonStyles.fill}>
+        <ScreenHeader {...headerProps} />
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={commonStyles.scrollContent}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={commonStyles.fill}>{children}</View>
+        )}
+        {footer && <View style={[commonStyles.centeredColumn, styles.footer]}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  footer: { gap: spacing.sm, paddingVertical: spacing.md },
+});

@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing } from '@/constants/spacing';
+import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
+
+import { AppText } from './AppText';
+import { commonStyles } from './common-styles';
+import { IconButton } from './IconButton';
+
+export type ScreenHeaderProps = {
+  title: string;
+  onBack?: () => void;
+  /** Shown at the right of the title. */
+  headerAction?: ReactNode;
+};
+
+export function ScreenHeader({ title, onBack, headerAction }: ScreenHeaderProps): ReactElement {
+  return (
+    <View style={[commonStyles.centeredColumn, commonStyles.row, styles.header]}>
+      {onBack && (
+        <IconButton
+          icon="chevron-back"
+          label="Back"
+          variant="primary"
+          onPress={onBack}
+          style={styles.backChip}
+        />
+      )}
+      <AppText
+        role="heading"
+        variant="title"
+        color="primary"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+        style={commonStyles.fill}
+      >
+        {title}
+      </AppText>
+      {headerAction}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 72, paddingVertical: spacing.md },
+  backChip: { borderRadius: radii.card },
+});

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { commonStyles } from './common-styles';
+import { FieldLabel } from './FieldLabel';
+import { IconButton } from './IconButton';
+
+type Props = {
+  label: string;
+  description?: string;
+  value: number;
+  min: number;
+  max: number;
+  step?: number;
+  onChange: (value: number) => void;
+};
+
+export function Stepper({
+  label,
+  description,
+  value,
+  min,
+  max,
+  step = 1,
+  onChange,
+}: Props): ReactElement {
+  return (
+    <View style={commonStyles.row}>
+      <FieldLabel label={label} description={description} style={commonStyles.fill} />
+      <View style={styles.controls}>
+        <IconButton
+          icon="remove"
+          label={`Decrease ${label}`}
+          variant="secondary"
+          disabled={value <= min}
+          onPress={() => onChange(Math.max(value - step, min))}
+        />
+        <AppText aria-live="polite" variant="heading" isCentered style={styles.value}>
+          {value}
+        </AppText>
+        <IconButton
+          icon="add"
+          label={`Increase ${label}`}
+          variant="secondary"
+          disabled={value >= max}
+          onPress={() => onChange(Math.min(value + step, max))}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', alignItems: 'center' },
+  value: { minWidth: 44 },
+});

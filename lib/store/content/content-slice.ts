@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const contentSlice = createSlice({ name: 'content', initialState: {}, reducers: {} });

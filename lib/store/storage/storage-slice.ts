@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const storageSlice = createSlice({ name: 'storage', initialState: {}, reducers: {} });

@@ -1,0 +1,45 @@
+import {
+  combineSlices,
+  configureStore,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+
+import type { Services } from '@/lib/services/services';
+import { createRecordStorage, type RecordStorage } from '@/lib/storage/record-storage';
+
+import { contentSlice } from './content/content-slice';
+import { sessionSlice } from './session/session-slice';
+import { settingsSlice } from './settings/settings-slice';
+import { storageSlice } from './storage/storage-slice';
+import { studentsSlice } from './students/students-slice';
+
+const rootReducer = combineSlices(
+  contentSlice,
+  sessionSlice,
+  settingsSlice,
+  storageSlice,
+  studentsSlice,
+);
+
+export type ThunkExtra = Services & { storage: RecordStorage };
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkExtra, UnknownAction>;
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+export function createAppStore(services: Services): AppStore {
+  const extraArgument = { ...services, storage: createRecordStorage(services.keyValueStore) };
+  return configureStore({
+    reducer: rootReducer,
+    middleware: (getDefaultMiddleware) =>
+      // The two development checks walk the whole state on each action, which delays a tap's outline.
+      getDefaultMiddleware({
+        thunk: { extraArgument },
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+}
