@@ -1,0 +1,76 @@
+import Chance from 'chance';
+import chunk from 'lodash/chunk';
+import countBy from 'lodash/countBy';
+import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
+
+import { EXERCISE_BLOCK_SIZE } from '@/lib/domain/catalog/exercise';
+
+import { hasConfusableWords } from './confusable-words';
+import { listWords } from './grammar';
+import { shuffleBlock } from './shuffle-block';
+import type { Draft, Random, Variant } from './types';
+
+const EXERCISES_PER_LEVEL = 30;
+const CANDIDATE_COUNT = 60;
+const MAX_ATTEMPT_COUNT = 5000;
+
+type Candidate = Pick<Variant, 'answerPattern'> & {
+  draft: Draft;
+  words: string[];
+  /** The targets' indexes in the layout, which identify screen positions within a level. */
+  positions: number[];
+  answerKey: string;
+};
+
+function createCandidate(draft: Draft, { answerPattern }: Variant): Candidate {
+  const pictures = draft.layout.placements.map(({ picture }) => picture);
+  const positions = draft.targets.map((target) => pictures.indexOf(target));
+  const answerKey = (draft.orderMatters ? positions : sortBy(positions)).join();
+  return { draft, answerPattern, words: listWords(draft.text), positions, answerKey };
+}
+
+/** Returns up to CANDIDATE_COUNT drafts that have a new sentence and no confusable words. */
+function sampleCandidates(random: Random, variant: Variant, selected: Candidate[]): Candidate[] {
+  const usedTexts = new Set(selected.map(({ draft }) => draft.text));
+  const candidates: Candidate[] = [];
+  for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt += 1) {
+    const draft = variant.createDraft(random);
+    if (usedTexts.has(draft.text) || hasConfusableWords(draft)) continue;
+    candidates.push(createCandidate(draft, variant));
+    if (candidates.length === CANDIDATE_COUNT) break;
+  }
+  return candidates;
+}
+
+/** Prefers the least used answer, then the least used positions, then the least used words. */
+function findLeastUsed(candidates: Candidate[], selected: Candidate[]): Candidate | undefined {
+  const answerCounts = countBy(selected, 'answerKey');
+  const positionCounts = countBy(selected.flatMap(({ positions }) => positions));
+  const wordCounts = countBy(selected.flatMap(({ words }) => words));
+  return sortBy(
+    candidates,
+    ({ answerKey }) => answerCounts[answerKey] ?? 0,
+    ({ positions }) => sumBy(positions, (position) => positionCounts[position] ?? 0),
+    ({ words }) => sumBy(words, (word) => wordCounts[word] ?? 0),
+  ).at(0);
+}
+
+/** Returns one level's drafts in catalog order. The same `seed` gives the same drafts. */
+export function generateDrafts(variants: Variant[], seed: string): Draft[] {
+  const random = new Chance(seed);
+  const selected: Candidate[] = [];
+  for (let index = 0; index < EXERCISES_PER_LEVEL; index += 1) {
+    const candidates = sampleCandidates(random, variants[index % variants.length], selected);
+    const candidate = findLeastUsed(candidates, selected);
+    if (!candidate) {
+      throw new Error(
+        `Level "${seed}" has only ${index} of ${EXERCISES_PER_LEVEL} different sentences.`,
+      );
+    }
+    selected.push(candidate);
+  }
+  return chunk(selected, EXERCISE_BLOCK_SIZE)
+    .flatMap((block) => shuffleBlock(random, block, ['answerPattern', 'answerKey']))
+    .map(({ draft }) => draft);
+}
