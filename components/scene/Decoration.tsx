@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import LaneArrows from '@/assets/images/props/lane-arrows.svg';
+import StartFlag from '@/assets/images/props/start-flag.svg';
+import { colors } from '@/constants/colors';
+import { sceneColors } from '@/constants/picture-colors';
+import { radii, spacing } from '@/constants/spacing';
+import type { SceneDecoration } from '@/lib/domain/catalog/scene';
+
+import { getFrame, type Size } from './scene-layout';
+
+type Props = { decoration: SceneDecoration; sceneSize: Size };
+
+export function Decoration({ decoration, sceneSize }: Props): ReactElement {
+  const { kind } = decoration;
+
+  return (
+    <View aria-hidden style={[styles.decoration, styles[kind], getFrame(decoration, sceneSize)]}>
+      {kind === 'shelf' && <View style={styles.shelfBoard} />}
+      {kind === 'startFlag' && <StartFlag width="100%" height="100%" />}
+      {kind === 'lane' && (
+        <>
+          <LaneArrows width="12%" height="80%" />
+          <LaneArrows width="12%" height="80%" />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  decoration: { position: 'absolute' },
+  shelf: {
+    justifyContent: 'flex-end',
+    backgroundColor: sceneColors.shelfPanel,
+    borderColor: sceneColors.wood,
+    borderTopWidth: 4,
+    borderLeftWidth: 8,
+    borderRightWidth: 8,
+  },
+  shelfBoard: {
+    height: '12%',
+    backgroundColor: sceneColors.wood,
+    borderTopColor: sceneColors.woodShade,
+    borderTopWidth: 3,
+  },
+  lane: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.xs,
+    backgroundColor: sceneColors.lane,
+    borderColor: sceneColors.laneEdge,
+    borderRadius: radii.pill,
+    borderWidth: 2,
+  },
+  startFlag: { paddingTop: spacing.xs },
+  conditionFrame: {
+    backgroundColor: colors.surface,
+    borderColor: sceneColors.wood,
+    borderRadius: radii.field,
+    borderWidth: 4,
+    boxShadow: `0 3px 0 ${sceneColors.woodShade}`,
+  },
+});

@@ -1,0 +1,62 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { colors } from '@/constants/colors';
+import { radii, spacing } from '@/constants/spacing';
+import { typography } from '@/constants/typography';
+
+const BADGE_SIZE = 28;
+
+type Props = {
+  variant: 'selection' | 'answer';
+  /** The one-based tap order, or null where order does not matter. */
+  orderNumber: number | null;
+  isDimmed?: boolean;
+  testID: string;
+};
+
+/**
+ * An outline around a picture. The variants differ in line style, icon and badge corner as well as
+ * color, and one item can carry both.
+ */
+export function ItemMark({ variant, orderNumber, isDimmed = false, testID }: Props): ReactElement {
+  const isAnswer = variant === 'answer';
+
+  return (
+    <View testID={testID} style={[styles.mark, isDimmed && styles.dimmed]}>
+      <View style={[styles.outline, isAnswer && styles.answerOutline]} />
+      {(isAnswer || orderNumber !== null) && (
+        <View style={[styles.badge, isAnswer ? styles.answerBadge : styles.selectionBadge]}>
+          {isAnswer && <Ionicons name="checkmark-sharp" size={18} color={colors.onPrimary} />}
+          {orderNumber !== null && (
+            <Text allowFontScaling={false} style={styles.orderNumber}>
+              {orderNumber}
+            </Text>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  mark: { position: 'absolute', top: 0, bottom: -2, left: -3, right: -3 },
+  dimmed: { opacity: 0.3 },
+  outline: { flex: 1, borderColor: colors.primary, borderRadius: radii.card, borderWidth: 5 },
+  answerOutline: { borderColor: colors.success, borderStyle: 'dashed', borderWidth: 4 },
+  badge: {
+    position: 'absolute',
+    top: -spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: BADGE_SIZE,
+    height: BADGE_SIZE,
+    paddingHorizontal: 5,
+    borderRadius: BADGE_SIZE / 2,
+  },
+  selectionBadge: { left: -spacing.md, backgroundColor: colors.primary },
+  answerBadge: { right: -spacing.md, backgroundColor: colors.success },
+  orderNumber: { ...typography.heading, color: colors.onPrimary },
+});

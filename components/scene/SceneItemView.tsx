@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { SceneItem } from '@/lib/domain/catalog/scene';
+
+import { HighlightPulse } from './HighlightPulse';
+import { ItemButton } from './ItemButton';
+import { ItemMark } from './ItemMark';
+import { ItemPicture } from './ItemPicture';
+import { getCanvasSize, getFrame, PICTURE_PADDING, type Size } from './scene-layout';
+
+type Props = {
+  item: SceneItem;
+  sceneSize: Size;
+  /** The item's index among the selected items, or -1. */
+  selectedIndex: number;
+  /** The item's index in the revealed answer, or -1. */
+  revealedIndex: number;
+  isAnswerShown: boolean;
+  showsOrder: boolean;
+  highlightKey: string | null;
+  onPress: (itemId: string) => void;
+};
+
+export function SceneItemView({
+  item,
+  sceneSize,
+  selectedIndex,
+  revealedIndex,
+  isAnswerShown,
+  showsOrder,
+  highlightKey,
+  onPress,
+}: Props): ReactElement {
+  const isSelected = selectedIndex >= 0;
+  const isRevealed = revealedIndex >= 0;
+  const isDimmed = isAnswerShown && item.selectable && !isRevealed;
+  const style = [styles.item, getFrame(item, sceneSize)];
+
+  const content = (
+    <View style={styles.content}>
+      <HighlightPulse pulseKey={highlightKey} glowTestID={`highlight-${item.id}`}>
+        <View collapsable={false} needsOffscreenAlphaCompositing style={isDimmed && styles.dimmed}>
+          <ItemPicture item={item} sceneSize={sceneSize} />
+        </View>
+      </HighlightPulse>
+      {isSelected && (
+        <ItemMark
+          variant="selection"
+          orderNumber={showsOrder ? selectedIndex + 1 : null}
+          isDimmed={isAnswerShown}
+          testID={`outline-${item.id}`}
+        />
+      )}
+      {isRevealed && (
+        <ItemMark
+          variant="answer"
+          orderNumber={showsOrder ? revealedIndex + 1 : null}
+          testID={`answer-${item.id}`}
+        />
+      )}
+    </View>
+  );
+
+  return item.selectable ? (
+    <ItemButton
+      label={item.label}
+      isSelected={isSelected}
+      style={style}
+      onActivate={() => onPress(item.id)}
+    >
+      {content}
+    </ItemButton>
+  ) : (
+    <View accessible role="img" aria-label={item.label} style={style}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { position: 'absolute', alignItems: 'center', justifyContent: 'flex-end' },
+  // react-native-svg does its own hit testing, which would compete with the button's.
+  content: { padding: PICTURE_PADDING, pointerEvents: 'none' },
+  dimmed: { opacity: 0.35 },
+});

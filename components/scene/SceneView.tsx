@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+
+import { radii } from '@/constants/spacing';
+import type { Scene } from '@/lib/domain/catalog/scene';
+
+import { Decoration } from './Decoration';
+import type { Size } from './scene-layout';
+import { SceneBackdrop } from './SceneBackdrop';
+import { SceneItemView } from './SceneItemView';
+
+/** The items in `itemIds` pulse once each time `key` changes. */
+export type SceneHighlight = { key: string; itemIds: string[] };
+
+type Props = {
+  scene: Scene;
+  /** In tap order. */
+  selectedItemIds: string[];
+  /** Numbers the selected and the revealed items. */
+  showsOrder: boolean;
+  highlight: SceneHighlight | null;
+  /** The expected taps in order, or empty while the answer is hidden. */
+  revealedItemIds: string[];
+  onItemPress: (itemId: string) => void;
+};
+
+export function SceneView({
+  scene,
+  selectedItemIds,
+  showsOrder,
+  highlight,
+  revealedItemIds,
+  onItemPress,
+}: Props): ReactElement {
+  const [sceneSize, setSceneSize] = useState<Size>({ width: 0, height: 0 });
+
+  function handleLayout(event: LayoutChangeEvent): void {
+    setSceneSize(event.nativeEvent.layout);
+  }
+
+  return (
+    <View testID="scene" style={styles.scene} onLayout={handleLayout}>
+      <SceneBackdrop backdrop={scene.imageAsset} />
+      {scene.decorations.map((decoration, index) => (
+        <Decoration key={index} decoration={decoration} sceneSize={sceneSize} />
+      ))}
+      {scene.items.map((item) => (
+        <SceneItemView
+          key={`${scene.id}:${item.id}`}
+          item={item}
+          sceneSize={sceneSize}
+          selectedIndex={selectedItemIds.indexOf(item.id)}
+          revealedIndex={revealedItemIds.indexOf(item.id)}
+          isAnswerShown={revealedItemIds.length > 0}
+          showsOrder={showsOrder}
+          highlightKey={highlight?.itemIds.includes(item.id) ? highlight.key : null}
+          onPress={onItemPress}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A right-to-left locale would otherwise swap `left` and `right`, and with them the answers.
+  scene: { flex: 1, direction: 'ltr', overflow: 'hidden', borderRadius: radii.card },
+});

@@ -1,0 +1,53 @@
+import Cooking from '@/assets/images/actions/cooking.svg';
+import Painting from '@/assets/images/actions/painting.svg';
+import Reading from '@/assets/images/actions/reading.svg';
+import Swimming from '@/assets/images/actions/swimming.svg';
+import { furPalettes, itemPalettes } from '@/constants/picture-colors';
+import type { Action, ActionAnimal, ItemColor, Noun } from '@/lib/domain/catalog/vocabulary';
+
+import { ANIMAL_IMAGES } from './animal-images';
+import { CANVAS_SIZE, createFrame, WIDE_CANVAS_FRAME, type Layer } from './layer';
+import { NOUN_IMAGES } from './noun-images';
+
+const ACTION_LAYOUTS = {
+  reading: { image: Reading, faceFrame: createFrame(37, -3, 66), isFaceInFront: false },
+  swimming: { image: Swimming, faceFrame: createFrame(32, 5, 72), isFaceInFront: false },
+  cooking: { image: Cooking, faceFrame: createFrame(0, 17, 64), isFaceInFront: true },
+  painting: { image: Painting, faceFrame: createFrame(0, 9, 66), isFaceInFront: true },
+};
+
+export function isActionAnimal(noun: Noun): noun is ActionAnimal {
+  return noun in ANIMAL_IMAGES;
+}
+
+/** Draws `noun` alone on a square canvas. */
+export function createNounLayers(noun: Noun, color?: ItemColor): Layer[] {
+  const frame = createFrame(0, 0, CANVAS_SIZE);
+  if (!isActionAnimal(noun)) {
+    return [{ image: NOUN_IMAGES[noun], frame, palette: color && itemPalettes[color] }];
+  }
+
+  const { uprightBody, face } = ANIMAL_IMAGES[noun];
+  // The horse stands in profile, while the other animals sit facing forward.
+  const faceFrame = noun === 'horse' ? createFrame(0, 0, 56) : createFrame(17, -2, 66);
+  return [
+    { image: uprightBody, frame },
+    { image: face, frame: faceFrame },
+  ];
+}
+
+/** Draws `animal` low enough to fit under furniture with a legible face. */
+export function createLyingLayers(animal: ActionAnimal): Layer[] {
+  const { lyingBody, face } = ANIMAL_IMAGES[animal];
+  return [
+    { image: lyingBody, frame: createFrame(0, 0, 90, 48) },
+    { image: face, frame: createFrame(0, 0, 46) },
+  ];
+}
+
+export function createActionLayers(animal: ActionAnimal, action: Action): Layer[] {
+  const { image, faceFrame, isFaceInFront } = ACTION_LAYOUTS[action];
+  const faceLayer = { image: ANIMAL_IMAGES[animal].face, frame: faceFrame };
+  const actionLayer = { image, frame: WIDE_CANVAS_FRAME, palette: furPalettes[animal] };
+  return isFaceInFront ? [actionLayer, faceLayer] : [faceLayer, actionLayer];
+}

@@ -1,0 +1,63 @@
+import type { Bounds, SceneItem } from '@/lib/domain/catalog/scene';
+
+import { composePicture } from './pictures/compose-picture';
+import {
+  CANVAS_SIZE,
+  createFrame,
+  transformLayers,
+  type Frame,
+  type Layer,
+} from './pictures/layer';
+
+export type Size = { width: number; height: number };
+
+/** The space around a picture, in which its outline is drawn. */
+export const PICTURE_PADDING = 3;
+
+/** On a wider screen only the backdrop grows, so the items stay within one glance. */
+const MAX_CONTENT_ASPECT_RATIO = 1.3;
+
+/** As a fraction of the content width. It keeps the two columns apart in a tall scene. */
+const MAX_PICTURE_HEIGHT = 0.36;
+
+const SIZE_SCALES = { big: 1, regular: 0.92, little: 0.5 };
+
+/** The share of a canvas's unused height that lies above the layers. */
+const TOP_MARGIN_SHARE = 0.7;
+
+function getContentWidth(sceneSize: Size): number {
+  return Math.min(sceneSize.width, sceneSize.height * MAX_CONTENT_ASPECT_RATIO);
+}
+
+/** Converts fractional `bounds` to dp from the scene's top left corner. */
+export function getFrame({ x, y, w, h }: Bounds, sceneSize: Size): Frame {
+  const contentWidth = getContentWidth(sceneSize);
+  const contentLeft = (sceneSize.width - contentWidth) / 2;
+  return createFrame(
+    contentLeft + x * contentWidth,
+    y * sceneSize.height,
+    w * contentWidth,
+    h * sceneSize.height,
+  );
+}
+
+/**
+ * Fits the canvas of `item` into its bounds, and returns the canvas size and the layers in dp.
+ * `item.size` scales only the layers, so big and little items get equal outlines.
+ */
+export function layOutPicture(item: SceneItem, sceneSize: Size): { size: Size; layers: Layer[] } {
+  const { canvasWidth, layers } = composePicture(item);
+  const frame = getFrame(item, sceneSize);
+  const fittedScale = Math.min(
+    (frame.height - 2 * PICTURE_PADDING) / CANVAS_SIZE,
+    (frame.width - 4 * PICTURE_PADDING) / canvasWidth,
+    (getContentWidth(sceneSize) * MAX_PICTURE_HEIGHT) / CANVAS_SIZE,
+  );
+  const canvasScale = Math.max(0, fittedScale);
+  const size = { width: canvasWidth * canvasScale, height: CANVAS_SIZE * canvasScale };
+
+  const sizeScale = SIZE_SCALES[item.size ?? 'regular'];
+  const left = (size.width * (1 - sizeScale)) / 2;
+  const top = size.height * (1 - sizeScale) * TOP_MARGIN_SHARE;
+  return { size, layers: transformLayers(layers, left, top, canvasScale * sizeScale) };
+}
