@@ -1,14 +1,15 @@
-export type Clip = {
-  audioKey: string;
-  url: string;
-  bytes: number;
-  sha256: string;
-  durationMs: number;
-  wordStartsMs: number[];
-};
-export type Manifest = { contentVersion: string; clips: Clip[] };
+import type { components } from '@/lib/api/schema';
 
+export type Clip = components['schemas']['Clip'];
+export type Manifest = components['schemas']['Manifest'];
+
+/** Each method makes one request, and rejects with a `DownloadError` if it fails or is aborted. */
 export type ContentSource = {
   getManifest(signal: AbortSignal): Promise<Manifest>;
-  getAudio(clip: Clip, signal: AbortSignal): Promise<Uint8Array>;
+  /** Calls `onProgress` with the count of bytes received so far. */
+  getAudio(
+    clip: Clip,
+    signal: AbortSignal,
+    onProgress: (byteCount: number) => void,
+  ): Promise<Uint8Array>;
 };
