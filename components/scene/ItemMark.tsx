@@ -1,10 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
-import { typography } from '@/constants/typography';
 
 const BADGE_SIZE = 28;
 
@@ -28,11 +28,11 @@ export function ItemMark({ variant, orderNumber, isDimmed = false, testID }: Pro
       <View style={[styles.outline, isAnswer && styles.answerOutline]} />
       {(isAnswer || orderNumber !== null) && (
         <View style={[styles.badge, isAnswer ? styles.answerBadge : styles.selectionBadge]}>
-          {isAnswer && <Ionicons name="checkmark-sharp" size={18} color={colors.onPrimary} />}
+          {isAnswer && <Icon name="checkmark-sharp" size={18} color="onPrimary" />}
           {orderNumber !== null && (
-            <Text allowFontScaling={false} style={styles.orderNumber}>
+            <AppText variant="heading" color="onPrimary" allowFontScaling={false}>
               {orderNumber}
-            </Text>
+            </AppText>
           )}
         </View>
       )}
@@ -58,5 +58,4 @@ const styles = StyleSheet.create({
   },
   selectionBadge: { left: -spacing.md, backgroundColor: colors.primary },
   answerBadge: { right: -spacing.md, backgroundColor: colors.success },
-  orderNumber: { ...typography.heading, color: colors.onPrimary },
 });

@@ -1,21 +1,13 @@
 import Shadow from '@/assets/images/props/shadow.svg';
 import type { Picture } from '@/lib/domain/catalog/scene';
-import type { ActionAnimal, Noun } from '@/lib/domain/catalog/vocabulary';
 
 import { CONTAINER_FRAME, createGroupLayers, createPlateLayers } from './contents-layers';
 import { CANVAS_SIZE, createFrame, WIDE_CANVAS_FRAME, type Layer } from './layer';
-import { createActionLayers, createNounLayers, isActionAnimal } from './noun-layers';
+import { createActionLayers, createNounLayers } from './noun-layers';
 import { createSpatialLayers } from './spatial-layers';
 
 /** `layers` are ordered back to front, on a canvas of `canvasWidth` by `CANVAS_SIZE` units. */
 export type Composition = { canvasWidth: number; layers: Layer[] };
-
-function requireActionAnimal(noun: Noun): ActionAnimal {
-  if (!isActionAnimal(noun)) {
-    throw new Error(`action and spatialRelation require a noun in ACTION_ANIMALS, got "${noun}"`);
-  }
-  return noun;
-}
 
 function composeWithShadow(canvasWidth: number, layers: Layer[]): Composition {
   const shadowLayer = { image: Shadow, frame: createFrame(8, 88, canvasWidth - 16, 15) };
@@ -32,11 +24,11 @@ export function composePicture(picture: Picture): Composition {
     return { canvasWidth: CONTAINER_FRAME.width, layers: createGroupLayers(contents) };
   }
   if (action) {
-    const layers = createActionLayers(requireActionAnimal(noun), action);
+    const layers = createActionLayers(noun, action);
     return composeWithShadow(WIDE_CANVAS_FRAME.width, layers);
   }
   if (spatialRelation) {
-    const layers = createSpatialLayers(requireActionAnimal(noun), spatialRelation, referenceNoun);
+    const layers = createSpatialLayers(noun, spatialRelation, referenceNoun);
     return composeWithShadow(WIDE_CANVAS_FRAME.width, layers);
   }
   return composeWithShadow(CANVAS_SIZE, createNounLayers(noun, color));

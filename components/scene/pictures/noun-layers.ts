@@ -16,8 +16,12 @@ const ACTION_LAYOUTS = {
   painting: { image: Painting, faceFrame: createFrame(0, 9, 66), isFaceInFront: true },
 };
 
-export function isActionAnimal(noun: Noun): noun is ActionAnimal {
+function isActionAnimal(noun: Noun): noun is ActionAnimal {
   return noun in ANIMAL_IMAGES;
+}
+
+export function assertActionAnimal(noun: Noun): asserts noun is ActionAnimal {
+  if (!isActionAnimal(noun)) throw new Error(`Expected a noun in ACTION_ANIMALS, got "${noun}".`);
 }
 
 /** Draws `noun` alone on a square canvas. */
@@ -37,7 +41,11 @@ export function createNounLayers(noun: Noun, color?: ItemColor): Layer[] {
 }
 
 /** Draws `animal` low enough to fit under furniture with a legible face. */
-export function createLyingLayers(animal: ActionAnimal): Layer[] {
+export function createLyingLayers(animal: Noun): Layer[] {
+  if (!isActionAnimal(animal)) {
+    return [{ image: NOUN_IMAGES[animal], frame: createFrame(17, 0, 50) }];
+  }
+
   const { lyingBody, face } = ANIMAL_IMAGES[animal];
   return [
     { image: lyingBody, frame: createFrame(0, 0, 90, 48) },
@@ -45,7 +53,8 @@ export function createLyingLayers(animal: ActionAnimal): Layer[] {
   ];
 }
 
-export function createActionLayers(animal: ActionAnimal, action: Action): Layer[] {
+export function createActionLayers(animal: Noun, action: Action): Layer[] {
+  assertActionAnimal(animal);
   const { image, faceFrame, isFaceInFront } = ACTION_LAYOUTS[action];
   const faceLayer = { image: ANIMAL_IMAGES[animal].face, frame: faceFrame };
   const actionLayer = { image, frame: WIDE_CANVAS_FRAME, palette: furPalettes[animal] };

@@ -3,17 +3,17 @@ import TallBed from '@/assets/images/props/tall-bed.svg';
 import TallTable from '@/assets/images/props/tall-table.svg';
 import WindowFrame from '@/assets/images/props/window-frame.svg';
 import type { Picture, SpatialRelation } from '@/lib/domain/catalog/scene';
-import type { ActionAnimal } from '@/lib/domain/catalog/vocabulary';
+import type { Noun } from '@/lib/domain/catalog/vocabulary';
 
 import { ANIMAL_IMAGES } from './animal-images';
 import { createFrame, transformLayers, WIDE_CANVAS_FRAME, type Layer } from './layer';
-import { createLyingLayers, createNounLayers } from './noun-layers';
+import { assertActionAnimal, createLyingLayers, createNounLayers } from './noun-layers';
 
 const TABLE_LAYER = { image: TallTable, frame: createFrame(0, 39, 140, 60) };
 const BED_LAYER = { image: TallBed, frame: createFrame(0, 19, 140, 80) };
 
 export function createSpatialLayers(
-  animal: ActionAnimal,
+  animal: Noun,
   relation: SpatialRelation,
   referenceNoun: Picture['referenceNoun'],
 ): Layer[] {
@@ -25,6 +25,7 @@ export function createSpatialLayers(
     case 'under':
       return [furnitureLayer, ...transformLayers(createLyingLayers(animal), 30, 55, 0.94)];
     case 'inside':
+      assertActionAnimal(animal);
       return [
         { image: HouseInterior, frame: WIDE_CANVAS_FRAME },
         { image: ANIMAL_IMAGES[animal].face, frame: createFrame(28, 38, 54) },
