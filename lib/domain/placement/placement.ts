@@ -1,0 +1,67 @@
+import difference from 'lodash/difference';
+import findLast from 'lodash/findLast';
+import maxBy from 'lodash/maxBy';
+
+import type { Trial } from '../records/trial';
+import {
+  type AbilityPosterior,
+  type Difficulty,
+  getAbilityDeviation,
+  getAbilityPosterior,
+  getMeanAbility,
+  predictSuccess,
+  predictVarianceReduction,
+} from './ability-posterior';
+
+export const PLACEMENT_MAX_TRIAL_COUNT = 20;
+
+/** Placement stops early once the ability's standard deviation is at most this many levels. */
+const STOP_DEVIATION = 0.42;
+const TARGET_SUCCESS_PROBABILITY = 0.8;
+
+/** One entry for each level of the category, in ascending order. */
+export type PlacementPool = (Difficulty & { exerciseIds: string[] })[];
+
+export type PlacementTrial = Pick<Trial, 'exerciseId' | 'level' | 'result'>;
+
+function isScored(trial: PlacementTrial): boolean {
+  return trial.result !== 'skipped';
+}
+
+function getPosterior(pool: PlacementPool, trials: PlacementTrial[]): AbilityPosterior {
+  const observations = trials.filter(isScored).map(({ level, result }) => ({
+    level,
+    guessProbability: pool[level - 1].guessProbability,
+    isCorrect: result === 'correct',
+  }));
+  return getAbilityPosterior(pool.length, observations);
+}
+
+export function estimateAbility(pool: PlacementPool, trials: PlacementTrial[]): number {
+  return getMeanAbility(getPosterior(pool, trials));
+}
+
+/** Returns an unused exercise of the most informative level, or null when placement is finished. */
+export function selectNextExerciseId(pool: PlacementPool, trials: PlacementTrial[]): string | null {
+  if (trials.length >= PLACEMENT_MAX_TRIAL_COUNT) return null;
+  const posterior = getPosterior(pool, trials);
+  if (getAbilityDeviation(posterior) <= STOP_DEVIATION) return null;
+
+  const usedIds = trials.map((trial) => trial.exerciseId);
+  const candidates = pool
+    .map((entry) => ({ ...entry, exerciseIds: difference(entry.exerciseIds, usedIds) }))
+    .filter((entry) => entry.exerciseIds.length > 0);
+  const bestCandidate = maxBy(candidates, (entry) => predictVarianceReduction(posterior, entry));
+  return bestCandidate?.exerciseIds[0] ?? null;
+}
+
+/** Returns the highest level at which 80% correct is expected, or level 1. */
+export function suggestLevel(pool: PlacementPool, trials: PlacementTrial[]): number {
+  if (!trials.some(isScored)) return 1;
+  const posterior = getPosterior(pool, trials);
+  const highestEntry = findLast(
+    pool,
+    (entry) => predictSuccess(posterior, entry) >= TARGET_SUCCESS_PROBABILITY,
+  );
+  return highestEntry?.level ?? 1;
+}
