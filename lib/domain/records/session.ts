@@ -45,6 +45,9 @@ export type SessionPlan = {
   startSnrDb: number | null;
 };
 
+/** The supports given in a student's trial number `trialIndex`, counted from 0. */
+export type SupportUsage = Pick<Trial, 'replays' | 'textShown'> & { trialIndex: number };
+
 /** The session in progress, without its trials. */
 export type ActiveSession = {
   session: Session;
@@ -54,6 +57,8 @@ export type ActiveSession = {
   removedStudentIds: string[];
   /** The number of reward games that each student id has finished. */
   rewardCounts: Record<string, number>;
+  /** Each student id's latest supports, so that a trial resumed after a kill still records them. */
+  supportUsage?: Record<string, SupportUsage>;
 };
 
 export type TrialsByStudentId = Record<string, Trial[]>;
