@@ -8,7 +8,7 @@ from sqlalchemy.exc import OperationalError
 
 from fennlo_server.api import audio, health, manifest
 from fennlo_server.api.errors import JsonErrorApi, handle_database_error
-from fennlo_server.commands import check_database
+from fennlo_server.commands import check_database, content_commands
 from fennlo_server.config import INSTANCE_DIRECTORY, MIGRATIONS_DIRECTORY, load_config
 from fennlo_server.models import db
 
@@ -29,4 +29,5 @@ def create_app(environment: Mapping[str, str] = os.environ) -> Flask:
     app.register_error_handler(OperationalError, handle_database_error)
 
     app.cli.add_command(check_database)
+    app.cli.add_command(content_commands)
     return app

@@ -1,7 +1,19 @@
-import click
-from flask.cli import with_appcontext
+"""The `flask` commands.
 
-from fennlo_server.database_checks import require_reachable_database
+Each content command imports the pipeline when it runs, since a production server is installed
+without the pipeline's packages.
+"""
+
+from pathlib import Path
+from typing import BinaryIO
+
+import click
+from flask import current_app
+from flask.cli import AppGroup, with_appcontext
+
+from fennlo_server.database_checks import require_migrated_database, require_reachable_database
+
+content_commands = AppGroup("content", help="Build, publish and verify the audio.")
 
 
 @click.command("check-database")
@@ -9,3 +21,48 @@ from fennlo_server.database_checks import require_reachable_database
 def check_database() -> None:
     """Exit with an error if the database is unreachable."""
     require_reachable_database()
+
+
+@content_commands.command("build")
+def run_build() -> None:
+    """Synthesize and publish the missing audio. Recordings are never replaced."""
+    from fennlo_server.pipeline.build import build_content
+
+    require_migrated_database()
+    click.echo(build_content(get_catalog_directory()))
+
+
+@content_commands.command("synthesize")
+@click.argument("directory", type=click.Path(file_okay=False, path_type=Path))
+def run_synthesize(directory: Path) -> None:
+    """Write a WAV file to DIRECTORY for each direction and loop that has no file there."""
+    from fennlo_server.pipeline.build import synthesize_files
+
+    file_count = synthesize_files(get_catalog_directory(), directory)
+    click.echo(f"Files written to {directory}: {file_count}.")
+
+
+@content_commands.command("publish")
+@click.argument("directory", type=click.Path(exists=True, file_okay=False, path_type=Path))
+@click.option("--partial", "is_partial", is_flag=True, help="Keep the clips that have no file.")
+def run_publish(directory: Path, is_partial: bool) -> None:
+    """Publish the WAV, FLAC, MP3 or M4A recordings in DIRECTORY."""
+    from fennlo_server.pipeline.recordings import publish_recordings
+
+    require_migrated_database()
+    click.echo(publish_recordings(get_catalog_directory(), directory, is_partial))
+
+
+@content_commands.command("export-script")
+@click.argument("output", type=click.File("wb"), default="-")
+def run_export_script(output: BinaryIO) -> None:
+    """Write the recording script as CSV to OUTPUT, or to standard output."""
+    from fennlo_server.pipeline.catalog import load_directions
+    from fennlo_server.pipeline.script import encode_script
+
+    script = encode_script(load_directions(get_catalog_directory()))
+    output.write(script)
+
+
+def get_catalog_directory() -> Path:
+    return Path(current_app.config["CATALOG_DIRECTORY"])

@@ -1,0 +1,44 @@
+import shutil
+import subprocess
+from dataclasses import dataclass
+from itertools import pairwise
+from pathlib import Path
+from tempfile import TemporaryDirectory
+
+from click import ClickException
+
+from fennlo_server.pipeline.codec import decode_mono
+from fennlo_server.pipeline.waveform import Samples
+
+
+@dataclass(frozen=True)
+class Utterance:
+    samples: Samples
+    # The middle of each pause between two phrases.
+    pause_times_ms: list[float]
+
+
+def require_flite() -> None:
+    if shutil.which("flite") is None:
+        raise ClickException(
+            "flite is not on PATH, so the audio cannot be built. "
+            "Install it with `sudo apt install flite` or `brew install flite`."
+        )
+
+
+def run_flite(text: str, voice: str, duration_stretch: float) -> Utterance:
+    with TemporaryDirectory() as directory:
+        path = Path(directory, "utterance.wav")
+        options = ["-voice", voice, "--setf", f"duration_stretch={duration_stretch}", "-psdur"]
+        output = subprocess.check_output(["flite", *options, "-t", text, "-o", path], text=True)
+        return Utterance(decode_mono(path), parse_pause_times(output))
+
+
+def parse_pause_times(output: str) -> list[float]:
+    """Parse `-psdur` output, such as "pau:0.21 t:0.32": each phone with its end in seconds."""
+    segments = [segment.split(":") for segment in output.split()]
+    return [
+        (float(start) + float(end)) / 2 * 1000
+        for (_, start), (phone, end) in pairwise(segments[:-1])
+        if phone == "pau"
+    ]

@@ -1,0 +1,85 @@
+"""Checks and publishes a directory of recordings."""
+
+from dataclasses import dataclass
+from pathlib import Path
+
+import numpy as np
+from click import ClickException
+
+from fennlo_server.pipeline.catalog import Direction
+from fennlo_server.pipeline.codec import decode_channels, resample
+from fennlo_server.pipeline.errors import AudioError
+from fennlo_server.pipeline.mastering import EncodedAudio
+from fennlo_server.pipeline.pack import PackItem, load_pack_items, master_item
+from fennlo_server.pipeline.parallel import map_in_parallel
+from fennlo_server.pipeline.recording_files import match_recordings
+from fennlo_server.pipeline.store import PublishResult, lock_content, publish_audio
+from fennlo_server.pipeline.waveform import Samples, measure_speech_level
+
+SILENCE_THRESHOLD_DBFS = -55.0
+CLIPPING_AMPLITUDE = 0.99
+# A recording that is normalized to full scale reaches it for less than this in total.
+MAX_CLIPPED_MS = 1.0
+
+
+@dataclass(frozen=True)
+class Recording:
+    item: PackItem
+    path: Path
+
+
+def publish_recordings(catalog_directory: Path, directory: Path, is_partial: bool) -> PublishResult:
+    """Publish the recordings in `directory`, or list every problem and change nothing."""
+    items = load_pack_items(catalog_directory)
+    items_by_key = {item.audio_key: item for item in items}
+    direction_keys = [item.audio_key for item in items if isinstance(item, Direction)]
+    paths, problems = match_recordings(
+        directory, items_by_key, required_keys=[] if is_partial else direction_keys
+    )
+    if not paths and not problems:
+        raise ClickException(f"{directory} holds no WAV, FLAC, MP3 or M4A file.")
+
+    recordings = [Recording(items_by_key[key], path) for key, path in paths.items()]
+    with lock_content():
+        results = map_in_parallel(master_recording, recordings, "Checking recordings")
+        audio_by_key = {}
+        for recording, result in zip(recordings, results, strict=True):
+            if isinstance(result, AudioError):
+                problems.append(f"{recording.path}: {result}")
+            else:
+                audio_by_key[recording.item.audio_key] = result
+        if problems:
+            raise ClickException(format_problems(problems, is_partial))
+        return publish_audio(items, audio_by_key, synthesis_version=None)
+
+
+def master_recording(recording: Recording) -> EncodedAudio | AudioError:
+    """Return the error instead of raising it, so that the remaining files are checked too."""
+    try:
+        return master_item(recording.item, read_recording(recording.path))
+    except AudioError as error:
+        return error
+
+
+def read_recording(path: Path) -> Samples:
+    channels, sample_rate = decode_channels(path)
+    # A mix would add an unused input's noise, and would cancel channels of opposite polarity.
+    loudest_channel = channels[channels.var(axis=1).argmax()]
+
+    # Measured before resampling, which rounds off flat peaks.
+    clipped_ms = np.sum(np.abs(loudest_channel) >= CLIPPING_AMPLITUDE) * 1000 / sample_rate
+    if clipped_ms > MAX_CLIPPED_MS:
+        raise AudioError(f"clipped: {clipped_ms:.1f} ms are at full scale; lower the input gain")
+
+    samples = resample(loudest_channel - loudest_channel.mean(), sample_rate)
+    level_dbfs = measure_speech_level(samples)
+    if level_dbfs < SILENCE_THRESHOLD_DBFS:
+        raise AudioError(f"silent: {level_dbfs:.0f} dBFS is below {SILENCE_THRESHOLD_DBFS:.0f}")
+    return samples
+
+
+def format_problems(problems: list[str], is_partial: bool) -> str:
+    lines = ["Nothing was published.", *problems, f"Problems: {len(problems)}."]
+    if not is_partial:
+        lines.append("To publish only some directions, remove the other files and add --partial.")
+    return "\n".join(lines)
