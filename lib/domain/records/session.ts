@@ -1,6 +1,6 @@
-import type { CategoryId } from '../catalog/categories';
 import type { NoiseType } from './settings';
 import type { Trial } from './trial';
+import type { CategoryId } from '../catalog/categories';
 
 export const SESSION_STATUSES = ['inProgress', 'completed', 'partial', 'discarded'] as const;
 /** `placement` is "Find my level". */

@@ -1,6 +1,38 @@
+import deburr from 'lodash/deburr';
+
 /** Returns the first character of the first and of the last word, such as "SL" for "Sam de Leon". */
 export function getInitials(name: string): string {
   const words = name.trim().split(/\s+/);
   const outerWords = words.length > 1 ? [words[0], words[words.length - 1]] : words;
   return outerWords.map(([firstCharacter = '']) => firstCharacter.toUpperCase()).join('');
+}
+
+/** Trims `text`, collapses inner whitespace and composes accents, so that equal names are equal strings. */
+export function normalizeName(text: string): string {
+  return text.normalize('NFC').trim().replace(/\s+/g, ' ');
+}
+
+function getSearchKey(text: string): string {
+  // The iOS keyboard types an apostrophe as ’.
+  return deburr(normalizeName(text).normalize('NFD')).toLowerCase().replaceAll('’', "'");
+}
+
+/** Ignores letter case, accents and extra spaces. */
+export function filterByName<Item extends { name: string }>(items: Item[], query: string): Item[] {
+  const queryKey = getSearchKey(query);
+  return queryKey === ''
+    ? items
+    : items.filter((item) => getSearchKey(item.name).includes(queryKey));
+}
+
+const MAX_LISTED_NAME_COUNT = 3;
+
+/** Returns "Ana, Ben, Sam" or "Ana, Ben, Sam +2". */
+export function formatGroupName(names: string[]): string {
+  const firstNames = names
+    .slice(0, MAX_LISTED_NAME_COUNT)
+    .map((name) => name.split(' ')[0])
+    .join(', ');
+  const otherCount = names.length - MAX_LISTED_NAME_COUNT;
+  return otherCount > 0 ? `${firstNames} +${otherCount}` : firstNames;
 }

@@ -1,0 +1,88 @@
+import isEqual from 'lodash/isEqual';
+import { type ReactElement, useEffect, useState } from 'react';
+
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Screen } from '@/components/common/Screen';
+import { TextField } from '@/components/common/TextField';
+import { UnsavedChangesGuard } from '@/components/common/UnsavedChangesGuard';
+import {
+  getStudentFormValues,
+  MAX_NOTES_LENGTH,
+  validateStudentForm,
+} from '@/lib/domain/students/student-form';
+import { useAppDispatch, useAppSelector } from '@/lib/hooks/use-store';
+import { selectStudentsById } from '@/lib/store/students/students-slice';
+import { addStudent, editStudent } from '@/lib/store/students/students-thunks';
+
+import type { StackScreenProps } from '../navigation/routes';
+
+export function StudentEditScreen({
+  navigation,
+  route,
+}: StackScreenProps<'StudentEdit'>): ReactElement {
+  const { studentId } = route.params;
+  const dispatch = useAppDispatch();
+  const student = useAppSelector((state) =>
+    studentId ? selectStudentsById(state)[studentId] : undefined,
+  );
+  const storedValues = getStudentFormValues(student);
+  const [values, setValues] = useState(storedValues);
+  const [formStatus, setFormStatus] = useState<'editing' | 'rejected' | 'saved'>('editing');
+
+  const { profile, errors } = validateStudentForm(values, {
+    currentYear: new Date().getFullYear(),
+    storedBirthYear: student?.birthYear ?? null,
+  });
+  const visibleErrors = formStatus === 'rejected' ? errors : {};
+
+  // Going back waits for the render that turns UnsavedChangesGuard off.
+  useEffect(() => {
+    if (formStatus === 'saved') navigation.goBack();
+  }, [formStatus, navigation]);
+
+  function saveStudent(): void {
+    setFormStatus(profile ? 'saved' : 'rejected');
+    if (!profile) return;
+    if (student) void dispatch(editStudent(student.id, profile));
+    else void dispatch(addStudent(profile));
+  }
+
+  return (
+    <Screen
+      title={student ? 'Edit student' : 'New student'}
+      onBack={navigation.goBack}
+      footer={<Button label="Save" isBusy={formStatus === 'saved'} onPress={saveStudent} />}
+    >
+      <Card>
+        <TextField
+          label="Name"
+          autoFocus={!student}
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+          value={values.name}
+          error={visibleErrors.name}
+          onChangeText={(name) => setValues({ ...values, name })}
+        />
+        <TextField
+          label="Birth year"
+          description="Optional"
+          inputMode="numeric"
+          value={values.birthYear}
+          error={visibleErrors.birthYear}
+          onChangeText={(birthYear) => setValues({ ...values, birthYear })}
+        />
+        <TextField
+          label="Notes"
+          description={`Optional, up to ${MAX_NOTES_LENGTH} characters. Never shown in a report.`}
+          multiline
+          value={values.notes}
+          error={visibleErrors.notes}
+          onChangeText={(notes) => setValues({ ...values, notes })}
+        />
+      </Card>
+      <UnsavedChangesGuard hasChanges={formStatus !== 'saved' && !isEqual(values, storedValues)} />
+    </Screen>
+  );
+}
