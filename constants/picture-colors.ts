@@ -23,7 +23,8 @@ export const furPalettes = {
 export const sceneColors = {
   wood: '#D9A066',
   woodShade: '#B57A3E',
-  shelfPanel: '#FBF1DF',
+  woodTint: '#F1D2A6',
+  shelfPanel: '#EAF4F6',
   lane: '#FDF7E7',
   laneEdge: '#E6D3A8',
   glow: '#FFFDF2',

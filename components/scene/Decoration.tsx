@@ -35,15 +35,16 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     backgroundColor: sceneColors.shelfPanel,
     borderColor: sceneColors.wood,
-    borderTopWidth: 4,
-    borderLeftWidth: 8,
-    borderRightWidth: 8,
+    borderRadius: spacing.sm,
+    borderWidth: 4,
+    // The spread closes the gap between shelves, which joins them into one bookcase.
+    boxShadow: `0 0 0 3px ${sceneColors.wood}`,
   },
   shelfBoard: {
-    height: '12%',
-    backgroundColor: sceneColors.wood,
-    borderTopColor: sceneColors.woodShade,
-    borderTopWidth: 3,
+    height: '16%',
+    backgroundColor: sceneColors.woodTint,
+    borderBottomColor: sceneColors.woodShade,
+    borderBottomWidth: 4,
   },
   lane: {
     flexDirection: 'row',

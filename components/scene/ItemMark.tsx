@@ -42,12 +42,12 @@ export function ItemMark({ variant, orderNumber, isDimmed = false, testID }: Pro
 
 const styles = StyleSheet.create({
   mark: { position: 'absolute', top: 0, bottom: -2, left: -3, right: -3 },
-  dimmed: { opacity: 0.3 },
+  dimmed: { opacity: 0.45 },
   outline: { flex: 1, borderColor: colors.primary, borderRadius: radii.card, borderWidth: 5 },
   answerOutline: { borderColor: colors.success, borderStyle: 'dashed', borderWidth: 4 },
   badge: {
     position: 'absolute',
-    top: -spacing.xs,
+    top: -2,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -56,6 +56,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 5,
     borderRadius: BADGE_SIZE / 2,
   },
-  selectionBadge: { left: -spacing.md, backgroundColor: colors.primary },
-  answerBadge: { right: -spacing.md, backgroundColor: colors.success },
+  selectionBadge: { left: -spacing.sm, backgroundColor: colors.primary },
+  answerBadge: { right: -spacing.sm, backgroundColor: colors.success },
 });

@@ -7,7 +7,7 @@ import Farm from '@/assets/images/backdrops/farm.svg';
 import Kitchen from '@/assets/images/backdrops/kitchen.svg';
 import Park from '@/assets/images/backdrops/park.svg';
 import Playroom from '@/assets/images/backdrops/playroom.svg';
-import type { Backdrop } from '@/lib/domain/catalog/scene';
+import type { Backdrop, Bounds, Scene } from '@/lib/domain/catalog/scene';
 
 import type { SvgImage } from './pictures/layer';
 
@@ -20,15 +20,23 @@ const BACKDROP_IMAGES: Record<Backdrop, SvgImage> = {
   playroom: Playroom,
 };
 
-type Props = { backdrop: Backdrop };
+const HORIZON_Y = 0.2;
+
+function coversTopCenter({ x, y, w }: Bounds): boolean {
+  return y < HORIZON_Y && x < 0.45 && x + w > 0.55;
+}
+
+type Props = { scene: Scene };
 
 /** The images are 2.5:1, so only their sides are cropped and the horizon keeps its height. */
-export function SceneBackdrop({ backdrop }: Props): ReactElement {
-  const BackdropImage = BACKDROP_IMAGES[backdrop];
+export function SceneBackdrop({ scene }: Props): ReactElement {
+  const BackdropImage = BACKDROP_IMAGES[scene.imageAsset];
+  // Each image has its main feature at the top center. Its plain left part suits an item there.
+  const alignment = scene.items.some(coversTopCenter) ? 'xMinYMid' : 'xMidYMid';
 
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      <BackdropImage width="100%" height="100%" preserveAspectRatio="xMidYMid slice" />
+      <BackdropImage width="100%" height="100%" preserveAspectRatio={`${alignment} slice`} />
     </View>
   );
 }

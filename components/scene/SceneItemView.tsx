@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
 import type { SceneItem } from '@/lib/domain/catalog/scene';
 
@@ -8,6 +9,8 @@ import { ItemButton } from './ItemButton';
 import { ItemMark } from './ItemMark';
 import { ItemPicture } from './ItemPicture';
 import { getCanvasSize, getFrame, PICTURE_PADDING, type Size } from './scene-layout';
+
+const REVEAL_INTERVAL_MS = 250;
 
 type Props = {
   item: SceneItem;
@@ -35,11 +38,13 @@ export function SceneItemView({
   const isSelected = selectedIndex >= 0;
   const isRevealed = revealedIndex >= 0;
   const isDimmed = isAnswerShown && item.selectable && !isRevealed;
+  const revealDelayMs = showsOrder ? revealedIndex * REVEAL_INTERVAL_MS : 0;
   const style = [styles.item, getFrame(item, sceneSize)];
 
   const content = (
     <View style={styles.content}>
       <HighlightPulse pulseKey={highlightKey} glowTestID={`highlight-${item.id}`}>
+        {/* Android would otherwise dim each layer by itself, and the layers would show through. */}
         <View collapsable={false} needsOffscreenAlphaCompositing style={isDimmed && styles.dimmed}>
           <ItemPicture item={item} sceneSize={sceneSize} />
         </View>
@@ -53,11 +58,13 @@ export function SceneItemView({
         />
       )}
       {isRevealed && (
-        <ItemMark
-          variant="answer"
-          orderNumber={showsOrder ? revealedIndex + 1 : null}
-          testID={`answer-${item.id}`}
-        />
+        <Animated.View entering={FadeIn.delay(revealDelayMs)} style={StyleSheet.absoluteFill}>
+          <ItemMark
+            variant="answer"
+            orderNumber={showsOrder ? revealedIndex + 1 : null}
+            testID={`answer-${item.id}`}
+          />
+        </Animated.View>
       )}
     </View>
   );

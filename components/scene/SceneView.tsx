@@ -40,7 +40,7 @@ export function SceneView({
 
   return (
     <View testID="scene" style={styles.scene} onLayout={handleLayout}>
-      <SceneBackdrop backdrop={scene.imageAsset} />
+      <SceneBackdrop scene={scene} />
       {scene.decorations.map((decoration, index) => (
         <Decoration key={index} decoration={decoration} sceneSize={sceneSize} />
       ))}

@@ -23,7 +23,7 @@ const MAX_PICTURE_HEIGHT = 0.36;
 const SIZE_SCALES = { big: 1, regular: 0.92, little: 0.5 };
 
 /** The share of a canvas's unused height that lies above the layers. */
-const TOP_MARGIN_SHARE = 0.7;
+const TOP_MARGIN_SHARE = 0.8;
 
 function getContentWidth(sceneSize: Size): number {
   return Math.min(sceneSize.width, sceneSize.height * MAX_CONTENT_ASPECT_RATIO);

@@ -1,13 +1,10 @@
 import Cookie from 'fluentui-emoji/icons/flat/cookie.svg';
 import Cupcake from 'fluentui-emoji/icons/flat/cupcake.svg';
 import Tree from 'fluentui-emoji/icons/flat/deciduous-tree.svg';
-import Duck from 'fluentui-emoji/icons/flat/duck.svg';
-import Elephant from 'fluentui-emoji/icons/flat/elephant.svg';
 import Fish from 'fluentui-emoji/icons/flat/fish.svg';
-import Apple from 'fluentui-emoji/icons/flat/red-apple.svg';
 import Strawberry from 'fluentui-emoji/icons/flat/strawberry.svg';
-import Turtle from 'fluentui-emoji/icons/flat/turtle.svg';
 
+import Apple from '@/assets/images/objects/apple.svg';
 import Ball from '@/assets/images/objects/ball.svg';
 import Balloon from '@/assets/images/objects/balloon.svg';
 import Banana from '@/assets/images/objects/banana.svg';
@@ -18,7 +15,9 @@ import Bus from '@/assets/images/objects/bus.svg';
 import Car from '@/assets/images/objects/car.svg';
 import Carrot from '@/assets/images/objects/carrot.svg';
 import Cup from '@/assets/images/objects/cup.svg';
+import Duck from '@/assets/images/objects/duck.svg';
 import Egg from '@/assets/images/objects/egg.svg';
+import Elephant from '@/assets/images/objects/elephant.svg';
 import Flower from '@/assets/images/objects/flower.svg';
 import Hat from '@/assets/images/objects/hat.svg';
 import House from '@/assets/images/objects/house.svg';
@@ -29,6 +28,7 @@ import Shoe from '@/assets/images/objects/shoe.svg';
 import Sock from '@/assets/images/objects/sock.svg';
 import Spoon from '@/assets/images/objects/spoon.svg';
 import Table from '@/assets/images/objects/table.svg';
+import Turtle from '@/assets/images/objects/turtle.svg';
 import type { ActionAnimal, Noun } from '@/lib/domain/catalog/vocabulary';
 
 import type { SvgImage } from './layer';

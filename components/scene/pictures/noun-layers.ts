@@ -1,19 +1,32 @@
+import compact from 'lodash/compact';
+
 import Cooking from '@/assets/images/actions/cooking.svg';
 import Painting from '@/assets/images/actions/painting.svg';
+import Pond from '@/assets/images/actions/pond.svg';
 import Reading from '@/assets/images/actions/reading.svg';
 import Swimming from '@/assets/images/actions/swimming.svg';
 import { furPalettes, itemPalettes } from '@/constants/picture-colors';
 import type { Action, ActionAnimal, ItemColor, Noun } from '@/lib/domain/catalog/vocabulary';
 
 import { ANIMAL_IMAGES } from './animal-images';
-import { CANVAS_SIZE, createFrame, WIDE_CANVAS_FRAME, type Layer } from './layer';
+import {
+  CANVAS_SIZE,
+  createFrame,
+  WIDE_CANVAS_FRAME,
+  type Frame,
+  type Layer,
+  type SvgImage,
+} from './layer';
 import { NOUN_IMAGES } from './noun-images';
 
-const ACTION_LAYOUTS = {
-  reading: { image: Reading, faceFrame: createFrame(37, -3, 66), isFaceInFront: false },
-  swimming: { image: Swimming, faceFrame: createFrame(32, 5, 72), isFaceInFront: false },
-  cooking: { image: Cooking, faceFrame: createFrame(0, 17, 64), isFaceInFront: true },
-  painting: { image: Painting, faceFrame: createFrame(0, 9, 66), isFaceInFront: true },
+/** `background` is drawn behind the face and `foreground` in front of it. */
+type ActionLayout = { background?: SvgImage; faceFrame: Frame; foreground?: SvgImage };
+
+const ACTION_LAYOUTS: Record<Action, ActionLayout> = {
+  reading: { faceFrame: createFrame(37, -3, 66), foreground: Reading },
+  swimming: { background: Pond, faceFrame: createFrame(32, 7, 72), foreground: Swimming },
+  cooking: { background: Cooking, faceFrame: createFrame(0, 17, 64) },
+  painting: { background: Painting, faceFrame: createFrame(0, 9, 66) },
 };
 
 function isActionAnimal(noun: Noun): noun is ActionAnimal {
@@ -43,7 +56,9 @@ export function createNounLayers(noun: Noun, color?: ItemColor): Layer[] {
 /** Draws `animal` low enough to fit under furniture with a legible face. */
 export function createLyingLayers(animal: Noun): Layer[] {
   if (!isActionAnimal(animal)) {
-    return [{ image: NOUN_IMAGES[animal], frame: createFrame(17, 0, 50) }];
+    // The turtle fills only the lower two thirds of its image.
+    const frame = animal === 'turtle' ? createFrame(9, -16, 66) : createFrame(17, -1, 50);
+    return [{ image: NOUN_IMAGES[animal], frame }];
   }
 
   const { lyingBody, face } = ANIMAL_IMAGES[animal];
@@ -55,8 +70,11 @@ export function createLyingLayers(animal: Noun): Layer[] {
 
 export function createActionLayers(animal: Noun, action: Action): Layer[] {
   assertActionAnimal(animal);
-  const { image, faceFrame, isFaceInFront } = ACTION_LAYOUTS[action];
-  const faceLayer = { image: ANIMAL_IMAGES[animal].face, frame: faceFrame };
-  const actionLayer = { image, frame: WIDE_CANVAS_FRAME, palette: furPalettes[animal] };
-  return isFaceInFront ? [actionLayer, faceLayer] : [faceLayer, actionLayer];
+  const { background, faceFrame, foreground } = ACTION_LAYOUTS[action];
+  const palette = furPalettes[animal];
+  return compact([
+    background && { image: background, frame: WIDE_CANVAS_FRAME, palette },
+    { image: ANIMAL_IMAGES[animal].face, frame: faceFrame },
+    foreground && { image: foreground, frame: WIDE_CANVAS_FRAME, palette },
+  ]);
 }

@@ -1,0 +1,47 @@
+import keyBy from 'lodash/keyBy';
+import xor from 'lodash/xor';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { SceneView } from '@/components/scene/SceneView';
+import { getScene } from '@/data/catalog';
+import type { Exercise } from '@/lib/domain/catalog/exercise';
+
+type Props = { exercise: Exercise; showsAnswer: boolean };
+
+/** While the answer is hidden, a tap toggles an item, so that a reviewer can answer first. */
+export function ExerciseCard({ exercise, showsAnswer }: Props): ReactElement {
+  const [tappedItemIds, setTappedItemIds] = useState<string[]>([]);
+  const scene = getScene(exercise);
+  const itemsById = keyBy(scene.items, 'id');
+  const answer = exercise.expectedTaps
+    .map((itemId) => itemsById[itemId].label)
+    .join(exercise.orderMatters ? ', then ' : ', ');
+
+  return (
+    <Card>
+      <AppText variant="caption" color="mutedText">
+        {exercise.id}
+      </AppText>
+      <AppText variant="heading">{exercise.text}</AppText>
+      <View style={styles.scene}>
+        <SceneView
+          scene={scene}
+          selectedItemIds={showsAnswer ? exercise.expectedTaps : tappedItemIds}
+          showsOrder={exercise.orderMatters}
+          highlight={null}
+          revealedItemIds={[]}
+          onItemPress={(itemId) => setTappedItemIds(xor(tappedItemIds, [itemId]))}
+        />
+      </View>
+      {showsAnswer && <AppText color="success">Answer: {answer}</AppText>}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The scene's proportions on a 360x640 phone.
+  scene: { aspectRatio: 344 / 400 },
+});
