@@ -30,6 +30,8 @@ export type Settings = {
   trialCountScope: TrialCountScope;
   /** Student ids of the latest group sessions, newest first. */
   recentGroups: string[][];
+  /** Whether e-mailed and shared reports show initials in place of the name. */
+  initialsInExports: boolean;
   lastBackupAt: string | null;
   /** The manifest version of the latest completed Download all. Empty before the first. */
   contentVersion: string;
@@ -49,6 +51,7 @@ export const DEFAULT_SETTINGS: Settings = {
   rewardInterval: DEFAULT_REWARD_INTERVAL,
   trialCountScope: 'total',
   recentGroups: [],
+  initialsInExports: false,
   lastBackupAt: null,
   contentVersion: '',
   downloadedAudio: false,

@@ -1,0 +1,35 @@
+import { colors } from '@/constants/colors';
+
+/** Uses the system's fonts, since the print view loads nothing from the network or the bundle. */
+export const PROGRESS_CSS = `
+@page { size: letter; margin: 0.6in; }
+* { box-sizing: border-box; margin: 0; }
+body {
+  font: 10pt/1.4 Roboto, -apple-system, 'Helvetica Neue', Arial, sans-serif;
+  color: ${colors.text};
+  -webkit-print-color-adjust: exact;
+  print-color-adjust: exact;
+}
+header { padding-bottom: 8pt; border-bottom: 2pt solid ${colors.primary}; }
+h1 { font-size: 22pt; line-height: 1.25; color: ${colors.primary}; overflow-wrap: anywhere; }
+h2 { font-size: 13pt; margin-bottom: 2pt; color: ${colors.primary}; break-after: avoid; }
+section { margin-top: 14pt; break-inside: avoid; }
+section.long { break-inside: auto; }
+.note { font-size: 8.5pt; font-weight: normal; color: ${colors.mutedText}; }
+.met { color: ${colors.success}; font-weight: bold; }
+.figures { display: flex; gap: 8pt; margin-top: 12pt; }
+.figure { flex: 1; padding: 8pt 10pt; border-radius: 8pt; background: ${colors.surfaceTint}; }
+.figure strong { display: block; font-size: 22pt; line-height: 1.2; color: ${colors.primary}; }
+table { width: 100%; margin: 4pt 0; border-collapse: collapse; font-size: 9pt; }
+tr { break-inside: avoid; border-bottom: 0.5pt solid ${colors.divider}; }
+th, td { padding: 2.5pt 8pt 2.5pt 0; text-align: left; }
+thead th { color: ${colors.mutedText}; }
+.bars th { width: 46%; }
+.bars td:last-child { width: 30%; }
+.score { padding-right: 0; text-align: right; white-space: nowrap; }
+.nowrap { white-space: nowrap; }
+.bar { display: block; width: 100%; height: 8px; }
+.chart { display: block; width: 100%; break-inside: avoid; }
+.axis { font-size: 11px; fill: ${colors.mutedText}; }
+.level { font-weight: bold; text-anchor: middle; }
+`;

@@ -1,0 +1,120 @@
+import { CATEGORIES } from '../../catalog/categories';
+import { formatCounts, formatPercent, formatScore } from '../../scoring/result-counts';
+import { formatCount } from '../../text/format-count';
+import type { Breakdown } from '../accuracy-breakdowns';
+import { createAccuracyBar, createErrorBars } from '../bars';
+import { type Chart, CHART_KEY } from '../chart';
+import { formatDateRange } from '../date-range';
+import { describeErrorPatterns, type ErrorPatterns, listErrorNotes } from '../error-patterns';
+import { formatUnassisted } from '../format-conditions';
+import type { CategoryReport, ProgressReport } from '../progress-report';
+import {
+  createProgressParagraph,
+  describePlacementSessions,
+  SNR_CHART_NOTE,
+} from '../progress-text';
+import { renderChart } from './chart-html';
+import { html, type Html } from './html';
+import { PROGRESS_CSS } from './progress-css';
+import { renderBars, renderGoalsTable, renderSessionsTable } from './tables-html';
+
+const METHOD_NOTES = [
+  'Percent correct is correct ÷ (correct + incorrect). Skipped trials are left out, and totals pool trials rather than average sessions.',
+  'Unassisted counts the trials with no highlight and no text on screen; a trial with a replay is not counted as correct.',
+  'A goal’s baseline is its first session that counted, which can be before this period.',
+  'SNR (signal-to-noise ratio) is nominal: it compares the two recordings and is not measured in the room.',
+  'Fennlo is practice and record keeping. These results are not a diagnosis, a norm or an age equivalent.',
+];
+
+/** Returns the self-contained document that is printed as the PDF. */
+export function createProgressHtml(report: ProgressReport, studentLabel: string): string {
+  const { goals, snrChart, errorPatterns } = report;
+  const page = html`<!doctype html>
+    <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <title>Progress report: ${studentLabel}</title>
+        ${{ markup: `<style>${PROGRESS_CSS}</style>` }}
+      </head>
+      <body>
+        <header>
+          <p>Fennlo progress report · Following spoken directions</p>
+          <h1>${studentLabel}</h1>
+          <p>${formatDateRange(report.range)}</p>
+        </header>
+        ${renderFigures(report)}
+        ${renderSection('Summary', html`<p>${createProgressParagraph(report, studentLabel)}</p>`)}
+        ${goals.length > 0 && renderSection('Goals', renderGoalsTable(goals))}
+        ${report.categories.map(renderCategory)}
+        ${errorPatterns.missCount > 0 && renderErrorPatterns(errorPatterns)}
+        ${report.breakdowns.map(renderBreakdown)}
+        ${snrChart.points.length > 0 && renderSnrChart(snrChart)}
+        <section class="long">
+          <h2>Sessions</h2>
+          ${renderSessionsTable(report.summaries)}
+        </section>
+        ${renderSection('About these numbers', html`<p class="note">${METHOD_NOTES.join(' ')}</p>`)}
+      </body>
+    </html>`;
+  return page.markup;
+}
+
+function renderSection(title: string, content: Html): Html {
+  return html`<section>
+    <h2>${title}</h2>
+    ${content}
+  </section>`;
+}
+
+function renderFigures(report: ProgressReport): Html {
+  const { totals } = report;
+  return html`<div class="figures">
+    <div class="figure">
+      Percent correct <strong>${formatPercent(totals.counts)}</strong>
+      <p class="note">${formatCounts(totals.counts)}</p>
+    </div>
+    <div class="figure">
+      Without help <strong>${formatPercent(totals.unassistedCounts)}</strong>
+      <p class="note">${formatUnassisted(totals)}</p>
+    </div>
+    <div class="figure">
+      Practice sessions <strong>${totals.sessionCount}</strong>
+      <p class="note">${describePlacementSessions(report)}</p>
+    </div>
+  </div>`;
+}
+
+function renderCategory({ categoryId, totals, chart, levels }: CategoryReport): Html {
+  const sessions = formatCount(totals.sessionCount, 'session');
+  return renderSection(
+    CATEGORIES[categoryId].title,
+    html`<p>${formatScore(totals.counts)} in ${sessions}. ${formatUnassisted(totals)}.</p>
+      ${chart.points.length > 0 && html`<p class="note">${chart.title}. ${CHART_KEY}</p>`}
+      ${renderChart(chart)} ${renderBars(levels.map(createAccuracyBar))}`,
+  );
+}
+
+function renderErrorPatterns(patterns: ErrorPatterns): Html {
+  return renderSection(
+    'Error patterns',
+    html`<p>${describeErrorPatterns(patterns)}</p>
+      ${renderBars(createErrorBars(patterns))}
+      <p class="note">${listErrorNotes(patterns).join(' ')}</p>`,
+  );
+}
+
+function renderBreakdown({ title, note, rows }: Breakdown): Html {
+  return renderSection(
+    title,
+    html`<p class="note">${note}</p>
+      ${renderBars(rows.map(createAccuracyBar))}`,
+  );
+}
+
+function renderSnrChart(chart: Chart): Html {
+  return renderSection(
+    chart.title,
+    html`<p class="note">${SNR_CHART_NOTE} Shapes and numbers match the charts above.</p>
+      ${renderChart(chart)}`,
+  );
+}

@@ -1,0 +1,88 @@
+import dayjs from 'dayjs';
+import Papa from 'papaparse';
+
+import { CATEGORIES } from '../../catalog/categories';
+import { getSnrDb, NOISE_TYPE_LABELS } from '../../noise/noise-level';
+import type { SessionSummary } from '../../progress/session-summary';
+import type { SessionRecord } from '../../records/session';
+import type { Trial } from '../../records/trial';
+import { countResults, getScoredCount, type ResultCounts } from '../../scoring/result-counts';
+import { countUnassistedResults } from '../../scoring/supports';
+import { getLocalDate } from '../date-range';
+import { ERROR_KIND_LABELS, formatAttributes } from '../error-patterns';
+import { PLACEMENT_LABEL } from '../format-conditions';
+import { RESULT_LABELS } from '../format-trial';
+
+type Cell = string | number | null;
+
+/** Without it, Excel reads the file in the system's legacy encoding. */
+const BYTE_ORDER_MARK = '\uFEFF';
+
+/** Papa Parse's default pattern misses a formula that contains a line break. */
+const FORMULA_PATTERN = /^[=+\-@\t\r]/;
+
+const SESSION_COLUMNS: Record<string, (summary: SessionSummary) => Cell> = {
+  Date: ({ startedAt }) => getLocalDate(startedAt),
+  'Start time': ({ startedAt }) => dayjs(startedAt).format('HH:mm:ss'),
+  'Session type': ({ mode }) => (mode === 'placement' ? PLACEMENT_LABEL : 'Practice'),
+  Category: ({ categoryId }) => CATEGORIES[categoryId].title,
+};
+
+const TRIAL_COLUMNS: Record<string, (trial: Trial, session: SessionRecord['session']) => Cell> = {
+  Level: ({ level }) => level,
+  Direction: ({ text }) => text,
+  Tapped: ({ tappedLabels }) => tappedLabels.join('; '),
+  Result: ({ result }) => RESULT_LABELS[result],
+  Score: (trial) => getScoreCell(countResults([trial])),
+  'Unassisted score': (trial) => getScoreCell(countUnassistedResults([trial])),
+  'Error type': ({ errorClassification: error }) => error && ERROR_KIND_LABELS[error.kind],
+  'Differed in': ({ errorClassification: error }) => error && formatAttributes(error.attributes),
+  Concepts: ({ concepts }) => concepts.join('; '),
+  'Scored by': ({ scoredBy }) => scoredBy,
+  'Live voice': (_, { spokenDirections }) => formatBoolean(!spokenDirections),
+  Highlights: ({ highlighted }) => formatBoolean(highlighted),
+  'Text shown': ({ textShown }) => formatBoolean(textShown),
+  Replays: ({ replays }) => replays,
+  'Noise type': ({ noiseLevel }, { noiseType }) =>
+    noiseLevel > 0 ? NOISE_TYPE_LABELS[noiseType] : 'Quiet',
+  'Noise level': ({ noiseLevel }) => noiseLevel,
+  'Nominal SNR (dB)': ({ noiseLevel }) => (noiseLevel > 0 ? getSnrDb(noiseLevel) : null),
+  'Adaptive noise': ({ adaptiveNoise }) => formatBoolean(adaptiveNoise),
+  'Wait before answering (s)': ({ responseDelaySeconds }) => responseDelaySeconds,
+};
+
+const HEADER = ['Student', ...Object.keys(SESSION_COLUMNS), 'Trial', ...Object.keys(TRIAL_COLUMNS)];
+
+const UNREADABLE_CELLS = Object.keys(TRIAL_COLUMNS).map((column) =>
+  column === 'Result' ? 'Trials could not be read' : null,
+);
+
+function formatBoolean(value: boolean): string {
+  return value ? 'Yes' : 'No';
+}
+
+/** 1, 0 or empty, so that a spreadsheet's AVERAGE of the column is the fraction correct. */
+function getScoreCell(counts: ResultCounts): Cell {
+  return getScoredCount(counts) === 0 ? null : counts.correct;
+}
+
+/** Writes one row a trial, and one marked row for each of `summaries` that has no record. */
+export function createTrialsCsv(
+  { summaries, records }: { summaries: SessionSummary[]; records: SessionRecord[] },
+  studentLabel: string,
+): string {
+  const recordsById = new Map(records.map((record) => [record.session.id, record]));
+  const sessionColumns = Object.values(SESSION_COLUMNS);
+  const trialColumns = Object.values(TRIAL_COLUMNS);
+  const rows = summaries.flatMap((summary): Cell[][] => {
+    const sessionCells = [studentLabel, ...sessionColumns.map((getCell) => getCell(summary))];
+    const record = recordsById.get(summary.sessionId);
+    if (!record) return [[...sessionCells, null, ...UNREADABLE_CELLS]];
+    return record.trials.map((trial, index) => [
+      ...sessionCells,
+      index + 1,
+      ...trialColumns.map((getCell) => getCell(trial, record.session)),
+    ]);
+  });
+  return BYTE_ORDER_MARK + Papa.unparse([HEADER, ...rows], { escapeFormulae: FORMULA_PATTERN });
+}

@@ -1,0 +1,65 @@
+import compact from 'lodash/compact';
+import lowerFirst from 'lodash/lowerFirst';
+
+import { CATEGORIES } from '../catalog/categories';
+import { formatScore, getScoredCount } from '../scoring/result-counts';
+import { formatSupports } from '../scoring/supports';
+import { formatCount } from '../text/format-count';
+import { formatDateRange } from './date-range';
+import { listPatternSentences } from './error-patterns';
+import { formatNumberRange, formatUnassisted } from './format-conditions';
+import { formatGoal, formatGoalResult, formatGoalStatus } from './format-goal';
+import type { CategoryReport, GoalReport, ProgressReport } from './progress-report';
+
+export const SNR_CHART_NOTE =
+  'Where adaptive noise ended in each session. Lower is harder: at 0 dB the noise is as loud as the speech.';
+
+/** Returns a factual paragraph for an IEP. It states counts and draws no conclusion. */
+export function createProgressParagraph(report: ProgressReport, studentLabel: string): string {
+  const { range, totals } = report;
+  const period = `${range.startDate === range.endDate ? 'On' : 'From'} ${formatDateRange(range)}`;
+  const sessions = formatCount(totals.sessionCount, 'practice session');
+  const resultSentences =
+    getScoredCount(totals.counts) === 0
+      ? [`${period}, ${studentLabel} had ${sessions} and no scored trials.`]
+      : [
+          `${period}, ${studentLabel} followed spoken directions with ${formatScore(totals.counts)} accuracy in ${sessions}.`,
+          totals.supports.length > 0 &&
+            `Supports used: ${formatSupports(totals.supports).toLowerCase()}.`,
+          `${formatUnassisted(totals)}.`,
+          ...report.categories.map(describeCategory),
+          ...listPatternSentences(report.errorPatterns),
+        ];
+  return compact([
+    ...resultSentences,
+    ...report.goals.map(describeGoal),
+    describeUnreadableSessions(report),
+  ]).join(' ');
+}
+
+function describeCategory({ categoryId, levels, totals }: CategoryReport): string {
+  const levelRange = formatNumberRange(levels[0].level, levels[levels.length - 1].level);
+  const noun = levels.length === 1 ? 'level' : 'levels';
+  return `${CATEGORIES[categoryId].title} ${noun} ${levelRange}: ${formatScore(totals.counts)}.`;
+}
+
+function describeGoal({ goal, progress }: GoalReport): string {
+  const { baseline, current } = progress;
+  const facts = compact([
+    lowerFirst(formatGoalStatus(goal, progress)),
+    baseline && `baseline ${formatGoalResult(baseline)}`,
+    current && current !== baseline && `current ${formatGoalResult(current)}`,
+  ]);
+  return `Goal (${formatGoal(goal)}) ${facts.join('; ')}.`;
+}
+
+export function describeUnreadableSessions({ unreadableSummaries }: ProgressReport): string | null {
+  if (unreadableSummaries.length === 0) return null;
+  const sessions = formatCount(unreadableSummaries.length, 'session');
+  return `The trials of ${sessions} could not be read. Saved scores still count in totals, charts and goals, but those trials are missing from concepts, noise, error patterns and the CSV.`;
+}
+
+export function describePlacementSessions({ placementCount }: ProgressReport): string | null {
+  if (placementCount === 0) return null;
+  return `${formatCount(placementCount, 'starting point')} from “Find my level” not counted.`;
+}
