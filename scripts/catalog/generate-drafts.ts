@@ -18,16 +18,22 @@ const MAX_ATTEMPT_COUNT = 5000;
 type Candidate = Pick<Variant, 'answerPattern'> & {
   draft: Draft;
   words: string[];
-  /** The targets' indexes in the layout, which identify screen positions within a level. */
-  positions: number[];
+  /** Identifies the screen positions of the whole answer. */
   answerKey: string;
+  /** Identify each target's screen position and, where order matters, that of the first tap. */
+  positionKeys: string[];
 };
 
 function createCandidate(draft: Draft, { answerPattern }: Variant): Candidate {
   const pictures = draft.layout.placements.map(({ picture }) => picture);
-  const positions = draft.targets.map((target) => pictures.indexOf(target));
-  const answerKey = (draft.orderMatters ? positions : sortBy(positions)).join();
-  return { draft, answerPattern, words: listWords(draft.text), positions, answerKey };
+  const indexes = draft.targets.map((target) => String(pictures.indexOf(target)));
+  return {
+    draft,
+    answerPattern,
+    words: listWords(draft.text),
+    answerKey: (draft.orderMatters ? indexes : sortBy(indexes)).join(),
+    positionKeys: draft.orderMatters ? [...indexes, `first:${indexes[0]}`] : indexes,
+  };
 }
 
 /** Returns up to CANDIDATE_COUNT drafts that have a new sentence and no confusable words. */
@@ -46,12 +52,12 @@ function sampleCandidates(random: Random, variant: Variant, selected: Candidate[
 /** Prefers the least used answer, then the least used positions, then the least used words. */
 function findLeastUsed(candidates: Candidate[], selected: Candidate[]): Candidate | undefined {
   const answerCounts = countBy(selected, 'answerKey');
-  const positionCounts = countBy(selected.flatMap(({ positions }) => positions));
+  const positionCounts = countBy(selected.flatMap(({ positionKeys }) => positionKeys));
   const wordCounts = countBy(selected.flatMap(({ words }) => words));
   return sortBy(
     candidates,
     ({ answerKey }) => answerCounts[answerKey] ?? 0,
-    ({ positions }) => sumBy(positions, (position) => positionCounts[position] ?? 0),
+    ({ positionKeys }) => sumBy(positionKeys, (key) => positionCounts[key] ?? 0),
     ({ words }) => sumBy(words, (word) => wordCounts[word] ?? 0),
   ).at(0);
 }

@@ -66,13 +66,11 @@ export const createNegatedActionCondition: ConditionBuilder = (random, isTrue) =
 
 export const createHouseCondition: ConditionBuilder = (random, isTrue) => {
   const relations = random.shuffle<Picture['spatialRelation']>(['inside', 'outside']);
-  const pictures = random
-    .pickset([...ACTION_ANIMALS], 2)
-    .map((noun, index): Picture => ({
-      noun,
-      spatialRelation: relations[index],
-      referenceNoun: 'house',
-    }));
+  const pictures = random.pickset([...ACTION_ANIMALS], 2).map((noun, index): Picture => ({
+    noun,
+    spatialRelation: relations[index],
+    referenceNoun: 'house',
+  }));
   return createAttributeCondition(pictures, 'spatialRelation', isTrue);
 };
 

@@ -1,0 +1,52 @@
+import intersection from 'lodash/intersection';
+import isEqual from 'lodash/isEqual';
+import uniq from 'lodash/uniq';
+
+import { getScene } from '@/data/catalog';
+import type { Exercise } from '@/lib/domain/catalog/exercise';
+import { EXERCISES, LEVELS, listViolations, splitWords } from '@/test/support/catalog-levels';
+import { PASSING_SCORE } from '@/test/support/guessing';
+import { showsNoun } from '@/test/support/solver/descriptions';
+import { isCorrectAnswer } from '@/test/support/solver/solve-direction';
+
+/** Returns the levels with a block that `chooseTaps` passes, given only each cue's item ids. */
+function listPassedLevels(chooseTaps: (highlights: string[][]) => string[]) {
+  const isCorrect = (exercise: Exercise) => {
+    const taps = chooseTaps(exercise.highlightCues.map(({ itemIds }) => itemIds));
+    return isCorrectAnswer(exercise.text, getScene(exercise), taps);
+  };
+  return LEVELS.filter(({ blocks }) =>
+    blocks.some((block) => block.filter(isCorrect).length >= PASSING_SCORE),
+  ).map(({ name }) => name);
+}
+
+it('gives every exercise a cue', () => {
+  expect(listViolations(EXERCISES, ({ highlightCues }) => highlightCues.length > 0)).toEqual([]);
+});
+
+it('highlights, on each spoken noun and on no other word, every item that shows the noun', () => {
+  const violations = listViolations(EXERCISES, (exercise) => {
+    const { items } = getScene(exercise);
+    const expectedCues = splitWords(exercise.text).flatMap((word, wordIndex) => {
+      const itemIds = items.filter((item) => showsNoun(item, word)).map(({ id }) => id);
+      return itemIds.length > 0 ? [{ wordIndex, itemIds }] : [];
+    });
+    return isEqual(exercise.highlightCues, expectedCues);
+  });
+
+  expect(violations).toEqual([]);
+});
+
+it('passes only B1, B2, B6, B10 and Q1 for copying the highlights', () => {
+  expect(listPassedLevels((highlights) => uniq(highlights.flat()))).toEqual([
+    'B1',
+    'B2',
+    'B6',
+    'B10',
+    'Q1',
+  ]);
+});
+
+it('passes only the single-noun levels for tapping the items that every cue highlights', () => {
+  expect(listPassedLevels((highlights) => intersection(...highlights))).toEqual(['B1', 'B2', 'Q1']);
+});
