@@ -1,11 +1,11 @@
 import { type ReactElement, useRef } from 'react';
-import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, type ScrollViewInstance, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { commonStyles } from '@/components/common/common-styles';
 import { Dialog } from '@/components/common/Dialog';
 import { MIN_TOUCH_SIZE } from '@/constants/spacing';
-import { getLevelExercises, getLevels } from '@/data/catalog';
+import { getLevels } from '@/data/catalog';
 import { CATEGORIES, type CategoryId } from '@/lib/domain/catalog/categories';
 import type { PassedLevel } from '@/lib/domain/records/progress';
 
@@ -28,7 +28,7 @@ export function LevelPickerDialog({
   onSelectPlacement,
   onCancel,
 }: Props): ReactElement {
-  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
 
   function scrollToOption({ nativeEvent }: LayoutChangeEvent): void {
     // Part of the previous option stays visible, to show that the list scrolls both ways.
@@ -55,12 +55,12 @@ export function LevelPickerDialog({
     >
       <ScrollView ref={scrollViewRef}>
         <View role="radiogroup" aria-label="Level" style={commonStyles.field}>
-          {getLevels(categoryId).map(({ level, title }) => (
+          {getLevels(categoryId).map(({ level, title, example }) => (
             <LevelOption
               key={level}
               level={level}
               title={title}
-              example={getLevelExercises(categoryId, level)[0].text}
+              example={example}
               pass={passedLevels.find(
                 (pass) => pass.categoryId === categoryId && pass.level === level,
               )}
