@@ -1,0 +1,41 @@
+import { expect, type Page } from '@playwright/test';
+
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export async function openTab(page: Page, name: string) {
+  await page.getByRole('tab', { name }).click();
+}
+
+export async function addStudent(page: Page, name: string) {
+  await getButton(page, 'Add student').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill(name);
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('checkbox', { name, exact: true })).toBeVisible();
+}
+
+/** Opens the app on a new device and adds a student for each of `names`. */
+export async function openAppWithStudents(page: Page, names: string[]) {
+  await page.goto('/');
+  for (const name of names) await addStudent(page, name);
+}
+
+export async function openSetup(page: Page, names: string[]) {
+  for (const name of names) await page.getByRole('checkbox', { name, exact: true }).click();
+  await getButton(page, 'Start').click();
+}
+
+/** Chooses a level in Session Setup for the student at `studentIndex`. */
+export async function selectLevel(
+  page: Page,
+  categoryTitle: string,
+  level: number,
+  studentIndex = 0,
+) {
+  await page.getByRole('radio', { name: categoryTitle }).nth(studentIndex).click();
+  await getButton(page, /^Level \d+$/)
+    .nth(studentIndex)
+    .click();
+  await page.getByRole('radio', { name: `Level ${level},` }).click();
+}

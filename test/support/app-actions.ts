@@ -1,0 +1,41 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { advanceTime } from './render-app';
+
+/** Presses the control with `role` and `name`, and lets what it starts settle. */
+export async function pressControl(user, role: string, name: string | RegExp) {
+  await user.press(await screen.findByRole(role, { name }));
+  await advanceTime();
+}
+
+export function pressButton(user, name: string | RegExp) {
+  return pressControl(user, 'button', name);
+}
+
+export function openTab(user, name: string) {
+  return pressControl(user, 'tab', name);
+}
+
+export async function moveSlider(label: string, value: number) {
+  await fireEvent(screen.getByLabelText(label), 'valueChange', value);
+  await advanceTime();
+}
+
+export async function openSetup(user, names: string[]) {
+  for (const name of names) await pressControl(user, 'checkbox', name);
+  await pressButton(user, 'Start');
+}
+
+/** Chooses a level in Session Setup, which must show one student. */
+export async function selectLevel(user, categoryTitle: string, level: number) {
+  await pressControl(user, 'radio', categoryTitle);
+  await pressButton(user, /^Level \d+$/);
+  await pressControl(user, 'radio', new RegExp(`^Level ${level},`));
+}
+
+/** Goes from Students to the Session screen. `configure` runs while Session Setup is open. */
+export async function startSessionFor(user, names: string[], configure = async () => {}) {
+  await openSetup(user, names);
+  await configure();
+  await pressButton(user, 'Start session');
+}
