@@ -5,9 +5,10 @@ export type FileStore = {
   /** Creates missing parent directories and replaces an existing file. Text is written as UTF-8. */
   writeFile(location: FileLocation, content: string | Uint8Array): Promise<void>;
   appendText(location: FileLocation, text: string): Promise<void>;
+  hasFile(location: FileLocation): Promise<boolean>;
   /** Returns lowercase hexadecimal. */
   computeSha256(location: FileLocation): Promise<string>;
-  /** Replaces an existing file at `destination`. */
+  /** Creates missing parent directories and replaces an existing file at `destination`. */
   moveFile(source: FileLocation, destination: FileLocation): Promise<void>;
   /** Does nothing when the file is absent. */
   deleteFile(location: FileLocation): Promise<void>;

@@ -39,6 +39,9 @@ export function createFakeFileStore() {
     async appendText(location, text) {
       await fileStore.writeFile(location, Buffer.concat([readFile(location), Buffer.from(text)]));
     },
+    async hasFile(location) {
+      return files.has(getFullPath(location));
+    },
     async computeSha256(location) {
       return createHash('sha256').update(readFile(location)).digest('hex');
     },

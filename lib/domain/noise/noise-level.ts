@@ -10,8 +10,14 @@ export const NOISE_TYPE_LABELS: Record<NoiseType, string> = {
   traffic: 'Traffic',
 };
 
+const NOISE_AUDIO_KEY_PREFIX = 'noise-';
+
 export function getNoiseAudioKey(noiseType: NoiseType): string {
-  return `noise-${noiseType}`;
+  return `${NOISE_AUDIO_KEY_PREFIX}${noiseType}`;
+}
+
+export function isNoiseAudioKey(audioKey: string): boolean {
+  return audioKey.startsWith(NOISE_AUDIO_KEY_PREFIX);
 }
 
 export function getNoiseGain(noiseLevel: number): number {

@@ -1,0 +1,40 @@
+import { type AudioMode, type AudioSource, setAudioModeAsync } from 'expo-audio';
+
+import type { AudioPlayer } from '../audio-player';
+import type { FileLocation, FileStore } from '../file-store';
+import { startPlayback } from './playback';
+
+/** iOS resets each field that is omitted, and its default for `playsInSilentMode` is false. */
+const AUDIO_MODE: AudioMode = {
+  playsInSilentMode: true,
+  // Releasing the last player gives up audio focus. Under 'doNotMix', another app's music would then
+  // resume between two directions.
+  interruptionMode: 'doNotMixPersistent',
+  allowsRecording: false,
+  shouldPlayInBackground: false,
+  shouldRouteThroughEarpiece: false,
+};
+
+const MAX_SOUND_EFFECT_DURATION_MS = 5000;
+
+export function createDeviceAudioPlayer(fileStore: FileStore): AudioPlayer {
+  void setAudioModeAsync(AUDIO_MODE);
+
+  async function resolveSource(location: FileLocation): Promise<AudioSource> {
+    return { uri: await fileStore.getUri(location) };
+  }
+
+  return {
+    playSpeech: ({ location, durationMs, onStart, onEnd }) =>
+      startPlayback({ source: resolveSource(location), durationMs, onStart, onEnd }),
+    playNoise: ({ location, gain, onEnd }) =>
+      startPlayback({
+        source: resolveSource(location),
+        durationMs: null,
+        gain,
+        onEnd: (outcome) => onEnd(outcome === 'failed' ? 'failed' : 'interrupted'),
+      }),
+    playSoundEffect: (assetId) =>
+      startPlayback({ source: Promise.resolve(assetId), durationMs: MAX_SOUND_EFFECT_DURATION_MS }),
+  };
+}

@@ -1,0 +1,46 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
+
+import type { FileLocation, FileStore } from '../file-store';
+
+export function getFile({ directory, path }: FileLocation): File {
+  return new File(Paths[directory], path);
+}
+
+function getDirectory({ directory, path }: FileLocation): Directory {
+  return new Directory(Paths[directory], path);
+}
+
+function createParentDirectory(file: File): void {
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+}
+
+export function deleteIfPresent(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+export async function moveToLocation(file: File, destination: FileLocation): Promise<void> {
+  const destinationFile = getFile(destination);
+  createParentDirectory(destinationFile);
+  await file.move(destinationFile, { overwrite: true });
+}
+
+export const fileStore: FileStore = {
+  async writeFile(location, content) {
+    const file = getFile(location);
+    createParentDirectory(file);
+    await file.write(content);
+  },
+  appendText: async (location, text) => getFile(location).write(text, { append: true }),
+  hasFile: async (location) => getFile(location).exists,
+  computeSha256: async (location) => getFile(location).digest('SHA-256'),
+  moveFile: async (source, destination) => moveToLocation(getFile(source), destination),
+  deleteFile: async (location) => deleteIfPresent(getFile(location)),
+  deleteDirectory: async (location) => deleteIfPresent(getDirectory(location)),
+  async listFileNames(location) {
+    const directory = getDirectory(location);
+    // `Directory.list()` blocks the JavaScript thread while it creates a native object for each file.
+    return directory.exists ? readDirectoryAsync(directory.uri) : [];
+  },
+  getUri: async (location) => getFile(location).uri,
+};

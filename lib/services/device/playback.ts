@@ -1,0 +1,101 @@
+import { type AudioSource, type AudioStatus, createAudioPlayer } from 'expo-audio';
+
+import type { NoisePlayback, PlaybackOutcome } from '../audio-player';
+
+export const START_TIMEOUT_MS = 5000;
+export const FINISH_TIMEOUT_MARGIN_MS = 2000;
+
+/** The default of 500 ms would report the start of speech after its first words. */
+const CLIP_UPDATE_INTERVAL_MS = 50;
+const LOOP_UPDATE_INTERVAL_MS = 500;
+
+/** iOS can report the pause at the end of a clip before it reports `didJustFinish`. */
+const END_TOLERANCE_SECONDS = 0.1;
+
+type PlaybackOptions = {
+  source: Promise<AudioSource>;
+  /** Null repeats the source until the playback is stopped. */
+  durationMs: number | null;
+  gain?: number;
+  onStart?: (positionMs: number) => void;
+  onEnd?: (outcome: PlaybackOutcome) => void;
+};
+
+/**
+ * Plays `source` on its own player, which is released as soon as it stops for any reason. The system
+ * would resume a merely paused player in the middle of a sentence.
+ */
+export function startPlayback(options: PlaybackOptions): NoisePlayback {
+  const { source, durationMs, onStart, onEnd } = options;
+  const isLoop = durationMs === null;
+  let gain = options.gain ?? 1;
+  let phase: 'loading' | 'loaded' | 'playing' | 'released' = 'loading';
+
+  // An error is reported only once, so the source is loaded after the listener is added.
+  const player = createAudioPlayer(null, {
+    updateInterval: isLoop ? LOOP_UPDATE_INTERVAL_MS : CLIP_UPDATE_INTERVAL_MS,
+    keepAudioSessionActive: true,
+  });
+  const subscription = player.addListener('playbackStatusUpdate', handleStatus);
+  // When Android refuses audio focus, as in a call, the source loads and `play()` does nothing.
+  let timer = setTimeout(
+    () => endPlayback(phase === 'loaded' ? 'interrupted' : 'failed'),
+    START_TIMEOUT_MS,
+  );
+
+  function playSource(resolvedSource: AudioSource): void {
+    if (phase === 'released') return;
+    player.replace(resolvedSource);
+    player.loop = isLoop;
+    player.volume = gain;
+    player.play();
+  }
+
+  function handleStatus(status: AudioStatus): void {
+    if (status.error) endPlayback('failed');
+    else if (status.didJustFinish) endPlayback('finished');
+    else if (phase === 'playing') detectPause(status);
+    else if (status.playing && status.currentTime > 0) handleStart(status.currentTime * 1000);
+    else if (status.isLoaded) phase = 'loaded';
+  }
+
+  function handleStart(positionMs: number): void {
+    phase = 'playing';
+    clearTimeout(timer);
+    if (!isLoop) {
+      timer = setTimeout(() => endPlayback('interrupted'), durationMs + FINISH_TIMEOUT_MARGIN_MS);
+    }
+    onStart?.(positionMs);
+  }
+
+  function detectPause(status: AudioStatus): void {
+    // `playing` is also false while a player buffers or a loop wraps around.
+    if (status.playing || !player.paused) return;
+    const isAtEnd = status.duration - status.currentTime < END_TOLERANCE_SECONDS;
+    endPlayback(isAtEnd ? 'finished' : 'interrupted');
+  }
+
+  function endPlayback(outcome: PlaybackOutcome): void {
+    if (phase === 'released') return;
+    releasePlayer();
+    onEnd?.(outcome);
+  }
+
+  function releasePlayer(): void {
+    if (phase === 'released') return;
+    phase = 'released';
+    clearTimeout(timer);
+    subscription.remove();
+    // Android releases a player asynchronously, so it is silenced first.
+    player.pause();
+    player.release();
+  }
+
+  function setGain(nextGain: number): void {
+    gain = nextGain;
+    if (phase !== 'released') player.volume = gain;
+  }
+
+  source.then(playSource).catch(() => endPlayback('failed'));
+  return { stop: releasePlayer, setGain };
+}
