@@ -13,7 +13,7 @@ import { createRecordStorage, type RecordStorage } from '@/lib/storage/record-st
 import { contentSlice } from './content/content-slice';
 import { sessionSlice } from './session/session-slice';
 import { settingsSlice } from './settings/settings-slice';
-import { storageSlice } from './storage/storage-slice';
+import { faultsChanged, storageSlice } from './storage/storage-slice';
 import { studentsSlice } from './students/students-slice';
 
 const rootReducer = combineSlices(
@@ -31,8 +31,11 @@ export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkExtra,
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 export function createAppStore(services: Services): AppStore {
-  const extraArgument = { ...services, storage: createRecordStorage(services.keyValueStore) };
-  return configureStore({
+  const storage = createRecordStorage(services.keyValueStore, (faults) => {
+    store.dispatch(faultsChanged(faults));
+  });
+  const extraArgument = { ...services, storage };
+  const store: AppStore = configureStore({
     reducer: rootReducer,
     middleware: (getDefaultMiddleware) =>
       // The two development checks walk the whole state on each action, which delays a tap's outline.
@@ -42,4 +45,5 @@ export function createAppStore(services: Services): AppStore {
         serializableCheck: false,
       }),
   });
+  return store;
 }

@@ -1,0 +1,24 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { commonStyles } from '@/components/common/common-styles';
+import { MessageView } from '@/components/common/MessageView';
+import { colors } from '@/constants/colors';
+
+type Props = Omit<ComponentProps<typeof MessageView>, 'pose'>;
+
+/** A screen for a failure that leaves no navigator to show it in. */
+export function FullScreenMessage(props: Props): ReactElement {
+  return (
+    <SafeAreaView style={styles.screen}>
+      <ScrollView contentContainerStyle={commonStyles.scrollContent}>
+        <MessageView pose="encouraging" {...props} />
+      </ScrollView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+});

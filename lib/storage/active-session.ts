@@ -1,0 +1,80 @@
+import type { ActiveSession, SessionRecord, TrialsByStudentId } from '@/lib/domain/records/session';
+import type { Trial } from '@/lib/domain/records/trial';
+
+import { deleteSessionRecord, upsertSessionRecord } from './session-records';
+import {
+  ACTIVE_SESSION_KEY,
+  getActiveTrialsKey,
+  listStudentIds,
+  parseKeyName,
+} from './storage-keys';
+import { isStudentStored } from './student-records';
+import { readValueOrThrow, type ValueStore } from './value-store';
+
+export type StoredActiveSession = {
+  activeSession: ActiveSession;
+  trialsByStudentId: TrialsByStudentId;
+};
+
+export async function readActiveSession(store: ValueStore): Promise<StoredActiveSession | null> {
+  const activeSession = await readValueOrThrow(store, ACTIVE_SESSION_KEY);
+  if (!activeSession) return null;
+  const { id: sessionId, studentIds } = activeSession.session;
+  const trialsByStudentId: TrialsByStudentId = {};
+  for (const studentId of studentIds) {
+    const trials = (await readValueOrThrow(store, getActiveTrialsKey(studentId))) ?? [];
+    trialsByStudentId[studentId] = trials.filter((trial) => trial.sessionId === sessionId);
+  }
+  return { activeSession, trialsByStudentId };
+}
+
+/** Replaces an unreadable unfinished session, whose blocked keys would drop this session's trials. */
+export async function writeActiveSession(
+  store: ValueStore,
+  activeSession: ActiveSession,
+): Promise<void> {
+  for (const keyName of store.listUnreadableKeyNames()) {
+    const { kind } = parseKeyName(keyName);
+    if (kind === 'active-session' || kind === 'active-trials') await store.removeValue(keyName);
+  }
+  await store.writeValue(ACTIVE_SESSION_KEY, activeSession);
+}
+
+export function writeActiveTrials(
+  store: ValueStore,
+  studentId: string,
+  trials: Trial[],
+): Promise<void> {
+  return store.writeValue(getActiveTrialsKey(studentId), trials);
+}
+
+/** The session goes first, so that a kill never leaves a session that has lost some of its trials. */
+export async function removeActiveKeys(store: ValueStore): Promise<void> {
+  const studentIds = listStudentIds(await store.listKeyNames(), 'active-trials');
+  await store.removeValue(ACTIVE_SESSION_KEY.name);
+  for (const studentId of studentIds) await store.removeValue(getActiveTrialsKey(studentId).name);
+}
+
+/** Skips a deleted student's record. The active keys stay until every other record is written. */
+export async function saveSessionRecords(
+  store: ValueStore,
+  records: SessionRecord[],
+): Promise<void> {
+  for (const record of records) {
+    if (await isStudentStored(store, record.plan.studentId)) {
+      await upsertSessionRecord(store, record);
+    }
+  }
+  await removeActiveKeys(store);
+}
+
+/** Discards the session, with any record of it that an interrupted save left in a history. */
+export async function removeActiveSession(store: ValueStore): Promise<void> {
+  const { value: activeSession } = await store.peekValue(ACTIVE_SESSION_KEY);
+  if (activeSession) {
+    for (const studentId of listStudentIds(await store.listKeyNames(), 'active-trials')) {
+      await deleteSessionRecord(store, studentId, activeSession.session.id);
+    }
+  }
+  await removeActiveKeys(store);
+}

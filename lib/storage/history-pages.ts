@@ -1,0 +1,71 @@
+import type { SessionRecord } from '@/lib/domain/records/session';
+
+import { sessionRecordSchema } from './record-schemas';
+import { getHistoryKey, listPageIndexes } from './storage-keys';
+import { isUnreadable, type ValueStore } from './value-store';
+
+/** In UTF-16 code units: about 500 trials, and at most 900 KB as UTF-8. */
+const MAX_PAGE_LENGTH = 300_000;
+
+export type HistoryPage = {
+  pageIndex: number;
+  records: SessionRecord[];
+  /** True when the stored page holds, or may hold, records that are missing from `records`. */
+  isDamaged: boolean;
+};
+
+function listValidRecords(json: unknown): SessionRecord[] {
+  if (!Array.isArray(json)) return [];
+  return json.flatMap((entry) => sessionRecordSchema.safeParse(entry).data ?? []);
+}
+
+export async function readHistoryPage(
+  store: ValueStore,
+  studentId: string,
+  pageIndex: number,
+): Promise<HistoryPage> {
+  const result = await store.readValue(getHistoryKey(studentId, pageIndex));
+  const records = result.status === 'invalid' ? listValidRecords(result.json) : result.value;
+  return { pageIndex, records: records ?? [], isDamaged: isUnreadable(result) };
+}
+
+export async function listHistoryPageIndexes(
+  store: ValueStore,
+  studentId: string,
+): Promise<number[]> {
+  return listPageIndexes(await store.listKeyNames(), 'history', studentId);
+}
+
+/** Returns the pages that change when `records` follow `lastPage`. A damaged page is not extended. */
+function paginateRecords(lastPage: HistoryPage, records: SessionRecord[]): HistoryPage[] {
+  const changedPages = new Set<HistoryPage>();
+  let page = { ...lastPage, records: [...lastPage.records] };
+  let pageLength = JSON.stringify(page.records).length;
+  for (const record of records) {
+    const recordLength = JSON.stringify([record]).length;
+    const isFull = page.records.length > 0 && pageLength + recordLength > MAX_PAGE_LENGTH;
+    if (isFull || page.isDamaged) {
+      page = { pageIndex: page.pageIndex + 1, records: [], isDamaged: false };
+      pageLength = 0;
+    }
+    page.records.push(record);
+    pageLength += recordLength;
+    changedPages.add(page);
+  }
+  return [...changedPages];
+}
+
+/** Returns the pages that it wrote. */
+export async function appendToHistory(
+  store: ValueStore,
+  studentId: string,
+  records: SessionRecord[],
+): Promise<HistoryPage[]> {
+  const pageIndexes = await listHistoryPageIndexes(store, studentId);
+  const lastPage = await readHistoryPage(store, studentId, pageIndexes.at(-1) ?? 0);
+  const pages = paginateRecords(lastPage, records);
+  for (const page of pages) {
+    await store.writeValue(getHistoryKey(studentId, page.pageIndex), page.records);
+  }
+  return pages;
+}

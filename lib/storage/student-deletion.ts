@@ -1,0 +1,53 @@
+import omit from 'lodash/omit';
+import uniqBy from 'lodash/uniqBy';
+import without from 'lodash/without';
+
+import type { ActiveSession } from '@/lib/domain/records/session';
+
+import { removeActiveKeys } from './active-session';
+import { readSettings, updateSettings } from './settings-record';
+import { ACTIVE_SESSION_KEY, getPendingDeletionKey, parseKeyName } from './storage-keys';
+import type { ValueStore } from './value-store';
+
+/** Drops a group that is left with one student, or with the same students as a newer group. */
+export function omitStudentFromGroups(groups: string[][], studentId: string): string[][] {
+  const remainingGroups = groups
+    .map((group) => without(group, studentId))
+    .filter((group) => group.length > 1);
+  return uniqBy(remainingGroups, (group) => [...group].sort().join());
+}
+
+function omitStudentFromSession(activeSession: ActiveSession, studentId: string): ActiveSession {
+  const { session, plans, removedStudentIds, rewardCounts } = activeSession;
+  return {
+    session: { ...session, studentIds: without(session.studentIds, studentId) },
+    plans: plans.filter((plan) => plan.studentId !== studentId),
+    removedStudentIds: without(removedStudentIds, studentId),
+    rewardCounts: omit(rewardCounts, studentId),
+  };
+}
+
+async function deleteFromActiveSession(store: ValueStore, studentId: string): Promise<void> {
+  const { value: activeSession } = await store.readValue(ACTIVE_SESSION_KEY);
+  if (!activeSession?.session.studentIds.includes(studentId)) return;
+  if (activeSession.session.studentIds.length === 1) await removeActiveKeys(store);
+  else await store.writeValue(ACTIVE_SESSION_KEY, omitStudentFromSession(activeSession, studentId));
+}
+
+async function deleteFromRecentGroups(store: ValueStore, studentId: string): Promise<void> {
+  const { recentGroups } = await readSettings(store);
+  await updateSettings(store, { recentGroups: omitStudentFromGroups(recentGroups, studentId) });
+}
+
+/** Idempotent. A launch that finds the pending-deletion key calls it again. */
+export async function deleteStudent(store: ValueStore, studentId: string): Promise<void> {
+  const markerKey = getPendingDeletionKey(studentId);
+  const keyNames = (await store.listKeyNames()).filter(
+    (name) => parseKeyName(name).studentId === studentId && name !== markerKey.name,
+  );
+  await store.writeValue(markerKey, true);
+  for (const keyName of keyNames) await store.removeValue(keyName);
+  await deleteFromActiveSession(store, studentId);
+  await deleteFromRecentGroups(store, studentId);
+  await store.removeValue(markerKey.name);
+}
