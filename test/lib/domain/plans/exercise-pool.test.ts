@@ -1,0 +1,61 @@
+import Chance from 'chance';
+import * as fc from 'fast-check';
+import chunk from 'lodash/chunk';
+import times from 'lodash/times';
+import uniq from 'lodash/uniq';
+
+import { markExerciseUsed, selectExerciseIds } from '@/lib/domain/plans/exercise-pool';
+
+const poolIds = times(30, (index) => `exercise-${index}`);
+
+function createRandom() {
+  const chance = new Chance(1);
+  return () => chance.random();
+}
+
+/** Plans 50 trials for each session, plays `playedCounts[index]` of them, and returns all played ids. */
+function playSessions(playedCounts, random) {
+  let usedIds = [];
+  return playedCounts.flatMap((playedCount) => {
+    const playedIds = selectExerciseIds({ poolIds, usedIds, trialCount: 50, random }).slice(
+      0,
+      playedCount,
+    );
+    for (const id of playedIds) usedIds = markExerciseUsed(usedIds, id, poolIds);
+    return playedIds;
+  });
+}
+
+test('continues in catalog order when Randomize is off', () => {
+  const usedIds = poolIds.slice(0, 4);
+
+  expect(selectExerciseIds({ poolIds, usedIds, trialCount: 5, random: null })).toEqual(
+    poolIds.slice(4, 9),
+  );
+});
+
+test('shuffles within a block of ten', () => {
+  const exerciseIds = selectExerciseIds({
+    poolIds,
+    usedIds: [],
+    trialCount: 10,
+    random: createRandom(),
+  });
+
+  expect(exerciseIds).not.toEqual(poolIds.slice(0, 10));
+  expect(new Set(exerciseIds)).toEqual(new Set(poolIds.slice(0, 10)));
+});
+
+test('repeats no exercise until the pool is used up, across sessions', () => {
+  const playedCounts = fc.array(fc.integer({ min: 1, max: 50 }), { minLength: 1, maxLength: 8 });
+  const property = fc.property(playedCounts, fc.boolean(), (counts, isRandomized) => {
+    const playedIds = playSessions(counts, isRandomized ? createRandom() : null);
+    for (const pass of chunk(playedIds, poolIds.length)) expect(uniq(pass)).toEqual(pass);
+  });
+
+  fc.assert(property, { seed: 1 });
+});
+
+test("keeps another level's used ids when a pool is used up", () => {
+  expect(markExerciseUsed(['other', 'a'], 'b', ['a', 'b'])).toEqual(['other']);
+});
