@@ -13,7 +13,9 @@ export type Placement = {
 
 export type Layout = { placements: Placement[]; decorations: SceneDecoration[] };
 
-/** `text` is lowercase without a final period. `targets` are pictures of the layout, by identity. */
+/**
+ * `text` is lowercase without a final period. `targets` are pictures of the layout, by identity.
+ */
 export type Command = { text: string; targets: Picture[] };
 
 /** An exercise and its scene, before ids, labels, concepts and highlight cues are derived. */

@@ -1,5 +1,5 @@
 // All lengths are fractions of the scene. An item needs w >= 0.321 and h >= 0.211 to be 120 dp
-// square on a 390x844 phone, and a full-width row needs h >= 0.16 to be 48 dp tall on a 360x640 one.
+// square at 390x844, and a full-width row needs h >= 0.16 to be 48 dp tall at 360x640.
 import chunk from 'lodash/chunk';
 import floor from 'lodash/floor';
 

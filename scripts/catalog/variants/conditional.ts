@@ -82,7 +82,10 @@ export function createConditionalVariants(options: ConditionalOptions): Variant[
   return [createBranchVariant(options, 0), createBranchVariant(options, 1)];
 }
 
-/** Crosses two conditionals with both branches. A block has five of each conditional and of each branch. */
+/**
+ * Crosses two conditionals with both branches. A block has five of each conditional and of each
+ * branch.
+ */
 export function mixConditionalVariants(
   first: ConditionalOptions,
   overrides: Partial<ConditionalOptions>,

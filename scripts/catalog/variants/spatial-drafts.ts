@@ -39,7 +39,10 @@ const NAMED_COLOR_INDEXES = {
   ],
 };
 
-/** Returns `groupCount` shuffled copies of one picture set, and a target in the copy at `targetGroupIndex`. */
+/**
+ * Returns `groupCount` shuffled copies of one picture set, and a target in the copy at
+ * `targetGroupIndex`.
+ */
 function repeatPictureSet(
   random: Random,
   pickPictures: PictureSetBuilder,

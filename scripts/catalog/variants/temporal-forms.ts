@@ -57,7 +57,10 @@ export const TAGGED_STEP_FORMS = STEP_PERMUTATIONS.map((stepIndexes) =>
   }),
 );
 
-/** Ways to add a third step to a two-step form. This order keeps each mention order at three in ten or fewer. */
+/**
+ * Ways to add a third step to a two-step form. This order keeps each mention order at three in ten
+ * or fewer.
+ */
 const THIRD_STEP_FORMATTERS: ((pair: CommandForm, phrases: string[]) => string)[] = [
   (pair, [first, second, last]) => `${pair.formatText([first, second])}. touch ${last} last`,
   (pair, [first, second, last]) => `${pair.formatText([second, last])}. touch ${first} first`,

@@ -25,7 +25,10 @@ const CONTRASTING_WORDS: (readonly string[])[] = [
   ['left', 'right'],
 ];
 
-/** Every word but those that describe no target: "plate", "on" a side, "the red one", "touch it first". */
+/**
+ * Every word but those that describe no target: "plate", "on" a side, "the red one", "touch it
+ * first".
+ */
 const DESCRIBING_WORD = /\b(?!plate\b|on the (left|right)|one$|(?<!the )(first|second|last)\b)\w+/g;
 
 const CONDITIONALS = EXERCISES.filter(({ categoryId }) => categoryId === 'conditional');

@@ -20,7 +20,9 @@ const [TWO_TAP_LEVELS, THREE_TAP_LEVELS] = partition(
   ({ exercises }) => exercises[0].expectedTaps.length === 2,
 );
 
-/** Returns the tap numbers in spoken order: "12" follows the order of mention and "21" reverses it. */
+/**
+ * Returns the tap numbers in spoken order: "12" follows the order of mention and "21" reverses it.
+ */
 function getMentionOrder(exercise: Exercise) {
   const { mentions, taps } = solveExercise(exercise);
   return mentions.map((itemId) => taps.indexOf(itemId) + 1).join('');

@@ -12,7 +12,9 @@ const BRANCH_PATTERNS = [
   /^(?<command>.+) if (?<condition>.+)$/,
 ];
 
-/** Returns the lowercase branches in spoken order. A direction without a condition is one branch. */
+/**
+ * Returns the lowercase branches in spoken order. A direction without a condition is one branch.
+ */
 export function parseBranches(direction: string): Branch[] {
   const text = direction.toLowerCase().replace(/\.$/, '');
   const unless = /^(.+) unless (.+)\. in that case, (.+) instead$/.exec(text);
@@ -30,7 +32,9 @@ export function parseBranches(direction: string): Branch[] {
     });
 }
 
-/** For "you see a bear and (or) a carrot", returns the connective and whether each noun is shown. */
+/**
+ * For "you see a bear and (or) a carrot", returns the connective and whether each noun is shown.
+ */
 export function parseCompoundCondition(condition: string, items: DrawnItem[]) {
   const match = /^you see (?:both |either )?an? (\w+) (and|or) an? (\w+)$/.exec(condition);
   if (!match) return undefined;
