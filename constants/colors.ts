@@ -20,3 +20,10 @@ export const colors = {
 } as const;
 
 export type ColorName = keyof typeof colors;
+
+/** The reward games' backgrounds, from the top of the screen to the horizon. */
+export const skyGradients = {
+  day: ['#7CC8F8', '#E2F5FF'],
+  rainbow: ['#B3B0F5', '#DDF7F1'],
+  sunset: ['#E5A6DC', '#FFE2B8'],
+} as const;
