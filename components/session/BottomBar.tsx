@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MAX_CONTENT_WIDTH, spacing } from '@/constants/spacing';
+import { getCoverKind, type SessionState } from '@/lib/domain/session/session-state';
+import { useSessionEvents } from '@/lib/hooks/session/use-session-events';
+import { sessionEvents } from '@/lib/store/session/session-slice';
+
+import { BarButton } from './BarButton';
+import { ResponseControls } from './ResponseControls';
+import { ToolButton } from './ToolButton';
+
+type Props = { state: SessionState; onAnswerHeldChange: (isHeld: boolean) => void };
+
+export function BottomBar({ state, onAnswerHeldChange }: Props): ReactElement {
+  const sendEvent = useSessionEvents();
+  const coverKind = getCoverKind(state);
+
+  return (
+    <View style={styles.bar}>
+      {(coverKind === null || coverKind === 'waiting') && (
+        <ResponseControls state={state} onAnswerHeldChange={onAnswerHeldChange} />
+      )}
+      {coverKind === 'handover' && (
+        <>
+          <ToolButton
+            label="Group"
+            icon="people"
+            onPress={() => sendEvent(sessionEvents.dialogOpened('roster'))}
+          />
+          <BarButton
+            label="Ready"
+            icon="play"
+            variant="primary"
+            onPress={() => sendEvent(sessionEvents.readyPressed())}
+          />
+        </>
+      )}
+      {coverKind === 'interrupted' && (
+        <BarButton
+          label="Resume"
+          icon="play"
+          variant="primary"
+          onPress={() => sendEvent(sessionEvents.resumePressed())}
+        />
+      )}
+      {coverKind === 'audioFailed' && (
+        <>
+          <BarButton
+            label="Read it aloud"
+            icon="chatbox-ellipses"
+            onPress={() => sendEvent(sessionEvents.liveVoiceChosen())}
+          />
+          <BarButton
+            label="Try again"
+            icon="refresh"
+            variant="primary"
+            onPress={() => sendEvent(sessionEvents.retryPressed())}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    height: 56,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+});

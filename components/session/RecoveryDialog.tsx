@@ -1,0 +1,91 @@
+import noop from 'lodash/noop';
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/common/Button';
+import { Dialog } from '@/components/common/Dialog';
+import { isGroupSession, listTrials, type StoredSession } from '@/lib/domain/session/session-state';
+import { formatCount } from '@/lib/domain/text/format-count';
+import { formatDateTime } from '@/lib/domain/text/format-date';
+import { useSessionEvents } from '@/lib/hooks/session/use-session-events';
+import { useSessionExit } from '@/lib/hooks/session/use-session-exit';
+import { useStudentName } from '@/lib/hooks/session/use-student-name';
+import { useAppDispatch } from '@/lib/hooks/use-store';
+import { sessionEvents } from '@/lib/store/session/session-slice';
+import { openSession } from '@/lib/store/session/session-thunks';
+
+import { DiscardDialog } from './DiscardDialog';
+
+type Props = {
+  storedSession: StoredSession;
+  onResume: () => void;
+  /** Called once the session is saved or discarded. */
+  onClosed: () => void;
+};
+
+export function RecoveryDialog({ storedSession, onResume, onClosed }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const sendEvent = useSessionEvents();
+  const { saveAndClose, discardAndClose } = useSessionExit();
+  const [step, setStep] = useState<'choosing' | 'saving' | 'confirmingDiscard'>('choosing');
+  const { session, plans } = storedSession.activeSession;
+  const firstName = useStudentName(plans[0].studentId);
+  const participants = isGroupSession(storedSession)
+    ? `${firstName} and ${formatCount(plans.length - 1, 'other')}`
+    : firstName;
+  const trialCount = listTrials(storedSession).length;
+  const isSaving = step === 'saving';
+
+  function handleResume(): void {
+    dispatch(openSession(storedSession));
+    onResume();
+  }
+
+  async function handleSave(): Promise<void> {
+    setStep('saving');
+    dispatch(openSession(storedSession));
+    const hasPlacement = plans.some((plan) => plan.mode === 'placement');
+    const isSaved = !hasPlacement && (await saveAndClose());
+    if (isSaved) return onClosed();
+    // The summary is where the operator accepts a starting level or retries a failed save.
+    sendEvent(sessionEvents.reviewOpened());
+    onResume();
+  }
+
+  function handleDiscard(): void {
+    void discardAndClose();
+    onClosed();
+  }
+
+  if (step === 'confirmingDiscard') {
+    return (
+      <DiscardDialog
+        trialCount={trialCount}
+        onConfirm={handleDiscard}
+        onCancel={() => setStep('choosing')}
+      />
+    );
+  }
+
+  return (
+    <Dialog
+      title="Unfinished session"
+      message={`${participants} finished ${formatCount(trialCount, 'trial')} in the session from ${formatDateTime(session.startedAt)}.`}
+      // A new session would replace this one, so the back button does not dismiss the question.
+      onDismiss={noop}
+      actions={
+        <>
+          <Button label="Resume" disabled={isSaving} onPress={handleResume} />
+          {trialCount > 0 && (
+            <Button label="Save" variant="secondary" isBusy={isSaving} onPress={handleSave} />
+          )}
+          <Button
+            label="Discard"
+            variant="plainDanger"
+            disabled={isSaving}
+            onPress={trialCount > 0 ? () => setStep('confirmingDiscard') : handleDiscard}
+          />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { RewardGame } from '@/components/games/RewardGame';
+import { getRewardCount, getRewardGameId } from '@/lib/domain/session/rewards';
+import { isSessionPaused, type SessionState } from '@/lib/domain/session/session-state';
+import { useSessionEvents } from '@/lib/hooks/session/use-session-events';
+import { useStudentName } from '@/lib/hooks/session/use-student-name';
+import { useAppSelector } from '@/lib/hooks/use-store';
+import { sessionEvents } from '@/lib/store/session/session-slice';
+import { selectSettings } from '@/lib/store/settings/settings-slice';
+
+type Props = { state: SessionState };
+
+export function RewardView({ state }: Props): ReactElement {
+  const sendEvent = useSessionEvents();
+  const { rewardGame } = useAppSelector(selectSettings);
+  const { studentId } = state.turn;
+  const studentName = useStudentName(studentId);
+
+  return (
+    <RewardGame
+      gameId={getRewardGameId(rewardGame, getRewardCount(state, studentId))}
+      studentName={studentName}
+      isPaused={isSessionPaused(state)}
+      onFinish={() => sendEvent(sessionEvents.gameEnded())}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { Icon } from '@/components/common/Icon';
+import { Mascot } from '@/components/common/Mascot';
+import { spacing } from '@/constants/spacing';
+
+import { FixedText } from './FixedText';
+import type { TrialStatus } from './trial-status';
+
+const MASCOT_SIZE = 96;
+/** The fox is drawn at its largest size and scaled down, since scaling up would blur it. */
+const RESTING_SCALE = 0.54;
+const SCALE_TIMING = { duration: 200 };
+const ENLARGED_DURATION_MS = 500;
+
+type Props = {
+  status: TrialStatus;
+  /** The fox grows for a moment each time this changes to a number above 0. */
+  emphasisCount: number;
+};
+
+export function StatusBanner({ status, emphasisCount }: Props): ReactElement {
+  const scale = useSharedValue(RESTING_SCALE);
+  const mascotStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+
+  useEffect(() => {
+    if (emphasisCount === 0) return;
+    scale.set(
+      withSequence(
+        withTiming(1, SCALE_TIMING),
+        withDelay(ENLARGED_DURATION_MS, withTiming(RESTING_SCALE, SCALE_TIMING)),
+      ),
+    );
+  }, [emphasisCount, scale]);
+
+  return (
+    <View style={styles.banner}>
+      <Animated.View style={[styles.mascot, mascotStyle]}>
+        <Mascot pose={status.pose} size={MASCOT_SIZE} />
+      </Animated.View>
+      <Icon name={status.icon} color={status.contentColor} />
+      <FixedText variant="heading" color={status.contentColor}>
+        {status.label}
+      </FixedText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    height: 30,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    pointerEvents: 'none',
+  },
+  mascot: { position: 'absolute', left: 0, bottom: 0, transformOrigin: 'left bottom' },
+});

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/common/AppText';
+import { Notice } from '@/components/common/Notice';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { getNextLevel, isLevelPassed } from '@/lib/domain/progress/level-advance';
+import { summarizeSession } from '@/lib/domain/progress/session-summary';
+import type { SessionRecord } from '@/lib/domain/records/session';
+import { formatSessionConditions, formatUnassisted } from '@/lib/domain/reports/format-conditions';
+import { formatCounts, formatPercent, getPercentCorrect } from '@/lib/domain/scoring/result-counts';
+import { getSummaryAdvice } from '@/lib/domain/session/summary-advice';
+
+import { LevelPassBanner } from './LevelPassBanner';
+
+type Props = { record: SessionRecord };
+
+export function PracticeResult({ record }: Props): ReactElement {
+  const summary = summarizeSession(record);
+  const advice = getSummaryAdvice(summary);
+
+  return (
+    <>
+      {isLevelPassed(summary) && (
+        <LevelPassBanner level={summary.level} nextLevel={getNextLevel(summary)} />
+      )}
+      <AppText color="mutedText">
+        <AppText variant="display">{formatPercent(summary.counts)}</AppText>
+        {` (${formatCounts(summary.counts)})`}
+      </AppText>
+      <ProgressBar
+        label="Percent correct"
+        fraction={(getPercentCorrect(summary.counts) ?? 0) / 100}
+      />
+      <AppText variant="caption" color="mutedText">
+        {formatUnassisted(summary)}
+      </AppText>
+      <AppText variant="caption" color="mutedText">
+        {formatSessionConditions(summary)}
+      </AppText>
+      {advice !== null && <Notice message={advice} />}
+    </>
+  );
+}

@@ -1,0 +1,124 @@
+/** The steps that more than one event takes. Each updates the reducer's draft in place. */
+import sortBy from 'lodash/sortBy';
+
+import {
+  getTrials,
+  isGroupSession,
+  isTextShown,
+  listTrials,
+  type SessionState,
+  type StoredSession,
+  type Turn,
+  type TurnAssignment,
+} from '@/lib/domain/session/session-state';
+import {
+  createTrialRecord,
+  type TrialMetadata,
+  type TrialScore,
+} from '@/lib/domain/session/trial-record';
+import { findNextTurn } from '@/lib/domain/session/turn-order';
+
+import { getNextExerciseId, getTrialContent } from './session-catalog';
+
+function createTurn(storedSession: StoredSession, { studentId, exerciseId }: TurnAssignment): Turn {
+  const { session, supportUsage } = storedSession.activeSession;
+  const usage = supportUsage?.[studentId];
+  const isResumedTrial = usage?.trialIndex === getTrials(storedSession, studentId).length;
+  return {
+    studentId,
+    exerciseId,
+    taps: [],
+    replays: isResumedTrial ? usage.replays : 0,
+    textShown: !session.spokenDirections || (isResumedTrial && usage.textShown),
+    highlighted: false,
+    isLiveVoice: !session.spokenDirections,
+    highlightCue: null,
+    directionNoise: null,
+    remainingDelaySeconds: session.responseDelaySeconds,
+    earlyTapCount: 0,
+  };
+}
+
+export function createSessionState(
+  storedSession: StoredSession,
+  isNoiseMissing: boolean,
+): SessionState {
+  const { plans } = storedSession.activeSession;
+  const lastPlan = plans[plans.length - 1];
+  // Before the first trial, the rotation starts as if the last student had just answered.
+  const previousTurn = sortBy(listTrials(storedSession), 'answeredAt').at(-1) ?? {
+    studentId: lastPlan.studentId,
+    exerciseId: lastPlan.exerciseIds[0],
+  };
+  const state: SessionState = {
+    ...storedSession,
+    phase: 'handover',
+    turn: createTurn(storedSession, previousTurn),
+    readyStudentId: null,
+    isTextEnabled: false,
+    noiseFailure: isNoiseMissing ? 'missing' : null,
+    dialog: null,
+    isInBackground: false,
+    interruptedAtMs: null,
+    isReviewing: false,
+    placementLevels: {},
+    saveStatus: 'idle',
+  };
+  startNextTurn(state);
+  return state;
+}
+
+export function startNextTurn(state: SessionState): void {
+  const nextTurn = findNextTurn(state, state.turn.studentId, getNextExerciseId);
+  if (!nextTurn) {
+    state.phase = 'finished';
+    return;
+  }
+  state.turn = createTurn(state, nextTurn);
+  const needsHandover = isGroupSession(state) && nextTurn.studentId !== state.readyStudentId;
+  if (needsHandover) state.phase = 'handover';
+  else startDirection(state);
+}
+
+export function startDirection(state: SessionState): void {
+  const { turn } = state;
+  turn.taps = [];
+  turn.highlightCue = null;
+  turn.earlyTapCount = 0;
+  turn.remainingDelaySeconds = state.activeSession.session.responseDelaySeconds;
+  state.phase = turn.isLiveVoice ? 'answering' : 'listening';
+  recordShownText(state);
+}
+
+/** Starts an interrupted trial again, which is not a replay. */
+export function restartDirection(state: SessionState): void {
+  if (['listening', 'waiting', 'answering'].includes(state.phase)) startDirection(state);
+}
+
+export function awaitResponse(state: SessionState): void {
+  state.phase = state.turn.remainingDelaySeconds > 0 ? 'waiting' : 'answering';
+  recordShownText(state);
+}
+
+export function recordShownText(state: SessionState): void {
+  const isSceneVisible = state.phase === 'listening' || state.phase === 'answering';
+  if (state.turn.textShown || !isSceneVisible || !isTextShown(state)) return;
+  state.turn.textShown = true;
+  recordSupportUsage(state);
+}
+
+export function recordSupportUsage(state: SessionState): void {
+  const { studentId, replays, textShown } = state.turn;
+  const trialIndex = getTrials(state, studentId).length;
+  state.activeSession.supportUsage ??= {};
+  state.activeSession.supportUsage[studentId] = { trialIndex, replays, textShown };
+}
+
+export function finishTrial(state: SessionState, score: TrialScore, metadata: TrialMetadata): void {
+  const { studentId, exerciseId } = state.turn;
+  const trial = createTrialRecord(state, score, getTrialContent(exerciseId), metadata);
+  state.trialsByStudentId[studentId] ??= [];
+  state.trialsByStudentId[studentId].push(trial);
+  state.turn.highlightCue = null;
+  state.phase = 'feedback';
+}
