@@ -22,7 +22,7 @@ async function isInvalid(store: ValueStore, key: StorageKey<unknown>): Promise<b
   return status === 'invalid';
 }
 
-async function removeIfInvalid(store: ValueStore, key: StorageKey<unknown>): Promise<void> {
+export async function removeIfInvalid(store: ValueStore, key: StorageKey<unknown>): Promise<void> {
   if (await isInvalid(store, key)) await store.removeValue(key.name);
 }
 

@@ -11,6 +11,8 @@ import {
   writeActiveTrials,
 } from './active-session';
 import { readAudioCache, writeAudioCache } from './audio-cache';
+import { previewRestore, restoreBackup } from './backup/restore-backup';
+import { writeBackup } from './backup/write-backup';
 import { removeDamagedRecords } from './damaged-records';
 import { readLaunchRecords } from './launch-records';
 import { migrateSchema } from './migrations';
@@ -85,5 +87,9 @@ export function createRecordStorage(
     readSummaries: bindToQueue(readSummaries),
     readSessionRecords: bindToQueue(readSessionRecords),
     deleteSessionRecord: bindToQueue(deleteSessionRecord),
+
+    writeBackup: bindToQueue(writeBackup),
+    previewRestore: bindToQueue(previewRestore),
+    restoreBackup: bindToQueue(restoreBackup),
   };
 }

@@ -55,6 +55,8 @@ export async function appendSessionRecords(
   records: SessionRecord[],
 ): Promise<void> {
   if (records.length === 0) return;
+  const { status: markerStatus } = await store.peekValue(getPendingRebuildKey(studentId));
+  if (markerStatus !== 'absent') await rebuildDerivedData(store, studentId);
   const previousRows = await readSummaryRows(store, studentId);
   const { value: progress = EMPTY_PROGRESS } = await store.readValue(getProgressKey(studentId));
 

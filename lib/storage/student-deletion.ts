@@ -1,21 +1,13 @@
 import omit from 'lodash/omit';
-import uniqBy from 'lodash/uniqBy';
 import without from 'lodash/without';
 
 import type { ActiveSession } from '@/lib/domain/records/session';
+import { omitStudentFromGroups } from '@/lib/domain/students/recent-groups';
 
 import { removeActiveKeys } from './active-session';
 import { readSettings, updateSettings } from './settings-record';
 import { ACTIVE_SESSION_KEY, getPendingDeletionKey, parseKeyName } from './storage-keys';
 import type { ValueStore } from './value-store';
-
-/** Drops a group that is left with one student, or with the same students as a newer group. */
-export function omitStudentFromGroups(groups: string[][], studentId: string): string[][] {
-  const remainingGroups = groups
-    .map((group) => without(group, studentId))
-    .filter((group) => group.length > 1);
-  return uniqBy(remainingGroups, (group) => [...group].sort().join());
-}
 
 function omitStudentFromSession(activeSession: ActiveSession, studentId: string): ActiveSession {
   const { session, plans, removedStudentIds, rewardCounts } = activeSession;

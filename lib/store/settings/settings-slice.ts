@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { DEFAULT_SETTINGS, type Settings } from '@/lib/domain/records/settings';
-import { omitStudentFromGroups } from '@/lib/storage/student-deletion';
+import { omitStudentFromGroups } from '@/lib/domain/students/recent-groups';
 
 import { recordsLoaded } from '../storage/storage-slice';
 import { studentDeleted } from '../students/students-slice';

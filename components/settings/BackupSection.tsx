@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { commonStyles } from '@/components/common/common-styles';
+import { Icon } from '@/components/common/Icon';
+import { formatDate } from '@/lib/domain/text/format-date';
+import { useAppSelector } from '@/lib/hooks/use-store';
+import { selectSettings } from '@/lib/store/settings/settings-slice';
+
+import { BackupButton } from './backup/BackupButton';
+import { RestoreButton } from './backup/RestoreButton';
+
+export function BackupSection(): ReactElement {
+  const lastBackupAt = useAppSelector((state) => selectSettings(state).lastBackupAt);
+  return (
+    <Card title="Backup">
+      <AppText color="mutedText">
+        Your records are only on this device. Back them up to keep a copy or move to a new phone.
+      </AppText>
+      <View style={commonStyles.row}>
+        <Icon
+          name={lastBackupAt ? 'shield-checkmark' : 'shield-outline'}
+          color={lastBackupAt ? 'success' : 'primary'}
+        />
+        <AppText variant="label" style={commonStyles.fill}>
+          {lastBackupAt ? `Last backup: ${formatDate(lastBackupAt)}` : 'No backup yet'}
+        </AppText>
+      </View>
+      <BackupButton />
+      <RestoreButton />
+      <AppText variant="caption" color="mutedText">
+        The file holds student records, including names and notes, and has no password. Keep it
+        somewhere private.
+      </AppText>
+    </Card>
+  );
+}

@@ -1,0 +1,45 @@
+import { useRef, useState } from 'react';
+
+import type { TaskMonitor } from '@/lib/storage/backup/task-monitor';
+
+export type BackupTaskState<Result> =
+  | { status: 'running'; fraction: number }
+  | { status: 'failed'; error: unknown }
+  | { status: 'completed'; result: Result };
+
+type BackupTask<Result> = {
+  /** Null before `start` and after `reset`. */
+  state: BackupTaskState<Result> | null;
+  start(runTask: (monitor: TaskMonitor) => Promise<Result>): void;
+  /** Cancels a running task too. */
+  reset(): void;
+};
+
+/** Follows one step of a backup or a restore. */
+export function useBackupTask<Result>(): BackupTask<Result> {
+  const [state, setState] = useState<BackupTaskState<Result> | null>(null);
+  const controllerRef = useRef<AbortController | null>(null);
+
+  function start(runTask: (monitor: TaskMonitor) => Promise<Result>): void {
+    controllerRef.current?.abort();
+    controllerRef.current = new AbortController();
+    const { signal } = controllerRef.current;
+    const updateState = (nextState: BackupTaskState<Result>): void => {
+      if (!signal.aborted) setState(nextState);
+    };
+    const onProgress = (fraction: number): void => updateState({ status: 'running', fraction });
+
+    onProgress(0);
+    runTask({ signal, onProgress }).then(
+      (result) => updateState({ status: 'completed', result }),
+      (error: unknown) => updateState({ status: 'failed', error }),
+    );
+  }
+
+  function reset(): void {
+    controllerRef.current?.abort();
+    setState(null);
+  }
+
+  return { state, start, reset };
+}

@@ -1,0 +1,59 @@
+import { z } from 'zod';
+
+import { goalSchema, sessionRecordSchema, settingsSchema, studentSchema } from '../record-schemas';
+
+export const BACKUP_FORMAT = 'fennlo-backup';
+export const BACKUP_VERSION = 1;
+export const MAX_BACKUP_BYTES = 512 * 1024 * 1024;
+export const MAX_LINE_BYTES = 1_000_000;
+
+/** The part of the header that every version keeps. */
+export const signatureSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int() });
+
+/** Without the fields that describe one device. */
+export const backupSettingsSchema = settingsSchema.omit({
+  lastBackupAt: true,
+  contentVersion: true,
+  downloadedAudio: true,
+});
+
+/** Without the status, which a restore derives from the sessions. */
+export const backupStudentSchema = studentSchema.omit({
+  currentLevels: true,
+  lastCategoryId: true,
+  lastSessionAt: true,
+  lastSnrDb: true,
+});
+
+export const headerSchema = z.object({
+  format: z.literal(BACKUP_FORMAT),
+  version: z.literal(BACKUP_VERSION),
+  createdAt: z.iso.datetime(),
+  settings: backupSettingsSchema,
+});
+
+const studentLineSchema = z.object({
+  type: z.literal('student'),
+  student: backupStudentSchema,
+  goals: z.array(goalSchema),
+});
+
+const footerSchema = z.object({
+  type: z.literal('footer'),
+  /** The number of student and session lines. */
+  recordCount: z.int().nonnegative(),
+  /** The number of stored values that could not be read, in whole or in part. */
+  unreadableCount: z.int().nonnegative(),
+});
+
+/** Any line after the header. */
+export const lineSchema = z.discriminatedUnion('type', [
+  studentLineSchema,
+  z.object({ type: z.literal('session'), record: sessionRecordSchema }),
+  footerSchema,
+]);
+
+export type BackupHeader = z.infer<typeof headerSchema>;
+export type BackupFooter = z.infer<typeof footerSchema>;
+export type BackupLine = z.infer<typeof lineSchema>;
+export type BackupStudent = z.infer<typeof backupStudentSchema>;

@@ -1,0 +1,129 @@
+import sumBy from 'lodash/sumBy';
+import union from 'lodash/union';
+
+import { listHistoryPageIndexes, readHistoryPage } from '../history-pages';
+import { DEFAULT_SETTINGS } from '@/lib/domain/records/settings';
+import {
+  ACTIVE_SESSION_KEY,
+  getHistoryKey,
+  getProgressKey,
+  getStudentKey,
+  listStudentIds,
+  SETTINGS_KEY,
+  type StorageKey,
+} from '../storage-keys';
+import { createPlaceholderStudent } from '../student-records';
+import { readSummaryPages } from '../summary-pages';
+import { isUnreadable, type ValueStore } from '../value-store';
+import {
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  type BackupHeader,
+  type BackupLine,
+  backupSettingsSchema,
+  backupStudentSchema,
+} from './backup-format';
+import { reportProgress, type TaskMonitor } from './task-monitor';
+
+export type BackupResult = {
+  studentCount: number;
+  sessionCount: number;
+  trialCount: number;
+  /** The keys whose records are missing from the backup, in whole or in part. */
+  unreadableKeyNames: string[];
+  /** An unfinished session is not part of a backup. */
+  hasUnfinishedSession: boolean;
+};
+
+export type BackupRequest = {
+  createdAt: string;
+  appendText(text: string): Promise<void>;
+  monitor: TaskMonitor;
+};
+
+type BackupContext = BackupRequest & { store: ValueStore; result: BackupResult };
+
+function appendLines(context: BackupContext, lines: (BackupHeader | BackupLine)[]): Promise<void> {
+  return context.appendText(lines.map((line) => `${JSON.stringify(line)}\n`).join(''));
+}
+
+function reportUnreadableKey({ result }: BackupContext, key: StorageKey<unknown>): void {
+  result.unreadableKeyNames = union(result.unreadableKeyNames, [key.name]);
+}
+
+async function readOrReportValue<Value>(
+  context: BackupContext,
+  key: StorageKey<Value>,
+): Promise<Value | undefined> {
+  const readResult = await context.store.readValue(key);
+  if (isUnreadable(readResult)) reportUnreadableKey(context, key);
+  return readResult.value;
+}
+
+async function appendHeader(context: BackupContext): Promise<void> {
+  const storedSettings = await readOrReportValue(context, SETTINGS_KEY);
+  const settings = backupSettingsSchema.parse(storedSettings ?? DEFAULT_SETTINGS);
+  await appendLines(context, [
+    { format: BACKUP_FORMAT, version: BACKUP_VERSION, createdAt: context.createdAt, settings },
+  ]);
+}
+
+async function appendStudent(context: BackupContext, studentId: string): Promise<void> {
+  const storedStudent = await readOrReportValue(context, getStudentKey(studentId));
+  const progress = await readOrReportValue(context, getProgressKey(studentId));
+  const student = backupStudentSchema.parse(
+    storedStudent ?? createPlaceholderStudent(studentId, context.createdAt),
+  );
+  await appendLines(context, [{ type: 'student', student, goals: progress?.goals ?? [] }]);
+  context.result.studentCount += 1;
+}
+
+async function appendSessions(context: BackupContext, studentId: string): Promise<void> {
+  const { store, result } = context;
+  const pageIndexes = await listHistoryPageIndexes(store, studentId);
+  for (const pageIndex of pageIndexes) {
+    const { records, isDamaged } = await readHistoryPage(store, studentId, pageIndex);
+    if (isDamaged) reportUnreadableKey(context, getHistoryKey(studentId, pageIndex));
+    const lines = records.map((record): BackupLine => ({ type: 'session', record }));
+    await appendLines(context, lines);
+    result.sessionCount += records.length;
+    result.trialCount += sumBy(records, (record) => record.trials.length);
+  }
+  // Only the summaries show that a page existed if its key has vanished.
+  for (const { historyPageIndex } of (await readSummaryPages(store, studentId)) ?? []) {
+    if (!pageIndexes.includes(historyPageIndex)) {
+      reportUnreadableKey(context, getHistoryKey(studentId, historyPageIndex));
+    }
+  }
+}
+
+/** Writes every saved record as JSON Lines, and holds one history page in memory at a time. */
+export async function writeBackup(
+  store: ValueStore,
+  request: BackupRequest,
+): Promise<BackupResult> {
+  const keyNames = await store.listKeyNames();
+  const studentIds = union(
+    listStudentIds(keyNames, 'student'),
+    listStudentIds(keyNames, 'history'),
+  );
+  const result: BackupResult = {
+    studentCount: 0,
+    sessionCount: 0,
+    trialCount: 0,
+    unreadableKeyNames: [],
+    hasUnfinishedSession: keyNames.includes(ACTIVE_SESSION_KEY.name),
+  };
+  const context = { ...request, store, result };
+
+  await appendHeader(context);
+  for (const [index, studentId] of studentIds.sort().entries()) {
+    reportProgress(request.monitor, index / studentIds.length);
+    await appendStudent(context, studentId);
+    await appendSessions(context, studentId);
+  }
+  const recordCount = result.studentCount + result.sessionCount;
+  const unreadableCount = result.unreadableKeyNames.length;
+  await appendLines(context, [{ type: 'footer', recordCount, unreadableCount }]);
+  return result;
+}
