@@ -1,6 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState } from 'react-native';
 
 import type { SessionState } from '@/lib/domain/session/session-state';
 import { sessionEvents } from '@/lib/store/session/session-slice';
@@ -17,7 +17,7 @@ function useAppStateEvents(): void {
   useEffect(() => {
     // iOS is `inactive` under Control Center and a call banner. The players stay open through it,
     // since only a player reports the call.
-    function handleChange(status: AppStateStatus): void {
+    function handleChange(status: typeof AppState.currentState): void {
       if (status === 'background') sendEvent(sessionEvents.appBackgrounded(Date.now()));
       if (status === 'active') sendEvent(sessionEvents.appForegrounded());
     }

@@ -1,0 +1,41 @@
+import { expect, type Page } from '@playwright/test';
+
+import { listTrials } from '@/lib/domain/session/session-state';
+
+import { getButton } from './app-actions';
+import { getAnswerKey, parseStoredSession } from '../../support/stored-session';
+
+export async function readStoredSession(page: Page) {
+  return parseStoredSession(new Map(await page.evaluate(() => Object.entries(localStorage))));
+}
+
+export async function readActiveTrials(page: Page) {
+  return listTrials(await readStoredSession(page));
+}
+
+export function getYourTurnCue(page: Page) {
+  return page.getByText('Your turn', { exact: true });
+}
+
+/** Presses Ready if a handover is shown, and waits until taps count. */
+export async function hearDirection(page: Page) {
+  const readyButton = getButton(page, 'Ready');
+  await expect(readyButton.or(getYourTurnCue(page))).toBeVisible();
+  if (await readyButton.isVisible()) await readyButton.tap();
+  await expect(getYourTurnCue(page)).toBeVisible();
+}
+
+/** Plays one trial with auto-scoring, and returns with its feedback on screen. */
+export async function answerTrial(page: Page, result: 'correct' | 'incorrect' = 'correct') {
+  await hearDirection(page);
+  const { exercise, labels } = getAnswerKey(await readStoredSession(page));
+  for (const label of labels[result]) await getButton(page, label).tap();
+  if (exercise.requiresSubmit) await getButton(page, 'Done').tap();
+  await expect(getYourTurnCue(page)).toBeHidden();
+}
+
+/** Reloads the page, which drops everything in memory as a kill does, and resumes the session. */
+export async function killAndResume(page: Page) {
+  await page.reload();
+  await getButton(page, 'Resume').tap();
+}
