@@ -1,7 +1,8 @@
+import times from 'lodash/times';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import LaneArrows from '@/assets/images/props/lane-arrows.svg';
+import LaneArrow from '@/assets/images/props/lane-arrow.svg';
 import StartFlag from '@/assets/images/props/start-flag.svg';
 import { colors } from '@/constants/colors';
 import { sceneColors } from '@/constants/picture-colors';
@@ -9,6 +10,10 @@ import { radii, spacing } from '@/constants/spacing';
 import type { SceneDecoration } from '@/lib/domain/catalog/scene';
 
 import { getFrame, type Size } from './scene-layout';
+
+/** Arrows point to the flag from the gaps between a lane's four items. */
+const LANE_GAP_COUNT = 3;
+const LANE_ARROW_SIZE = 16;
 
 type Props = { decoration: SceneDecoration; sceneSize: Size };
 
@@ -18,13 +23,16 @@ export function Decoration({ decoration, sceneSize }: Props): ReactElement {
   return (
     <View aria-hidden style={[styles.decoration, styles[kind], getFrame(decoration, sceneSize)]}>
       {kind === 'shelf' && <View style={styles.shelfBoard} />}
-      {kind === 'startFlag' && <StartFlag width="100%" height="100%" />}
-      {kind === 'lane' && (
-        <>
-          <LaneArrows width="12%" height="80%" />
-          <LaneArrows width="12%" height="80%" />
-        </>
+      {kind === 'startFlag' && (
+        <StartFlag width="100%" height="100%" preserveAspectRatio="xMidYMax meet" />
       )}
+      {kind === 'lane' &&
+        times(LANE_GAP_COUNT, (index) => (
+          <View key={index} style={styles.laneArrows}>
+            <LaneArrow width={LANE_ARROW_SIZE} height={LANE_ARROW_SIZE} />
+            <LaneArrow width={LANE_ARROW_SIZE} height={LANE_ARROW_SIZE} />
+          </View>
+        ))}
     </View>
   );
 }
@@ -47,15 +55,14 @@ const styles = StyleSheet.create({
     borderBottomWidth: 4,
   },
   lane: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingHorizontal: spacing.xs,
+    justifyContent: 'space-evenly',
+    padding: spacing.xs,
     backgroundColor: sceneColors.lane,
     borderColor: sceneColors.laneEdge,
-    borderRadius: radii.pill,
+    borderRadius: radii.field,
     borderWidth: 2,
   },
+  laneArrows: { flexDirection: 'row', justifyContent: 'space-between' },
   startFlag: { paddingTop: spacing.xs },
   conditionFrame: {
     backgroundColor: colors.surface,

@@ -8,7 +8,7 @@ import { HighlightPulse } from './HighlightPulse';
 import { ItemButton } from './ItemButton';
 import { ItemMark } from './ItemMark';
 import { ItemPicture } from './ItemPicture';
-import { getCanvasSize, getFrame, PICTURE_PADDING, type Size } from './scene-layout';
+import { getFrame, PICTURE_PADDING, type Size } from './scene-layout';
 
 const REVEAL_INTERVAL_MS = 250;
 

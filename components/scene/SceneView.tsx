@@ -9,6 +9,9 @@ import type { Size } from './scene-layout';
 import { SceneBackdrop } from './SceneBackdrop';
 import { SceneItemView } from './SceneItemView';
 
+/** A right-to-left locale would otherwise swap `left` and `right`, and with them the answers. */
+const LEFT_TO_RIGHT = { direction: 'ltr' } as const;
+
 /** The items in `itemIds` pulse once each time `key` changes. */
 export type SceneHighlight = { key: string; itemIds: string[] };
 
@@ -39,7 +42,7 @@ export function SceneView({
   }
 
   return (
-    <View testID="scene" style={styles.scene} onLayout={handleLayout}>
+    <View testID="scene" style={[styles.scene, LEFT_TO_RIGHT]} onLayout={handleLayout}>
       <SceneBackdrop scene={scene} />
       {scene.decorations.map((decoration, index) => (
         <Decoration key={index} decoration={decoration} sceneSize={sceneSize} />
@@ -62,6 +65,5 @@ export function SceneView({
 }
 
 const styles = StyleSheet.create({
-  // A right-to-left locale would otherwise swap `left` and `right`, and with them the answers.
-  scene: { flex: 1, direction: 'ltr', overflow: 'hidden', borderRadius: radii.card },
+  scene: { flex: 1, overflow: 'hidden', borderRadius: radii.card },
 });

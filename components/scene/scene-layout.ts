@@ -20,7 +20,10 @@ const MAX_CONTENT_ASPECT_RATIO = 1.3;
 /** As a fraction of the content width. It keeps the two columns apart in a tall scene. */
 const MAX_PICTURE_HEIGHT = 0.36;
 
-const SIZE_SCALES = { big: 1, regular: 0.92, little: 0.5 };
+/** As a fraction of the item's bounds. It leaves room for the badges beside a wide picture. */
+const MAX_PICTURE_WIDTH = 0.88;
+
+const SIZE_SCALES = { big: 1, regular: 0.96, little: 0.5 };
 
 /** The share of a canvas's unused height that lies above the layers. */
 const TOP_MARGIN_SHARE = 0.8;
@@ -50,7 +53,7 @@ export function layOutPicture(item: SceneItem, sceneSize: Size): { size: Size; l
   const frame = getFrame(item, sceneSize);
   const fittedScale = Math.min(
     (frame.height - 2 * PICTURE_PADDING) / CANVAS_SIZE,
-    (frame.width - 4 * PICTURE_PADDING) / canvasWidth,
+    (frame.width * MAX_PICTURE_WIDTH) / canvasWidth,
     (getContentWidth(sceneSize) * MAX_PICTURE_HEIGHT) / CANVAS_SIZE,
   );
   const canvasScale = Math.max(0, fittedScale);

@@ -4,7 +4,7 @@ import type { Picture } from '@/lib/domain/catalog/scene';
 import { CONTAINER_FRAME, createGroupLayers, createPlateLayers } from './contents-layers';
 import { CANVAS_SIZE, createFrame, WIDE_CANVAS_FRAME, type Layer } from './layer';
 import { createActionLayers, createNounLayers } from './noun-layers';
-import { createSpatialLayers } from './spatial-layers';
+import { createFurnitureLayers, createHouseLayers } from './spatial-layers';
 
 /** `layers` are ordered back to front, on a canvas of `canvasWidth` by `CANVAS_SIZE` units. */
 export type Composition = { canvasWidth: number; layers: Layer[] };
@@ -27,8 +27,12 @@ export function composePicture(picture: Picture): Composition {
     const layers = createActionLayers(noun, action);
     return composeWithShadow(WIDE_CANVAS_FRAME.width, layers);
   }
+  if (spatialRelation === 'on' || spatialRelation === 'under') {
+    const layers = createFurnitureLayers(noun, spatialRelation, referenceNoun);
+    return { canvasWidth: CONTAINER_FRAME.width, layers };
+  }
   if (spatialRelation) {
-    const layers = createSpatialLayers(noun, spatialRelation, referenceNoun);
+    const layers = createHouseLayers(noun, spatialRelation);
     return composeWithShadow(WIDE_CANVAS_FRAME.width, layers);
   }
   return composeWithShadow(CANVAS_SIZE, createNounLayers(noun, color));

@@ -10,6 +10,7 @@ import { CANVAS_SIZE, createFrame, transformLayers, type Layer } from './layer';
 import { createNounLayers } from './noun-layers';
 
 export const CONTAINER_FRAME = createFrame(0, 0, 150, CANVAS_SIZE);
+export const CARD_LAYER: Layer = { image: Card, frame: CONTAINER_FRAME };
 
 /** Independent of the count, so that a larger count always covers a larger area. */
 const CELL_SIZE = 36;
@@ -40,5 +41,5 @@ export function createPlateLayers(contents: NounCount[]): Layer[] {
 
 export function createGroupLayers(contents: NounCount[]): Layer[] {
   const rows = contents.map(expandNounCount);
-  return [{ image: Card, frame: CONTAINER_FRAME }, ...createRowLayers(rows, CELL_SIZE * 1.2)];
+  return [CARD_LAYER, ...createRowLayers(rows, CELL_SIZE * 1.2)];
 }

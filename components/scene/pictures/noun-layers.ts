@@ -57,7 +57,7 @@ export function createNounLayers(noun: Noun, color?: ItemColor): Layer[] {
 export function createLyingLayers(animal: Noun): Layer[] {
   if (!isActionAnimal(animal)) {
     // The turtle fills only the lower two thirds of its image.
-    const frame = animal === 'turtle' ? createFrame(9, -16, 66) : createFrame(17, -1, 50);
+    const frame = animal === 'turtle' ? createFrame(9, -17, 66) : createFrame(18, 1, 47);
     return [{ image: NOUN_IMAGES[animal], frame }];
   }
 
