@@ -8,6 +8,7 @@ import type { ShareSheet } from '@/lib/services/share-sheet';
 
 import { browserFileStore, writeBlob } from './browser-file-store';
 import { browserMailer } from './browser-mailer';
+import { BrowserDatePicker } from './BrowserDatePicker';
 import { createDownloadLink } from './download-link';
 
 const browserDocumentPicker: DocumentPicker = {
@@ -42,6 +43,7 @@ export function createBrowserStandIns(): Partial<Services> {
   return {
     // The device's own player, reading from the browser's file store.
     audioPlayer: createDeviceAudioPlayer(browserFileStore),
+    DatePicker: BrowserDatePicker,
     documentPicker: browserDocumentPicker,
     fileStore: browserFileStore,
     mailer: browserMailer,

@@ -1,6 +1,7 @@
 import type { AudioPlayer } from './audio-player';
 import type { ContentSource } from './content-source';
 import type { CrashReporter } from './crash-reporter';
+import type { DatePicker } from './date-picker';
 import type { DocumentPicker } from './document-picker';
 import type { FileStore } from './file-store';
 import type { KeyValueStore } from './key-value-store';
@@ -13,6 +14,7 @@ export type Services = {
   audioPlayer: AudioPlayer;
   contentSource: ContentSource;
   crashReporter: CrashReporter;
+  DatePicker: DatePicker;
   documentPicker: DocumentPicker;
   fileStore: FileStore;
   keyValueStore: KeyValueStore;

@@ -9,6 +9,7 @@ import type { Services } from '@/lib/services/services';
 import { createFakeAudioPlayer } from './fake-audio-player';
 import { createFakeFileStore, type FakeFileStore } from './fake-file-store';
 import { createFakeKeyValueStore } from './fake-key-value-store';
+import { FakeDatePicker } from './FakeDatePicker';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
@@ -93,6 +94,7 @@ export function createFakeServices() {
     audioPlayer: createFakeAudioPlayer(fileStore),
     contentSource: createFakeContentSource(),
     crashReporter: createFakeCrashReporter(),
+    DatePicker: FakeDatePicker,
     documentPicker: createFakeDocumentPicker(),
     fileStore,
     keyValueStore: createFakeKeyValueStore(),

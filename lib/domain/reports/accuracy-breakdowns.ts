@@ -1,10 +1,10 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 
+import { formatResponseDelay, formatSnrRange } from './format-conditions';
 import { MAX_NOISE_LEVEL } from '../noise/noise-level';
 import type { Trial } from '../records/trial';
 import { countResults, getPercentCorrect, type ResultCounts } from '../scoring/result-counts';
-import { formatResponseDelay, formatSnrRange } from './format-conditions';
 
 export type AccuracyRow = { label: string; description?: string; counts: ResultCounts };
 

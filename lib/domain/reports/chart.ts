@@ -13,7 +13,8 @@ export type ChartPoint = { summary: SessionSummary; value: number; valueLabel: s
 /** One point a practice session, oldest first, on an axis from 0 to `maxValue`. */
 export type Chart = { title: string; maxValue: number; unit: string; points: ChartPoint[] };
 
-export const CHART_KEY = 'Numbers are levels. Hollow points used supports.';
+export const ACCURACY_CHART_KEY =
+  'Percent correct per session. Numbers are levels. Hollow points used supports.';
 
 const SNR_AXIS_STEP_DB = 20;
 
@@ -56,8 +57,8 @@ export function getMarkerColors(
     : { fillColor: color, textColor: colors.onPrimary };
 }
 
-/** Returns the text alternative of a chart that shows `points`. */
-export function describeChart(title: string, points: ChartPoint[]): string {
+/** Returns the text alternative for screen readers. */
+export function describeChart({ title, points }: Chart): string {
   const sentences = points.map(({ summary, valueLabel }) => {
     const level = formatLevel(summary.categoryId, summary.level);
     return `${formatDate(summary.startedAt)}: ${level}, ${valueLabel}, ${formatSupports(summary.supports)}.`;

@@ -2,12 +2,23 @@ import dayjs from 'dayjs';
 
 import { formatDate } from '../text/format-date';
 
-/** Local calendar dates as YYYY-MM-DD, both included. Null stands for all time. */
+/** Local calendar dates as YYYY-MM-DD, both included. */
 export type DateRange = { startDate: string; endDate: string };
 
-export const RANGE_PRESETS = ['allTime', 'last30Days', 'last90Days', 'schoolYear'] as const;
+export const PERIODS = ['allTime', 'last30Days', 'last90Days', 'schoolYear', 'custom'] as const;
 
-export type RangePreset = (typeof RANGE_PRESETS)[number];
+export type Period = (typeof PERIODS)[number];
+
+/** `range` is null for all time. */
+export type RangeSelection = { period: Period; range: DateRange | null };
+
+export const PERIOD_LABELS: Record<Period, string> = {
+  allTime: 'All time',
+  last30Days: 'Last 30 days',
+  last90Days: 'Last 90 days',
+  schoolYear: 'This school year',
+  custom: 'Custom dates',
+};
 
 /** August. */
 const SCHOOL_YEAR_START_MONTH_INDEX = 7;
@@ -16,17 +27,19 @@ export function getLocalDate(time: string | Date | dayjs.Dayjs): string {
   return dayjs(time).format('YYYY-MM-DD');
 }
 
-export function getRecentRange(dayCount: number, today: string): DateRange {
+function getRecentRange(dayCount: number, today: string): DateRange {
   return { startDate: getLocalDate(dayjs(today).subtract(dayCount - 1, 'day')), endDate: today };
 }
 
-export function getPresetRange(preset: RangePreset, today: string): DateRange | null {
-  switch (preset) {
+/** A custom range starts as about a quarter, for the operator to adjust. */
+export function getPeriodRange(period: Period, today: string): DateRange | null {
+  switch (period) {
     case 'allTime':
       return null;
     case 'last30Days':
       return getRecentRange(30, today);
     case 'last90Days':
+    case 'custom':
       return getRecentRange(90, today);
     case 'schoolYear': {
       const start = dayjs(today).startOf('year').month(SCHOOL_YEAR_START_MONTH_INDEX);
@@ -34,6 +47,22 @@ export function getPresetRange(preset: RangePreset, today: string): DateRange | 
       return { startDate, endDate: today };
     }
   }
+}
+
+/** Returns the dates that `sessions` span. They must be oldest first, and at least one. */
+export function getSessionsRange(sessions: { startedAt: string }[]): DateRange {
+  return {
+    startDate: getLocalDate(sessions[0].startedAt),
+    endDate: getLocalDate(sessions[sessions.length - 1].startedAt),
+  };
+}
+
+/** Moves the other end too when `date` would pass it. */
+export function setRangeDate(range: DateRange, field: keyof DateRange, date: string): DateRange {
+  const changedRange = { ...range, [field]: date };
+  return changedRange.startDate <= changedRange.endDate
+    ? changedRange
+    : { startDate: date, endDate: date };
 }
 
 /** Returns the first and the last millisecond of `range` in the device's time zone. */

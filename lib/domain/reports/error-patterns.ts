@@ -83,7 +83,6 @@ export function listPatternSentences({ missCount, kinds }: ErrorPatterns): strin
 
 /** Returns the pattern, or why there is none. */
 export function describeErrorPatterns(patterns: ErrorPatterns): string {
-  if (patterns.missCount === 0) return 'No misses.';
   const misses = formatCount(patterns.missCount, 'miss', 'misses');
   if (patterns.kinds.length === 0) {
     return `${misses}. A pattern needs at least ${PATTERN_MIN_MISS_COUNT} classified misses.`;

@@ -1,5 +1,6 @@
 import compact from 'lodash/compact';
 
+import { formatLevel } from '../catalog/categories';
 import { formatNoiseSnr, getSnrDb } from '../noise/noise-level';
 import type { SessionSummary } from '../progress/session-summary';
 import { formatCounts, getScoredCount } from '../scoring/result-counts';
@@ -7,6 +8,7 @@ import { formatSupports, type Support } from '../scoring/supports';
 import { formatCount } from '../text/format-count';
 
 export const PLACEMENT_LABEL = 'Starting point';
+export const UNREADABLE_LABEL = 'Trials could not be read';
 
 export function formatResponseDelay(seconds: number): string {
   return seconds === 0 ? 'No wait' : formatCount(seconds, 'second');
@@ -42,11 +44,16 @@ function getUnmeasuredReason(supports: Support[]): string {
   return causes.length > 0 ? `every scored trial had ${causes.join(' or ')}` : 'no scored trials';
 }
 
+/** Returns "Temporal level 8" or "Starting point: Temporal level 8". */
+export function formatSessionTitle({ mode, categoryId, level }: SessionSummary): string {
+  const title = formatLevel(categoryId, level);
+  return mode === 'placement' ? `${PLACEMENT_LABEL}: ${title}` : title;
+}
+
 /** Returns what sets a session apart in a list, such as "Highlights · Noise 30 · 5-second wait". */
 export function formatSessionConditions(summary: SessionSummary): string {
   const { minNoiseLevel, maxNoiseLevel, responseDelaySeconds } = summary;
   return compact([
-    summary.mode === 'placement' && PLACEMENT_LABEL,
     summary.status === 'partial' && 'Stopped early',
     formatSupports(summary.supports),
     maxNoiseLevel > 0 && `Noise ${formatNumberRange(minNoiseLevel, maxNoiseLevel)}`,

@@ -1,10 +1,6 @@
 import compact from 'lodash/compact';
 import sum from 'lodash/sum';
 
-import { formatLevel } from '../catalog/categories';
-import { formatScore } from '../scoring/result-counts';
-import { formatCount } from '../text/format-count';
-import { formatDate } from '../text/format-date';
 import {
   EXCLUSION_REASONS,
   type ExclusionReason,
@@ -13,6 +9,10 @@ import {
   type GoalProgress,
   type GoalResult,
 } from './goal-progress';
+import { formatLevel } from '../catalog/categories';
+import { formatScore } from '../scoring/result-counts';
+import { formatCount } from '../text/format-count';
+import { formatDate } from '../text/format-date';
 
 /** Returns "Temporal level 8, 80% in 3 sessions in a row, unassisted, noise 30 or more". */
 export function formatGoal(criteria: GoalCriteria): string {

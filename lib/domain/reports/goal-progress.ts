@@ -2,6 +2,7 @@ import countBy from 'lodash/countBy';
 
 import type { SessionSummary } from '../progress/session-summary';
 import type { Goal } from '../records/progress';
+import type { StudentStatus } from '../records/student';
 import { getPercentCorrect, getScoredCount, type ResultCounts } from '../scoring/result-counts';
 
 /** The shortest session that Setup offers. One lucky trial must not count as a session at 100%. */
@@ -25,6 +26,18 @@ export type GoalProgress = {
   metAt: string | null;
   excludedCounts: Partial<Record<ExclusionReason, number>>;
 };
+
+export function getDefaultCriteria({ lastCategoryId, currentLevels }: StudentStatus): GoalCriteria {
+  const categoryId = lastCategoryId ?? 'basic';
+  return {
+    categoryId,
+    level: currentLevels[categoryId] ?? 1,
+    targetPercent: 80,
+    consecutiveSessionCount: 3,
+    unassisted: false,
+    minimumNoiseLevel: 0,
+  };
+}
 
 /** `summaries` must be oldest first. An excluded session neither extends nor breaks a streak. */
 export function evaluateGoal(criteria: GoalCriteria, summaries: SessionSummary[]): GoalProgress {

@@ -1,13 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
 
-import { CATEGORY_IDS, type CategoryId } from '../catalog/categories';
-import type { SessionSummary } from '../progress/session-summary';
-import type { Goal } from '../records/progress';
-import type { SessionRecord } from '../records/session';
-import { poolCounts, type ResultCounts } from '../scoring/result-counts';
-import { formatSupports, type Support, SUPPORTS } from '../scoring/supports';
-import { formatCount } from '../text/format-count';
 import {
   type AccuracyRow,
   type Breakdown,
@@ -16,9 +9,16 @@ import {
   groupByResponseDelay,
 } from './accuracy-breakdowns';
 import { type Chart, createAccuracyChart, createSnrChart } from './chart';
-import { type DateRange, getLocalDate, getRangeBounds } from './date-range';
+import { type DateRange, getRangeBounds, getSessionsRange } from './date-range';
 import { type ErrorPatterns, findErrorPatterns } from './error-patterns';
 import { evaluateGoal, type GoalProgress } from './goal-progress';
+import { CATEGORY_IDS, type CategoryId } from '../catalog/categories';
+import type { SessionSummary } from '../progress/session-summary';
+import type { Goal } from '../records/progress';
+import type { SessionRecord } from '../records/session';
+import { poolCounts, type ResultCounts } from '../scoring/result-counts';
+import { formatSupports, type Support, SUPPORTS } from '../scoring/supports';
+import { formatCount } from '../text/format-count';
 
 export type Totals = {
   sessionCount: number;
@@ -96,10 +96,7 @@ export function createProgressReport(source: ReportSource): ProgressReport | nul
   );
   const breakdowns = [groupByConcept(trials), groupByNoise(trials), groupByResponseDelay(trials)];
   return {
-    range: source.range ?? {
-      startDate: getLocalDate(summaries[0].startedAt),
-      endDate: getLocalDate(summaries[summaries.length - 1].startedAt),
-    },
+    range: source.range ?? getSessionsRange(summaries),
     summaries,
     records,
     unreadableSummaries: summaries.filter(({ sessionId }) => !recordsById.has(sessionId)),

@@ -1,18 +1,18 @@
 import compact from 'lodash/compact';
 import lowerFirst from 'lodash/lowerFirst';
 
-import { CATEGORIES } from '../catalog/categories';
-import { formatScore, getScoredCount } from '../scoring/result-counts';
-import { formatSupports } from '../scoring/supports';
-import { formatCount } from '../text/format-count';
 import { formatDateRange } from './date-range';
 import { listPatternSentences } from './error-patterns';
 import { formatNumberRange, formatUnassisted } from './format-conditions';
 import { formatGoal, formatGoalResult, formatGoalStatus } from './format-goal';
-import type { CategoryReport, GoalReport, ProgressReport } from './progress-report';
+import type { CategoryReport, GoalReport, ProgressReport, Totals } from './progress-report';
+import { CATEGORIES } from '../catalog/categories';
+import { formatScore, getScoredCount } from '../scoring/result-counts';
+import { formatSupports } from '../scoring/supports';
+import { formatCount } from '../text/format-count';
 
 export const SNR_CHART_NOTE =
-  'Where adaptive noise ended in each session. Lower is harder: at 0 dB the noise is as loud as the speech.';
+  'Where adaptive noise ended in each session. Lower is harder: at 0 dB the noise is as loud as the speech. Numbers are levels.';
 
 /** Returns a factual paragraph for an IEP. It states counts and draws no conclusion. */
 export function createProgressParagraph(report: ProgressReport, studentLabel: string): string {
@@ -24,8 +24,7 @@ export function createProgressParagraph(report: ProgressReport, studentLabel: st
       ? [`${period}, ${studentLabel} had ${sessions} and no scored trials.`]
       : [
           `${period}, ${studentLabel} followed spoken directions with ${formatScore(totals.counts)} accuracy in ${sessions}.`,
-          totals.supports.length > 0 &&
-            `Supports used: ${formatSupports(totals.supports).toLowerCase()}.`,
+          describeSupports(totals),
           `${formatUnassisted(totals)}.`,
           ...report.categories.map(describeCategory),
           ...listPatternSentences(report.errorPatterns),
@@ -45,12 +44,21 @@ function describeCategory({ categoryId, levels, totals }: CategoryReport): strin
 
 function describeGoal({ goal, progress }: GoalReport): string {
   const { baseline, current } = progress;
-  const facts = compact([
+  const facts = compact<string>([
     lowerFirst(formatGoalStatus(goal, progress)),
     baseline && `baseline ${formatGoalResult(baseline)}`,
     current && current !== baseline && `current ${formatGoalResult(current)}`,
   ]);
   return `Goal (${formatGoal(goal)}) ${facts.join('; ')}.`;
+}
+
+export function describeTotals(totals: Totals): string {
+  const sessions = formatCount(totals.sessionCount, 'session');
+  return `${formatScore(totals.counts)} in ${sessions}. ${formatUnassisted(totals)}.`;
+}
+
+export function describeSupports({ supports }: Totals): string | null {
+  return supports.length > 0 ? `Supports used: ${formatSupports(supports).toLowerCase()}.` : null;
 }
 
 export function describeUnreadableSessions({ unreadableSummaries }: ProgressReport): string | null {

@@ -1,9 +1,3 @@
-import { CATEGORIES } from '../catalog/categories';
-import { formatSnrDb, NOISE_TYPE_LABELS } from '../noise/noise-level';
-import { type SessionSummary, summarizeSession } from '../progress/session-summary';
-import type { SessionRecord } from '../records/session';
-import { formatSupports } from '../scoring/supports';
-import { formatDateTime } from '../text/format-date';
 import { type Breakdown, groupByConcept } from './accuracy-breakdowns';
 import { type ErrorPatterns, findErrorPatterns } from './error-patterns';
 import {
@@ -12,6 +6,12 @@ import {
   formatSnrRange,
   PLACEMENT_LABEL,
 } from './format-conditions';
+import { CATEGORIES } from '../catalog/categories';
+import { formatSnrDb, NOISE_TYPE_LABELS } from '../noise/noise-level';
+import { type SessionSummary, summarizeSession } from '../progress/session-summary';
+import type { SessionRecord } from '../records/session';
+import { formatSupports } from '../scoring/supports';
+import { formatDateTime } from '../text/format-date';
 
 export const PLACEMENT_NOTE =
   '“Find my level” gives a starting point, not a test score. It stays out of charts, totals, goals and level passes.';

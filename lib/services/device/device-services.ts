@@ -5,6 +5,7 @@ import type { Services } from '../services';
 import { createDeviceAudioPlayer } from './audio-player';
 import { createHttpContentSource } from './content-source';
 import { startCrashReporter } from './crash-reporter';
+import { DeviceDatePicker } from './DeviceDatePicker';
 import { documentPicker } from './document-picker';
 import { fileStore } from './file-store';
 import { mailer } from './mailer';
@@ -19,6 +20,7 @@ export function createDeviceServices({ apiUrl, sentryDsn }: DeviceConfig): Servi
     crashReporter: startCrashReporter(sentryDsn),
     audioPlayer: createDeviceAudioPlayer(fileStore),
     contentSource: createHttpContentSource(apiUrl),
+    DatePicker: DeviceDatePicker,
     documentPicker,
     fileStore,
     keyValueStore: AsyncStorage,

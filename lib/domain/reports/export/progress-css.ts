@@ -1,8 +1,9 @@
 import { colors } from '@/constants/colors';
+import { PAGE_MARGIN_POINTS } from '@/constants/print';
 
 /** Uses the system's fonts, since the print view loads nothing from the network or the bundle. */
 export const PROGRESS_CSS = `
-@page { size: letter; margin: 0.6in; }
+@page { size: letter; margin: ${PAGE_MARGIN_POINTS}pt; }
 * { box-sizing: border-box; margin: 0; }
 body {
   font: 10pt/1.4 Roboto, -apple-system, 'Helvetica Neue', Arial, sans-serif;

@@ -1,9 +1,8 @@
 import { CATEGORIES } from '../../catalog/categories';
-import { formatCounts, formatPercent, formatScore } from '../../scoring/result-counts';
-import { formatCount } from '../../text/format-count';
+import { formatCounts, formatPercent } from '../../scoring/result-counts';
 import type { Breakdown } from '../accuracy-breakdowns';
 import { createAccuracyBar, createErrorBars } from '../bars';
-import { type Chart, CHART_KEY } from '../chart';
+import { ACCURACY_CHART_KEY, type Chart } from '../chart';
 import { formatDateRange } from '../date-range';
 import { describeErrorPatterns, type ErrorPatterns, listErrorNotes } from '../error-patterns';
 import { formatUnassisted } from '../format-conditions';
@@ -11,6 +10,7 @@ import type { CategoryReport, ProgressReport } from '../progress-report';
 import {
   createProgressParagraph,
   describePlacementSessions,
+  describeTotals,
   SNR_CHART_NOTE,
 } from '../progress-text';
 import { renderChart } from './chart-html';
@@ -85,11 +85,10 @@ function renderFigures(report: ProgressReport): Html {
 }
 
 function renderCategory({ categoryId, totals, chart, levels }: CategoryReport): Html {
-  const sessions = formatCount(totals.sessionCount, 'session');
   return renderSection(
     CATEGORIES[categoryId].title,
-    html`<p>${formatScore(totals.counts)} in ${sessions}. ${formatUnassisted(totals)}.</p>
-      ${chart.points.length > 0 && html`<p class="note">${chart.title}. ${CHART_KEY}</p>`}
+    html`<p>${describeTotals(totals)}</p>
+      ${chart.points.length > 0 && html`<p class="note">${ACCURACY_CHART_KEY}</p>`}
       ${renderChart(chart)} ${renderBars(levels.map(createAccuracyBar))}`,
   );
 }
@@ -114,7 +113,7 @@ function renderBreakdown({ title, note, rows }: Breakdown): Html {
 function renderSnrChart(chart: Chart): Html {
   return renderSection(
     chart.title,
-    html`<p class="note">${SNR_CHART_NOTE} Shapes and numbers match the charts above.</p>
+    html`<p class="note">${SNR_CHART_NOTE} Shapes match the charts above.</p>
       ${renderChart(chart)}`,
   );
 }

@@ -2,7 +2,7 @@ import compact from 'lodash/compact';
 import kebabCase from 'lodash/kebabCase';
 
 import { getInitials } from '../../students/student-name';
-import { type DateRange, formatDateRange, getLocalDate } from '../date-range';
+import { type DateRange, formatDateRange, getSessionsRange } from '../date-range';
 import type { ProgressReport } from '../progress-report';
 import { createProgressParagraph } from '../progress-text';
 import type { SessionReport } from '../session-report';
@@ -29,8 +29,7 @@ export function getStudentLabel(name: string, usesInitials: boolean): string {
 }
 
 export function createSessionExport(report: SessionReport, studentLabel: string): ReportExport {
-  const date = getLocalDate(report.summary.startedAt);
-  const range = { startDate: date, endDate: date };
+  const range = getSessionsRange([report.summary]);
   return {
     subject: `Fennlo session: ${studentLabel}, ${formatDateRange(range)}`,
     body: createSessionText(report, studentLabel),

@@ -1,11 +1,10 @@
 import { colors } from '@/constants/colors';
 
-import { formatLevel } from '../../catalog/categories';
 import type { SessionSummary } from '../../progress/session-summary';
 import { formatScore } from '../../scoring/result-counts';
 import { formatDate } from '../../text/format-date';
 import type { Bar } from '../bars';
-import { formatSessionConditions } from '../format-conditions';
+import { formatSessionConditions, formatSessionTitle } from '../format-conditions';
 import { describeExclusions, formatGoal, formatGoalStatus } from '../format-goal';
 import type { GoalResult } from '../goal-progress';
 import type { GoalReport } from '../progress-report';
@@ -70,7 +69,7 @@ export function renderSessionsTable(summaries: SessionSummary[]): Html {
     (summary) =>
       html`<tr>
         <td class="nowrap">${formatDate(summary.startedAt)}</td>
-        <td class="nowrap">${formatLevel(summary.categoryId, summary.level)}</td>
+        <td class="nowrap">${formatSessionTitle(summary)}</td>
         <td>${formatSessionConditions(summary)}</td>
         <td class="score">${formatScore(summary.counts)}</td>
       </tr>`,

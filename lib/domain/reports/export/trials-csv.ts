@@ -10,7 +10,7 @@ import { countResults, getScoredCount, type ResultCounts } from '../../scoring/r
 import { countUnassistedResults } from '../../scoring/supports';
 import { getLocalDate } from '../date-range';
 import { ERROR_KIND_LABELS, formatAttributes } from '../error-patterns';
-import { PLACEMENT_LABEL } from '../format-conditions';
+import { PLACEMENT_LABEL, UNREADABLE_LABEL } from '../format-conditions';
 import { RESULT_LABELS } from '../format-trial';
 
 type Cell = string | number | null;
@@ -54,7 +54,7 @@ const TRIAL_COLUMNS: Record<string, (trial: Trial, session: SessionRecord['sessi
 const HEADER = ['Student', ...Object.keys(SESSION_COLUMNS), 'Trial', ...Object.keys(TRIAL_COLUMNS)];
 
 const UNREADABLE_CELLS = Object.keys(TRIAL_COLUMNS).map((column) =>
-  column === 'Result' ? 'Trials could not be read' : null,
+  column === 'Result' ? UNREADABLE_LABEL : null,
 );
 
 function formatBoolean(value: boolean): string {

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { createErrorBars } from '@/lib/domain/reports/bars';
+import {
+  describeErrorPatterns,
+  type ErrorPatterns,
+  listErrorNotes,
+} from '@/lib/domain/reports/error-patterns';
+
+import { BarList } from './BarList';
+import { Caption } from './Caption';
+
+type Props = { patterns: ErrorPatterns };
+
+export function ErrorPatternsCard({ patterns }: Props): ReactElement | null {
+  if (patterns.missCount === 0) return null;
+  return (
+    <Card title="Error patterns">
+      <AppText>{describeErrorPatterns(patterns)}</AppText>
+      <BarList bars={createErrorBars(patterns)} />
+      <Caption text={listErrorNotes(patterns).join(' ')} />
+    </Card>
+  );
+}

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { commonStyles } from '@/components/common/common-styles';
+import { Divider } from '@/components/common/Divider';
+import { Icon } from '@/components/common/Icon';
+import { LinkRow } from '@/components/common/LinkRow';
+import { LoadingView } from '@/components/common/LoadingView';
+import { Notice } from '@/components/common/Notice';
+import { Touchable } from '@/components/common/Touchable';
+import { StudentHeading } from '@/components/students/StudentHeading';
+import { spacing } from '@/constants/spacing';
+import type { Student } from '@/lib/domain/records/student';
+import { formatSessionTitle } from '@/lib/domain/reports/format-conditions';
+import { formatScore } from '@/lib/domain/scoring/result-counts';
+import { formatDate } from '@/lib/domain/text/format-date';
+import { useThunkQuery } from '@/lib/hooks/use-thunk-query';
+import { readSummaries } from '@/lib/store/records/records-thunks';
+
+import { RecentChart } from './chart/RecentChart';
+
+type Props = {
+  student: Student;
+  onOpenStudent: () => void;
+  onOpenSession: (sessionId: string) => void;
+};
+
+export function StudentChartCard({ student, onOpenStudent, onOpenSession }: Props): ReactElement {
+  const { id, name, lastSessionAt } = student;
+  const query = useThunkQuery(readSummaries, id);
+  const summaries = query.status === 'loaded' ? query.data : [];
+  const latestSummary = summaries.at(-1);
+  const caption = lastSessionAt ? `Last session ${formatDate(lastSessionAt)}` : 'No sessions yet';
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        aria-label={`Progress of ${name}`}
+        accessibilityHint={caption}
+        onPress={onOpenStudent}
+        style={commonStyles.row}
+      >
+        <StudentHeading name={name} caption={caption} style={commonStyles.fill} />
+        <Icon name="chevron-forward" />
+      </Touchable>
+      {query.status === 'loading' && lastSessionAt && (
+        <View style={styles.placeholder}>
+          <LoadingView />
+        </View>
+      )}
+      {query.status === 'failed' && (
+        <Notice tone="error" message="These sessions could not be read.">
+          <Button label="Try again" variant="secondary" onPress={query.reload} />
+        </Notice>
+      )}
+      {latestSummary && (
+        <>
+          <RecentChart summaries={summaries} />
+          <Divider />
+          <LinkRow
+            label={`Latest: ${formatScore(latestSummary.counts)}`}
+            description={formatSessionTitle(latestSummary)}
+            onPress={() => onOpenSession(latestSummary.sessionId)}
+          />
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  /** As tall as the loaded content, so that the list neither jumps nor mounts extra rows. */
+  placeholder: { height: 228 },
+});

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/common/Button';
+import { MessageView } from '@/components/common/MessageView';
+import type { GoalReport } from '@/lib/domain/reports/progress-report';
+
+import { GoalCard } from './GoalCard';
+
+type Props = {
+  goals: GoalReport[];
+  /** Called without an id to add a goal. */
+  onEdit: (goalId?: string) => void;
+};
+
+export function GoalList({ goals, onEdit }: Props): ReactElement {
+  const addButton = (
+    <Button label="Add goal" icon="add" variant="secondary" onPress={() => onEdit()} />
+  );
+  if (goals.length === 0) {
+    return (
+      <MessageView
+        pose="pointing"
+        title="No goals yet"
+        message="Add one to track its baseline and progress."
+      >
+        {addButton}
+      </MessageView>
+    );
+  }
+  return (
+    <>
+      {goals.map(({ goal, progress }) => (
+        <GoalCard
+          key={goal.id}
+          criteria={goal}
+          progress={progress}
+          onEdit={() => onEdit(goal.id)}
+        />
+      ))}
+      {addButton}
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import dayjs from 'dayjs';
+import { Fragment, type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/common/Button';
+import { ChipGroup } from '@/components/common/ChipGroup';
+import { Dialog } from '@/components/common/Dialog';
+import { LinkRow } from '@/components/common/LinkRow';
+import {
+  type DateRange,
+  getLocalDate,
+  getPeriodRange,
+  type Period,
+  PERIOD_LABELS,
+  PERIODS,
+  type RangeSelection,
+  setRangeDate,
+} from '@/lib/domain/reports/date-range';
+import { formatDate } from '@/lib/domain/text/format-date';
+import { useServices } from '@/lib/hooks/use-services';
+
+const DATE_FIELDS = [
+  { field: 'startDate', label: 'First day' },
+  { field: 'endDate', label: 'Last day' },
+] as const;
+
+type Props = {
+  initialValue: RangeSelection;
+  onApply: (selection: RangeSelection) => void;
+  onCancel: () => void;
+};
+
+export function DateRangeDialog({ initialValue, onApply, onCancel }: Props): ReactElement {
+  const { DatePicker } = useServices();
+  const [selection, setSelection] = useState(initialValue);
+  const [openField, setOpenField] = useState<keyof DateRange | null>(null);
+  const customRange = selection.period === 'custom' ? selection.range : null;
+
+  function selectPeriod(period: Period): void {
+    const periodSelection = { period, range: getPeriodRange(period, getLocalDate(new Date())) };
+    if (period !== 'custom') onApply(periodSelection);
+    else if (!customRange) setSelection(periodSelection);
+  }
+
+  return (
+    <Dialog
+      title="Date range"
+      onDismiss={onCancel}
+      actions={
+        <>
+          {customRange && <Button label="Apply" onPress={() => onApply(selection)} />}
+          <Button label="Cancel" variant="plain" onPress={onCancel} />
+        </>
+      }
+    >
+      <ChipGroup
+        label="Period"
+        options={PERIODS}
+        getOptionLabel={(period) => PERIOD_LABELS[period]}
+        value={selection.period}
+        onChange={selectPeriod}
+      />
+      {customRange &&
+        DATE_FIELDS.map(({ field, label }) => (
+          <Fragment key={field}>
+            <LinkRow
+              label={`${label}: ${formatDate(customRange[field])}`}
+              isExpanded={field === openField}
+              onPress={() => setOpenField(field === openField ? null : field)}
+            />
+            {field === openField && (
+              <DatePicker
+                label={label}
+                value={dayjs(customRange[field]).toDate()}
+                onSelect={(date) =>
+                  setSelection({
+                    period: 'custom',
+                    range: setRangeDate(customRange, field, getLocalDate(date)),
+                  })
+                }
+                onClose={() => setOpenField(null)}
+              />
+            )}
+          </Fragment>
+        ))}
+    </Dialog>
+  );
+}

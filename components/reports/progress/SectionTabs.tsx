@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { commonStyles } from '@/components/common/common-styles';
+import { Touchable } from '@/components/common/Touchable';
+import { colors } from '@/constants/colors';
+import { radii, spacing } from '@/constants/spacing';
+import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
+
+const SECTIONS = ['Overview', 'Goals', 'Sessions'] as const;
+
+export type Section = (typeof SECTIONS)[number];
+
+type Props = { value: Section; onChange: (section: Section) => void };
+
+export function SectionTabs({ value, onChange }: Props): ReactElement {
+  return (
+    <View style={commonStyles.centeredColumn}>
+      <View role="tablist" style={styles.tabList}>
+        {SECTIONS.map((section) => (
+          <Touchable
+            key={section}
+            role="tab"
+            aria-selected={section === value}
+            onPress={() => onChange(section)}
+            style={[styles.tab, section === value && styles.selectedTab]}
+          >
+            <AppText
+              variant="label"
+              color={section === value ? 'onPrimary' : 'primary'}
+              maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+            >
+              {section}
+            </AppText>
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabList: {
+    flexDirection: 'row',
+    marginBottom: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  selectedTab: { backgroundColor: colors.primary },
+});
