@@ -8,7 +8,7 @@ export const itemPalettes = {
   yellow: { base: '#FFD91F', shade: '#C99700' },
 } as const;
 
-/** Each `base` matches the animal's face in fluentui-emoji. */
+/** Each `base` matches the animal's face image. */
 export const furPalettes = {
   dog: { base: '#F3C07B', shade: '#D99C52' },
   cat: { base: '#FFB02E', shade: '#F08A1E' },
@@ -16,7 +16,7 @@ export const furPalettes = {
   cow: { base: '#D3D3D3', shade: '#A8A8AC' },
   rabbit: { base: '#CDC4D6', shade: '#AA9FB8' },
   bear: { base: '#A56953', shade: '#8C5543' },
-  horse: { base: '#A56953', shade: '#8C5543' },
+  horse: { base: '#CB7A3E', shade: '#A95F2C' },
   monkey: { base: '#7D4533', shade: '#633424' },
 } as const;
 

@@ -79,7 +79,7 @@ export function SceneItemView({
       {content}
     </ItemButton>
   ) : (
-    <View accessible role="img" aria-label={item.label} style={style}>
+    <View accessible role="img" aria-label={item.label} style={[style, styles.conditionItem]}>
       {content}
     </View>
   );
@@ -87,6 +87,7 @@ export function SceneItemView({
 
 const styles = StyleSheet.create({
   item: { position: 'absolute', alignItems: 'center', justifyContent: 'flex-end' },
+  conditionItem: { justifyContent: 'center' },
   // react-native-svg does its own hit testing, which would compete with the button's.
   content: { padding: PICTURE_PADDING, pointerEvents: 'none' },
   dimmed: { opacity: 0.35 },

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen, userEvent } from '@testing-library/react-native';
 
 import { getLevelExercises, getScene } from '@/data/catalog';
 import { Gallery } from '@/dev/gallery/Gallery';
@@ -21,7 +21,7 @@ it("names an exercise's answer", async () => {
 
 it('gives no answer away while Show answers is off', async () => {
   await render(<Gallery />);
-  await fireEvent(screen.getByRole('switch', { name: 'Show answers' }), 'valueChange', false);
+  await userEvent.press(screen.getByRole('switch', { name: 'Show answers' }));
   expect(screen.queryByText(/^Answer:/)).toBeNull();
   expect(screen.queryByTestId(/^outline-/)).toBeNull();
 });
