@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import { type ReactElement, useState } from 'react';
 
 import { AppText } from '@/components/common/AppText';
@@ -8,7 +9,6 @@ import { PLACEHOLDER_STUDENT_NAME } from '@/lib/storage/student-records';
 import { removeDamagedRecords } from '@/lib/store/storage/storage-thunks';
 
 import { UnreadableRecordList } from './UnreadableRecordList';
-import noop from 'lodash/noop';
 
 type Step = 'details' | 'confirming' | 'removing' | 'notRemoved';
 

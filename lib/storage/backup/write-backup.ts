@@ -1,8 +1,9 @@
 import sumBy from 'lodash/sumBy';
 import union from 'lodash/union';
 
-import { listHistoryPageIndexes, readHistoryPage } from '../history-pages';
 import { DEFAULT_SETTINGS } from '@/lib/domain/records/settings';
+
+import { listHistoryPageIndexes, readHistoryPage } from '../history-pages';
 import {
   ACTIVE_SESSION_KEY,
   getHistoryKey,
