@@ -18,7 +18,7 @@ type Props = {
 
 /**
  * An outline around a picture. The variants differ in line style, icon and badge corner as well as
- * color, and one item can carry both.
+ * color.
  */
 export function ItemMark({ variant, orderNumber, isDimmed = false, testID }: Props): ReactElement {
   const isAnswer = variant === 'answer';

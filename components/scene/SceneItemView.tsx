@@ -52,7 +52,7 @@ export function SceneItemView({
       {isSelected && (
         <ItemMark
           variant="selection"
-          orderNumber={showsOrder ? selectedIndex + 1 : null}
+          orderNumber={showsOrder && !isRevealed ? selectedIndex + 1 : null}
           isDimmed={isAnswerShown}
           testID={`outline-${item.id}`}
         />

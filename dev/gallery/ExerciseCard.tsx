@@ -42,6 +42,6 @@ export function ExerciseCard({ exercise, showsAnswer }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // The scene's proportions on a 360x640 phone.
+  // The scene's proportions on a small phone.
   scene: { aspectRatio: 344 / 400 },
 });
