@@ -9,6 +9,7 @@ import range from 'lodash/range';
 
 import { createSampleSession, simulateSession, TRIALS_PER_SESSION } from './sample-sessions';
 import { createLearner, type Learner } from './sample-students';
+import { createSampleId } from './sample-id';
 
 export type CaseloadSize = { studentCount: number; trialCount: number };
 export type SampleStudent = { student: Student; goals: Goal[]; records: SessionRecord[] };
@@ -31,7 +32,7 @@ function createGoals(chance: Chance.Chance, learner: Learner, summaries: Session
   const { student, mainCategoryId: categoryId } = learner;
   const currentLevel = getStudentStatus(summaries).currentLevels[categoryId] ?? 1;
   const earlierGoal: Goal = {
-    id: chance.guid({ version: 4 }),
+    id: createSampleId(chance),
     categoryId,
     level: Math.max(currentLevel - 1, 1),
     targetPercent: 70,
@@ -42,7 +43,7 @@ function createGoals(chance: Chance.Chance, learner: Learner, summaries: Session
   };
   const currentGoal: Goal = {
     ...earlierGoal,
-    id: chance.guid({ version: 4 }),
+    id: createSampleId(chance),
     level: currentLevel,
     targetPercent: 80,
     consecutiveSessionCount: 3,

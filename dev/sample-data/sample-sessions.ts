@@ -10,6 +10,7 @@ import dayjs, { type Dayjs } from 'dayjs';
 
 import type { Learner } from './sample-students';
 import { simulateAnswer } from './sample-trials';
+import { createSampleId } from './sample-id';
 
 export const TRIALS_PER_SESSION = 10;
 
@@ -32,7 +33,7 @@ export function createSampleSession(
   const hasNoise = spokenDirections && courseFraction > 0.5 && chance.bool({ likelihood: 70 });
   const hasDelay = spokenDirections && courseFraction > 0.7 && chance.bool({ likelihood: 25 });
   return {
-    id: chance.guid({ version: 4 }),
+    id: createSampleId(chance),
     startedAt: startedAt.toISOString(),
     endedAt: startedAt.add(TRIALS_PER_SESSION * SECONDS_PER_TRIAL, 'second').toISOString(),
     status: 'completed',
@@ -105,7 +106,7 @@ export function simulateSession(
     const accuracy = quietAccuracy * (1 - 0.25 * getNoiseGain(noiseLevel));
     const elapsedSeconds = (trials.length + 1) * SECONDS_PER_TRIAL;
     trials.push({
-      id: chance.guid({ version: 4 }),
+      id: createSampleId(chance),
       sessionId: plan.sessionId,
       studentId: plan.studentId,
       exerciseId: exercise.id,

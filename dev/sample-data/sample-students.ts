@@ -3,6 +3,8 @@ import { getStudentStatus } from '@/lib/domain/progress/level-advance';
 import type { Student } from '@/lib/domain/records/student';
 import type { Dayjs } from 'dayjs';
 
+import { createSampleId } from './sample-id';
+
 export const ERROR_TENDENCIES = ['reversesOrder', 'missesStep', 'confusesPictures'] as const;
 
 export type ErrorTendency = (typeof ERROR_TENDENCIES)[number];
@@ -29,7 +31,7 @@ const NOTES = [
 export function createLearner(chance: Chance.Chance, index: number, createdAt: Dayjs): Learner {
   return {
     student: {
-      id: chance.guid({ version: 4 }),
+      id: createSampleId(chance),
       name: chance.name(),
       birthYear: createdAt.year() - chance.integer({ min: 5, max: 11 }),
       notes: chance.pickone(NOTES),

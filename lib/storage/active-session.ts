@@ -1,5 +1,6 @@
 import type { ActiveSession, SessionRecord, TrialsByStudentId } from '@/lib/domain/records/session';
 import type { Trial } from '@/lib/domain/records/trial';
+import type { StoredSession } from '@/lib/domain/session/session-state';
 
 import { deleteSessionRecord, upsertSessionRecord } from './session-records';
 import {
@@ -11,12 +12,7 @@ import {
 import { isStudentStored } from './student-records';
 import { readValueOrThrow, type ValueStore } from './value-store';
 
-export type StoredActiveSession = {
-  activeSession: ActiveSession;
-  trialsByStudentId: TrialsByStudentId;
-};
-
-export async function readActiveSession(store: ValueStore): Promise<StoredActiveSession | null> {
+export async function readActiveSession(store: ValueStore): Promise<StoredSession | null> {
   const activeSession = await readValueOrThrow(store, ACTIVE_SESSION_KEY);
   if (!activeSession) return null;
   const { id: sessionId, studentIds } = activeSession.session;
@@ -68,13 +64,18 @@ export async function saveSessionRecords(
   await removeActiveKeys(store);
 }
 
-/** Discards the session, with any record of it that an interrupted save left in a history. */
-export async function removeActiveSession(store: ValueStore): Promise<void> {
+/**
+ * Discards the session, with any record of it that an interrupted save left in a history.
+ * Returns the ids of the students whose status may have changed.
+ */
+export async function removeActiveSession(store: ValueStore): Promise<string[]> {
   const { value: activeSession } = await store.peekValue(ACTIVE_SESSION_KEY);
+  const studentIds = listStudentIds(await store.listKeyNames(), 'active-trials');
   if (activeSession) {
-    for (const studentId of listStudentIds(await store.listKeyNames(), 'active-trials')) {
+    for (const studentId of studentIds) {
       await deleteSessionRecord(store, studentId, activeSession.session.id);
     }
   }
   await removeActiveKeys(store);
+  return studentIds;
 }

@@ -3,12 +3,11 @@
  * Whatever changes a history first writes the pending-rebuild key, and this module removes that key
  * once the derived data agrees again. A launch that finds the key rebuilds the derived data.
  */
-import difference from 'lodash/difference';
 import groupBy from 'lodash/groupBy';
-import intersection from 'lodash/intersection';
+import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 
-import { getLevelExercises } from '@/data/catalog';
+import { findExercise, getLevelExercises } from '@/data/catalog';
 import { markExerciseUsed } from '@/lib/domain/plans/exercise-pool';
 import { getStudentStatus, listPassedLevels } from '@/lib/domain/progress/level-advance';
 import { EMPTY_PROGRESS } from '@/lib/domain/records/progress';
@@ -26,16 +25,23 @@ import {
 import { readSummaryPages, summarizeHistoryPage, writeSummaryPages } from './summary-pages';
 import type { ValueStore } from './value-store';
 
-/** Returns `usedIds` after the trials of one more session. */
-export function markSessionUsed(usedIds: string[], { plan, trials }: SessionRecord): string[] {
+/** Returns `usedIds` after the trials of `records`. An exercise that the catalog has dropped is ignored. */
+export function markRecordsUsed(usedIds: string[], records: SessionRecord[]): string[] {
+  const exercises = records
+    .flatMap((record) => record.trials)
+    .flatMap((trial) => findExercise(trial.exerciseId) ?? []);
+  const exercisesByLevel = groupBy(exercises, ({ categoryId, level }) => `${categoryId}-${level}`);
+
   let nextUsedIds = usedIds;
-  for (const levelTrials of Object.values(groupBy(trials, 'level'))) {
-    const poolIds = getLevelExercises(plan.categoryId, levelTrials[0].level).map(({ id }) => id);
-    const usedPoolIds = levelTrials.reduce(
-      (ids, trial) => markExerciseUsed(ids, trial.exerciseId, poolIds),
-      intersection(nextUsedIds, poolIds),
+  for (const levelExercises of Object.values(exercisesByLevel)) {
+    const [{ categoryId, level }] = levelExercises;
+    const poolIds = getLevelExercises(categoryId, level).map((exercise) => exercise.id);
+    const [usedPoolIds, otherIds] = partition(nextUsedIds, (id) => poolIds.includes(id));
+    const nextUsedPoolIds = levelExercises.reduce(
+      (ids, exercise) => markExerciseUsed(ids, exercise.id, poolIds),
+      usedPoolIds,
     );
-    nextUsedIds = [...difference(nextUsedIds, poolIds), ...intersection(usedPoolIds, poolIds)];
+    nextUsedIds = [...otherIds, ...nextUsedPoolIds].sort();
   }
   return nextUsedIds;
 }
@@ -84,7 +90,7 @@ export async function rebuildDerivedData(
       rows.push(...previousRows.filter((row) => row.historyPageIndex === pageIndex));
     }
     rows.push(...summarizeHistoryPage(page));
-    usedExerciseIds = page.records.reduce(markSessionUsed, usedExerciseIds);
+    usedExerciseIds = markRecordsUsed(usedExerciseIds, page.records);
   }
   return writeDerivedData(store, studentId, rows, usedExerciseIds);
 }

@@ -5,7 +5,7 @@ import { EMPTY_PROGRESS } from '@/lib/domain/records/progress';
 import type { SessionRecord } from '@/lib/domain/records/session';
 
 import {
-  markSessionUsed,
+  markRecordsUsed,
   readSummaryRows,
   rebuildDerivedData,
   writeDerivedData,
@@ -63,7 +63,7 @@ export async function appendSessionRecords(
   await store.writeValue(getPendingRebuildKey(studentId), true);
   const pages = await appendToHistory(store, studentId, records);
   const rows = [...previousRows, ...pages.flatMap(summarizeHistoryPage)];
-  const usedExerciseIds = records.reduce(markSessionUsed, progress.usedExerciseIds);
+  const usedExerciseIds = markRecordsUsed(progress.usedExerciseIds, records);
   await writeDerivedData(store, studentId, rows, usedExerciseIds);
 }
 

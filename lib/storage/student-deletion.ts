@@ -9,13 +9,17 @@ import { readSettings, updateSettings } from './settings-record';
 import { ACTIVE_SESSION_KEY, getPendingDeletionKey, parseKeyName } from './storage-keys';
 import type { ValueStore } from './value-store';
 
-function omitStudentFromSession(activeSession: ActiveSession, studentId: string): ActiveSession {
-  const { session, plans, removedStudentIds, rewardCounts } = activeSession;
+function omitStudentFromSession(
+  activeSession: ActiveSession,
+  studentId: string,
+): Required<ActiveSession> {
+  const { session, plans, removedStudentIds, rewardCounts, supportUsage } = activeSession;
   return {
     session: { ...session, studentIds: without(session.studentIds, studentId) },
     plans: plans.filter((plan) => plan.studentId !== studentId),
     removedStudentIds: without(removedStudentIds, studentId),
     rewardCounts: omit(rewardCounts, studentId),
+    supportUsage: omit(supportUsage, studentId),
   };
 }
 

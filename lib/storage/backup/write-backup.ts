@@ -70,7 +70,8 @@ async function appendHeader(context: BackupContext): Promise<void> {
 }
 
 async function appendStudent(context: BackupContext, studentId: string): Promise<void> {
-  const storedStudent = await readOrReportValue(context, getStudentKey(studentId));
+  const { value: storedStudent } = await context.store.readValue(getStudentKey(studentId));
+  if (!storedStudent) reportUnreadableKey(context, getStudentKey(studentId));
   const progress = await readOrReportValue(context, getProgressKey(studentId));
   const student = backupStudentSchema.parse(
     storedStudent ?? createPlaceholderStudent(studentId, context.createdAt),

@@ -35,6 +35,12 @@ export function saveSessionRecords(records: SessionRecord[]): AppThunk<Promise<v
   };
 }
 
+export function discardActiveSession(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { storage }) => {
+    await dispatch(reloadStudents(await storage.removeActiveSession()));
+  };
+}
+
 export function deleteSessionRecord(studentId: string, sessionId: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { storage }) => {
     await storage.deleteSessionRecord(studentId, sessionId);

@@ -1,0 +1,66 @@
+import { createBackupFile } from '@/lib/store/backup/backup-thunks';
+import { createStudent } from '@/test/support/factories';
+import {
+  createBackupText,
+  createHistory,
+  IDLE_MONITOR,
+  launchSeededStore,
+  launchStore,
+  previewBackup,
+  type StoreApp,
+} from '@/test/support/storage-actions';
+
+const KEY_NAMES = ['settings', 'student:sam', 'progress:sam', 'history:sam:0'];
+
+let app: StoreApp;
+
+beforeEach(async () => {
+  const records = createHistory('sam', 2, { trialCount: 3 });
+  app = await launchSeededStore({ students: [createStudent({ id: 'sam' })], records });
+});
+
+it('counts what it wrote', async () => {
+  expect(await app.dispatch(createBackupFile(IDLE_MONITOR))).toMatchObject({
+    studentCount: 1,
+    sessionCount: 2,
+    trialCount: 6,
+    unreadableKeyNames: [],
+  });
+});
+
+it.each(KEY_NAMES)('reports that it left out an invalid %s', async (keyName) => {
+  app.keyValueStore.values.set(keyName, '{"cut off');
+  const { unreadableKeyNames } = await app.dispatch(createBackupFile(IDLE_MONITOR));
+  expect(unreadableKeyNames).toEqual([keyName]);
+});
+
+it.each(KEY_NAMES)('reports that it left out a %s whose read failed', async (keyName) => {
+  app.keyValueStore.failingReadKeys.add(keyName);
+  const { unreadableKeyNames } = await app.dispatch(createBackupFile(IDLE_MONITOR));
+  expect(unreadableKeyNames).toEqual([keyName]);
+});
+
+it.each(['student:sam', 'history:sam:0'])('reports that %s has vanished', async (keyName) => {
+  app.keyValueStore.values.delete(keyName);
+  const { unreadableKeyNames } = await app.dispatch(createBackupFile(IDLE_MONITOR));
+  expect(unreadableKeyNames).toEqual([keyName]);
+});
+
+it('records in the file that it is incomplete', async () => {
+  app.keyValueStore.values.set('history:sam:0', '{"cut off');
+  const preview = await previewBackup(await launchStore(), await createBackupText(app));
+  expect(preview.unreadableCount).toBe(1);
+});
+
+it('includes the sessions of a student whose profile is damaged', async () => {
+  app.keyValueStore.values.set('student:sam', '{"cut off');
+  const preview = await previewBackup(await launchStore(), await createBackupText(app));
+  expect(preview).toMatchObject({ studentNames: ['Unnamed student'], sessionCount: 2 });
+});
+
+it('leaves no partial file when the disk fills up', async () => {
+  jest.spyOn(app.services.fileStore, 'appendText').mockRejectedValue(new Error('ENOSPC'));
+  const backup = app.dispatch(createBackupFile(IDLE_MONITOR));
+  await expect(backup).rejects.toMatchObject({ code: 'writeFailed' });
+  expect(app.services.fileStore.files.size).toBe(0);
+});

@@ -1,0 +1,178 @@
+import { DEFAULT_SETTINGS } from '@/lib/domain/records/settings';
+import {
+  deleteSessionRecord,
+  readProgress,
+  readSessionRecords,
+  readSummaries,
+  saveGoals,
+  saveSessionRecords,
+} from '@/lib/store/records/records-thunks';
+import { selectSettings } from '@/lib/store/settings/settings-slice';
+import { updateSettings } from '@/lib/store/settings/settings-thunks';
+import { removeDamagedRecords } from '@/lib/store/storage/storage-thunks';
+import { selectStudents } from '@/lib/store/students/students-slice';
+import { createStudent } from '@/test/support/factories';
+import { createGoal } from '@/test/support/report-factories';
+import {
+  createBackupText,
+  createGroupSession,
+  createHistory,
+  launchSeededStore,
+  launchStore,
+  playSession,
+  readCaseload,
+  restoreFromBackup,
+} from '@/test/support/storage-actions';
+
+const DAMAGED_TEXT = '{"cut off';
+const records = createHistory('sam', 3);
+const sessionIds = records.map((record) => record.session.id);
+const seed = {
+  students: [createStudent({ id: 'sam', name: 'Sam' }), createStudent({ id: 'zoe', name: 'Zoe' })],
+  settings: { noiseLevel: 40 },
+  records,
+  goalsByStudentId: { sam: [createGoal()] },
+};
+const partlyDamagedPage = JSON.stringify([records[0], { ...records[1], trials: 7 }, records[2]]);
+
+async function launchWithDamage(keyName: string, text = DAMAGED_TEXT) {
+  const { keyValueStore } = await launchSeededStore(seed);
+  keyValueStore.values.set(keyName, text);
+  return launchStore(keyValueStore);
+}
+
+describe.each(['student:sam', 'progress:sam', 'history:sam:0', 'settings'])(
+  'a damaged %s',
+  (keyName) => {
+    it('is reported and left in place by later writes', async () => {
+      const app = await launchWithDamage(keyName);
+      await app.dispatch(updateSettings({ noiseLevel: 10 }));
+      await app.dispatch(saveSessionRecords(createGroupSession(['sam']).records));
+      expect(app.getFaults().unreadableKeyNames).toEqual([keyName]);
+      expect(app.keyValueStore.values.get(keyName)).toBe(DAMAGED_TEXT);
+    });
+
+    it('does not stop a new session from being saved', async () => {
+      const app = await launchWithDamage(keyName);
+      const [record] = createGroupSession(['sam']).records;
+      await app.dispatch(saveSessionRecords([record]));
+      const { dispatch } = await launchStore(app.keyValueStore);
+      const result = await dispatch(readSessionRecords('sam', [record.session.id]));
+      expect(result.records).toEqual([record]);
+    });
+
+    it('gets its records back from a backup', async () => {
+      const intactApp = await launchSeededStore(seed);
+      const app = await launchWithDamage(keyName);
+      await restoreFromBackup(app, await createBackupText(intactApp));
+      expect(await readCaseload(app)).toEqual(await readCaseload(intactApp));
+      expect(selectSettings(app.getState())).toMatchObject(seed.settings);
+    });
+
+    it('is not reported again once the operator removes it', async () => {
+      const app = await launchWithDamage(keyName);
+      await createBackupText(app);
+      await app.dispatch(removeDamagedRecords());
+      const relaunch = await launchStore(app.keyValueStore);
+      await readCaseload(relaunch);
+      expect(relaunch.getFaults().unreadableKeyNames).toEqual([]);
+    });
+  },
+);
+
+it('lists the other students beside a damaged one', async () => {
+  const app = await launchWithDamage('student:sam');
+  expect(selectStudents(app.getState())).toMatchObject([{ name: 'Zoe' }]);
+});
+
+it('uses the default settings in place of damaged ones', async () => {
+  const app = await launchWithDamage('settings');
+  expect(selectSettings(app.getState())).toEqual(DEFAULT_SETTINGS);
+});
+
+it('rejects a read of damaged progress', async () => {
+  const app = await launchWithDamage('progress:sam');
+  await expect(app.dispatch(readProgress('sam'))).rejects.toThrow('progress:sam');
+});
+
+it('refuses to save goals over damaged progress', async () => {
+  const app = await launchWithDamage('progress:sam');
+  await expect(app.dispatch(saveGoals('sam', []))).rejects.toThrow('progress:sam');
+});
+
+it('opens the other sessions of a page with one damaged session', async () => {
+  const app = await launchWithDamage('history:sam:0', partlyDamagedPage);
+  expect(await app.dispatch(readSessionRecords('sam', sessionIds))).toEqual({
+    records: [records[0], records[2]],
+    unreadableSessionIds: [sessionIds[1]],
+  });
+});
+
+it('refuses to delete a session from a damaged page', async () => {
+  const app = await launchWithDamage('history:sam:0', partlyDamagedPage);
+  const deletion = app.dispatch(deleteSessionRecord('sam', sessionIds[0]));
+  await expect(deletion).rejects.toThrow('history:sam:0');
+});
+
+it("keeps the summaries of a damaged page's sessions through a rebuild", async () => {
+  const { keyValueStore } = await launchWithDamage('history:sam:0');
+  keyValueStore.values.set('pending-rebuild:sam', 'true');
+  const app = await launchStore(keyValueStore);
+  expect(await app.dispatch(readSummaries('sam'))).toHaveLength(3);
+});
+
+it('rebuilds damaged summaries from the history', async () => {
+  const app = await launchWithDamage('summaries:sam:0');
+  expect(await readCaseload(app)).toEqual(await readCaseload(await launchSeededStore(seed)));
+});
+
+it('recovers the summaries of a page whose read failed once during a rebuild', async () => {
+  const app = await launchWithDamage('summaries:sam:0');
+  app.keyValueStore.values.set('pending-rebuild:sam', 'true');
+  app.keyValueStore.failingReadKeys.add('history:sam:0');
+  const relaunch = await launchStore(app.keyValueStore);
+  app.keyValueStore.failingReadKeys.clear();
+  await relaunch.dispatch(saveSessionRecords(createGroupSession(['sam']).records));
+  expect(await relaunch.dispatch(readSummaries('sam'))).toHaveLength(4);
+});
+
+it('stores a new session in place of a damaged unfinished one', async () => {
+  const app = await launchWithDamage('active-session');
+  await expect(app.storage.readActiveSession()).rejects.toThrow('active-session');
+  await playSession(app, createGroupSession(['sam'], 2));
+  expect((await app.storage.readActiveSession()).trialsByStudentId.sam).toHaveLength(2);
+});
+
+it('reads a damaged audio cache index as empty', async () => {
+  const app = await launchWithDamage('audio-cache');
+  expect(await app.storage.readAudioCache()).toEqual([]);
+});
+
+describe('removing damaged records', () => {
+  it('keeps the readable sessions of a page', async () => {
+    const app = await launchWithDamage('history:sam:0', partlyDamagedPage);
+    await app.dispatch(readSessionRecords('sam', sessionIds));
+    await app.dispatch(removeDamagedRecords());
+    const [sam] = await readCaseload(app);
+    expect(sam.summaries.map((summary) => summary.sessionId)).toEqual([
+      sessionIds[0],
+      sessionIds[2],
+    ]);
+  });
+
+  it('keeps the sessions of a student whose profile is damaged', async () => {
+    const app = await launchWithDamage('student:sam');
+    await app.dispatch(removeDamagedRecords());
+    const [unnamed] = await readCaseload(app);
+    expect(unnamed).toMatchObject({ student: { name: 'Unnamed student' }, records });
+  });
+
+  it('keeps a value whose read failed, since it may be intact', async () => {
+    const app = await launchSeededStore(seed);
+    app.keyValueStore.failingReadKeys.add('history:sam:0');
+    await app.dispatch(readSessionRecords('sam', sessionIds));
+    await app.dispatch(removeDamagedRecords());
+    app.keyValueStore.failingReadKeys.clear();
+    expect((await readCaseload(app))[0].records).toEqual(records);
+  });
+});

@@ -1,0 +1,48 @@
+import { selectSettings } from '@/lib/store/settings/settings-slice';
+import { updateSettings } from '@/lib/store/settings/settings-thunks';
+import { launchApp } from '@/lib/store/storage/launch-thunks';
+import { selectLaunchStatus } from '@/lib/store/storage/storage-slice';
+import { createAppStore } from '@/lib/store/store';
+import { selectStudents } from '@/lib/store/students/students-slice';
+import { createStudent } from '@/test/support/factories';
+import { createFakeServices } from '@/test/support/fake-services';
+import { createHistory, launchSeededStore, launchStore } from '@/test/support/storage-actions';
+
+it('reads no history, summaries or progress', async () => {
+  const students = [createStudent({ id: 'sam' })];
+  const { keyValueStore } = await launchSeededStore({ students, records: createHistory('sam', 3) });
+  const getItem = jest.spyOn(keyValueStore, 'getItem');
+  await launchStore(keyValueStore);
+  expect(getItem.mock.calls.flat()).toEqual(['schema-version', 'settings', 'student:sam']);
+});
+
+it('sorts the students by name, whatever their case and accents', async () => {
+  const students = ['Zoe', 'émile', 'Sam 10', 'ben', 'Sam 2'].map((name) =>
+    createStudent({ name }),
+  );
+  const app = await launchSeededStore({ students });
+  const names = selectStudents(app.getState()).map((student) => student.name);
+  expect(names).toEqual(['ben', 'émile', 'Sam 2', 'Sam 10', 'Zoe']);
+});
+
+it('loads the last of several quick settings changes', async () => {
+  const app = await launchStore();
+  await Promise.all([10, 20, 30].map((noiseLevel) => app.dispatch(updateSettings({ noiseLevel }))));
+  const relaunch = await launchStore(app.keyValueStore);
+  expect(selectSettings(relaunch.getState()).noiseLevel).toBe(30);
+});
+
+it.each(['exports', 'DocumentPicker', 'Print'])('empties cache/%s', async (directoryName) => {
+  const services = createFakeServices();
+  await services.fileStore.writeFile({ directory: 'cache', path: `${directoryName}/a` }, 'Sam');
+  await createAppStore(services).dispatch(launchApp());
+  expect(services.fileStore.files.size).toBe(0);
+});
+
+it('opens the records when the exported files cannot be deleted', async () => {
+  const services = createFakeServices();
+  jest.spyOn(services.fileStore, 'deleteDirectory').mockRejectedValue(new Error('busy'));
+  const store = createAppStore(services);
+  await store.dispatch(launchApp());
+  expect(selectLaunchStatus(store.getState())).toBe('ready');
+});

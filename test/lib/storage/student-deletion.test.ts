@@ -1,0 +1,88 @@
+import { getExportLocation } from '@/lib/storage/export-files';
+import { saveSessionRecords } from '@/lib/store/records/records-thunks';
+import { selectSettings } from '@/lib/store/settings/settings-slice';
+import { deleteStudent } from '@/lib/store/students/students-thunks';
+import { createStudent } from '@/test/support/factories';
+import { createGoal } from '@/test/support/report-factories';
+import {
+  createGroupSession,
+  dumpStorage,
+  launchSeededStore,
+  playSession,
+  readCaseload,
+} from '@/test/support/storage-actions';
+
+const seed = {
+  students: ['Mia', 'Sam', 'Zoe'].map((name) => createStudent({ id: name.toLowerCase(), name })),
+  settings: {
+    recentGroups: [
+      ['mia', 'sam', 'zoe'],
+      ['sam', 'zoe'],
+      ['zoe', 'mia'],
+    ],
+  },
+  records: createGroupSession(['mia', 'sam'], 10).records,
+  goalsByStudentId: { sam: [createGoal()] },
+};
+
+it("removes the student's id and name from every key and value", async () => {
+  const app = await launchSeededStore(seed);
+  const { activeSession, records } = createGroupSession(['mia', 'sam']);
+  const sessionState = {
+    removedStudentIds: ['sam'],
+    rewardCounts: { sam: 1 },
+    supportUsage: { sam: { trialIndex: 2, replays: 1, textShown: false } },
+  };
+  await playSession(app, { activeSession: { ...activeSession, ...sessionState }, records });
+  await app.dispatch(deleteStudent('sam'));
+  expect(dumpStorage(app.keyValueStore)).not.toMatch(/sam/i);
+});
+
+it("removes the student's damaged values too", async () => {
+  const app = await launchSeededStore(seed);
+  app.keyValueStore.values.set('history:sam:0', '{"cut off');
+  await readCaseload(app);
+  await app.dispatch(deleteStudent('sam'));
+  expect(dumpStorage(app.keyValueStore)).not.toMatch(/sam/i);
+});
+
+it("leaves the classmates' records whole", async () => {
+  const app = await launchSeededStore(seed);
+  const [mia, , zoe] = await readCaseload(app);
+  await app.dispatch(deleteStudent('sam'));
+  expect(await readCaseload(app)).toEqual([mia, zoe]);
+});
+
+it('keeps a student whose id starts with the deleted id', async () => {
+  const students = [createStudent({ id: 'student-1' }), createStudent({ id: 'student-10' })];
+  const app = await launchSeededStore({ students });
+  await app.dispatch(deleteStudent('student-1'));
+  expect(app.keyValueStore.values.has('student:student-10')).toBe(true);
+});
+
+it('drops a recent group that is left with one student or repeats another', async () => {
+  const app = await launchSeededStore(seed);
+  await app.dispatch(deleteStudent('sam'));
+  expect(selectSettings(app.getState()).recentGroups).toEqual([['mia', 'zoe']]);
+});
+
+it('removes an unfinished session that has no other student', async () => {
+  const app = await launchSeededStore(seed);
+  await playSession(app, createGroupSession(['sam']));
+  await app.dispatch(deleteStudent('sam'));
+  expect(await app.storage.readActiveSession()).toBeNull();
+});
+
+it('deletes the exported files', async () => {
+  const app = await launchSeededStore(seed);
+  await app.services.fileStore.writeFile(getExportLocation('Sam.csv'), 'Sam');
+  await app.dispatch(deleteStudent('sam'));
+  expect(app.services.fileStore.files.size).toBe(0);
+});
+
+it("does not store a deleted student's part of a session that is saved later", async () => {
+  const app = await launchSeededStore(seed);
+  await app.dispatch(deleteStudent('sam'));
+  await app.dispatch(saveSessionRecords(createGroupSession(['mia', 'sam']).records));
+  expect(dumpStorage(app.keyValueStore)).not.toMatch(/sam/i);
+});
