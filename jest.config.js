@@ -11,7 +11,7 @@ const UNTRANSPILED_PACKAGES = [
   '@expo',
   '@react-native',
   '@react-navigation',
-  '@sentry/react-native',
+  '@sentry',
   'expo',
   'fast-check',
   'gifted-charts-core',

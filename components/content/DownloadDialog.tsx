@@ -23,7 +23,7 @@ type Props = {
   onRunWithoutAudio?: (missingAudio: { isSpeechMissing: boolean }) => void;
 };
 
-/** Downloads a session's missing audio as soon as it is mounted. */
+/** Downloads the missing clips of `audioKeys` as soon as it is mounted. */
 export function DownloadDialog({
   audioKeys,
   onComplete,
@@ -65,7 +65,7 @@ export function DownloadDialog({
           <View style={commonStyles.row}>
             <Mascot pose="listening" size={72} />
             <AppText style={commonStyles.fill}>
-              Each clip downloads once and then plays offline. The session starts right after.
+              Each clip is downloaded only once. After that, it plays without the internet.
             </AppText>
           </View>
           <DownloadProgressView progress={download.progress} />

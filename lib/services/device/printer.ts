@@ -1,7 +1,9 @@
 import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 
-import { PAGE_MARGIN_POINTS, type Printer } from '../printer';
+import { PAGE_MARGIN_POINTS } from '@/constants/print';
+
+import type { Printer } from '../printer';
 import { deleteIfPresent, moveToLocation } from './file-store';
 
 const IOS_MARGINS = {

@@ -1,4 +1,4 @@
-import { type ErrorEvent, getClient } from '@sentry/react-native';
+import { type ErrorEvent, getClient, type StackFrame } from '@sentry/react-native';
 import dropRight from 'lodash/dropRight';
 import isError from 'lodash/isError';
 import pick from 'lodash/pick';
@@ -17,24 +17,25 @@ const EVENT_FIELDS = [
 const TAG_NAMES = ['audioKey', 'os'];
 const FRAME_FIELDS = ['filename', 'function', 'lineno', 'colno', 'in_app'] as const;
 
-/** `error.stack` starts with the message, and the SDK parses a line such as "at home" as a frame. */
-function countMessageFrames(error: unknown): number {
-  if (!isError(error)) return 0;
-  return getClient()?.getOptions().stackParser(String(error)).length ?? 0;
+/**
+ * `error.stack` starts with the message, and the SDK parses a line of it such as "at home" as a frame.
+ * Returns the other frames, or none when the message cannot be told apart from them.
+ */
+function scrubFrames(frames: StackFrame[], error: unknown): StackFrame[] {
+  const parseStack = getClient()?.getOptions().stackParser;
+  if (!parseStack || !isError(error) || !error.stack?.includes(error.message)) return [];
+
+  // The SDK lists frames in reverse order, so those from the message come last.
+  const codeFrames = dropRight(frames, parseStack(String(error)).length);
+  return codeFrames.map((frame) => pick(frame, FRAME_FIELDS));
 }
 
 /** Returns a copy of `event` with only the fields that cannot hold text from a record. */
 export function scrubEvent(event: ErrorEvent, error: unknown): ErrorEvent {
-  const messageFrameCount = countMessageFrames(error);
   const values = event.exception?.values?.map(({ type, mechanism, stacktrace }) => ({
     type,
     mechanism: mechanism && pick(mechanism, 'type', 'handled'),
-    stacktrace: {
-      // The SDK lists frames in reverse order, so those from the message come last.
-      frames: dropRight(stacktrace?.frames, messageFrameCount).map((frame) =>
-        pick(frame, FRAME_FIELDS),
-      ),
-    },
+    stacktrace: { frames: scrubFrames(stacktrace?.frames ?? [], error) },
   }));
   return { ...pick(event, EVENT_FIELDS), tags: pick(event.tags, TAG_NAMES), exception: { values } };
 }

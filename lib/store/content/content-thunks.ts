@@ -4,6 +4,7 @@ import type { AudioCacheEntry } from '@/lib/domain/records/audio-cache-entry';
 import type { Manifest } from '@/lib/services/content-source';
 import type { FileStore } from '@/lib/services/file-store';
 
+import { selectSettings } from '../settings/settings-slice';
 import { updateSettings } from '../settings/settings-thunks';
 import type { AppThunk } from '../store';
 import {
@@ -23,11 +24,20 @@ import {
 } from './content-slice';
 import { sendWithTimeout } from './request-timeout';
 
+function markPackIncomplete(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (!selectSettings(getState()).downloadedAudio) return;
+    await dispatch(updateSettings({ contentVersion: '', downloadedAudio: false }));
+  };
+}
+
 function loadCacheIndex(): AppThunk<Promise<CacheIndex>> {
   return async (dispatch, getState, { storage }) => {
     if (!selectIsCacheIndexLoaded(getState())) {
       // The next download rebuilds an unreadable index from the files that are present.
-      dispatch(cacheIndexLoaded(await storage.readAudioCache().catch(() => [])));
+      const entries = await storage.readAudioCache().catch(() => []);
+      dispatch(cacheIndexLoaded(entries));
+      if (entries.length === 0) await dispatch(markPackIncomplete());
     }
     return selectCacheIndex(getState());
   };
@@ -50,7 +60,7 @@ function removeCacheEntries(entries: AudioCacheEntry[]): AppThunk<Promise<void>>
   return async (dispatch) => {
     if (entries.length === 0) return;
     dispatch(clipsRemoved(entries));
-    await dispatch(updateSettings({ contentVersion: '', downloadedAudio: false }));
+    await dispatch(markPackIncomplete());
     await dispatch(saveCacheIndex());
   };
 }
