@@ -29,10 +29,13 @@ export function App({ services }: Props): ReactElement {
             <StatusBar style="dark" />
             <LaunchGuard>
               <ToastProvider>
-                <ErrorBoundary>
-                  <RootNavigator />
-                </ErrorBoundary>
                 <StorageAlerts />
+                {/* Measured below the alerts, so that screens add no top inset while one is shown. */}
+                <SafeAreaProvider>
+                  <ErrorBoundary>
+                    <RootNavigator />
+                  </ErrorBoundary>
+                </SafeAreaProvider>
               </ToastProvider>
             </LaunchGuard>
           </StoreProvider>

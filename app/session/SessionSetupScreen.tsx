@@ -1,10 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { FlatList } from 'react-native';
 
-import { Button } from '@/components/common/Button';
 import { commonStyles } from '@/components/common/common-styles';
 import { LoadingView } from '@/components/common/LoadingView';
-import { MessageView } from '@/components/common/MessageView';
 import { Screen } from '@/components/common/Screen';
 import { SessionOptionsCard } from '@/components/setup/SessionOptionsCard';
 import { StartSessionButton } from '@/components/setup/StartSessionButton';
@@ -48,31 +46,24 @@ export function SessionSetupScreen({
   if (progressQuery.status !== 'loaded') {
     return (
       <Screen {...headerProps}>
-        {progressQuery.status === 'loading' ? (
-          <LoadingView />
-        ) : (
-          <MessageView
-            pose="encouraging"
-            title="Could not read the records"
-            message="Nothing was changed. Try again, or go back and choose other students."
-          >
-            <Button label="Try again" onPress={progressQuery.reload} />
-          </MessageView>
-        )}
+        <LoadingView />
       </Screen>
     );
   }
 
   const progress = progressQuery.data;
   const trialShares = getTrialShares(setup);
-  // The reset also clears the selection on Students, so that the next group starts from none.
-  const openSession = (): void =>
-    navigation.reset({ routes: [{ name: 'Tabs' }, { name: 'Session' }] });
   return (
     <Screen
       {...headerProps}
       isScrollable={false}
-      footer={<StartSessionButton setup={setup} progress={progress} onStarted={openSession} />}
+      footer={
+        <StartSessionButton
+          setup={setup}
+          progress={progress}
+          onStarted={() => navigation.replace('Session')}
+        />
+      }
     >
       <FlatList
         data={setup.students}

@@ -14,6 +14,7 @@ import { StudentMenuDialog } from '@/components/students/StudentMenuDialog';
 import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 import type { Student } from '@/lib/domain/records/student';
 import { useAppDispatch, useAppSelector } from '@/lib/hooks/use-store';
+import { useStudentSelection } from '@/lib/hooks/use-student-selection';
 import { selectStudents } from '@/lib/store/students/students-slice';
 import { deleteStudent } from '@/lib/store/students/students-thunks';
 
@@ -25,7 +26,7 @@ export function StudentsScreen({ navigation }: TabScreenProps<'Students'>): Reac
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const students = useAppSelector(selectStudents);
-  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const [selectedIds, setSelectedIds] = useStudentSelection();
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
   const hasStudents = students.length > 0;
 

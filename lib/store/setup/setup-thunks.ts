@@ -5,7 +5,7 @@ import { DEFAULT_START_SNR_DB } from '@/lib/domain/noise/adaptive-noise';
 import { selectExerciseIds } from '@/lib/domain/plans/exercise-pool';
 import type { SessionSetup, StudentSetup } from '@/lib/domain/plans/session-setup';
 import { getTrialShares } from '@/lib/domain/plans/trial-shares';
-import type { StudentProgress } from '@/lib/domain/records/progress';
+import { EMPTY_PROGRESS, type StudentProgress } from '@/lib/domain/records/progress';
 import type { ActiveSession, SessionPlan } from '@/lib/domain/records/session';
 import { addRecentGroup } from '@/lib/domain/students/recent-groups';
 
@@ -19,9 +19,12 @@ import { selectStudentsById } from '../students/students-slice';
 
 export type ProgressByStudentId = Record<string, StudentProgress>;
 
+/** An unreadable progress record, which storage reports by itself, does not prevent a session. */
 export function readGroupProgress(studentIds: string[]): AppThunk<Promise<ProgressByStudentId>> {
   return async (dispatch) => {
-    const progressList = await Promise.all(studentIds.map((id) => dispatch(readProgress(id))));
+    const progressList = await Promise.all(
+      studentIds.map((id) => dispatch(readProgress(id)).catch(() => EMPTY_PROGRESS)),
+    );
     return zipObject(studentIds, progressList);
   };
 }

@@ -1,0 +1,60 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton } from '@/test/support/app-actions';
+import { createStudent } from '@/test/support/factories';
+import { relaunchApp, renderApp } from '@/test/support/render-app';
+
+async function renderEditor() {
+  const app = await renderApp({ students: [createStudent({ name: 'Sam' })] });
+  await pressButton(app.user, 'Options for Sam');
+  await pressButton(app.user, 'Edit');
+  return app;
+}
+
+test('keeps an edited name after a restart', async () => {
+  const { user, services } = await renderEditor();
+  await user.paste(screen.getByLabelText('Name'), 'Samuel');
+  await pressButton(user, 'Save');
+
+  await relaunchApp(services);
+
+  expect(screen.getByRole('checkbox')).toHaveAccessibleName('Samuel');
+});
+
+test('removes an error once the field is corrected', async () => {
+  const { user } = await renderEditor();
+  await user.clear(screen.getByLabelText('Name'));
+  await pressButton(user, 'Save');
+
+  await user.type(screen.getByLabelText('Name'), 'S');
+
+  expect(screen.queryByText('Name required')).toBeNull();
+});
+
+test('goes back without a question when nothing changed', async () => {
+  const { user } = await renderEditor();
+
+  await pressButton(user, 'Back');
+
+  expect(screen.getByRole('checkbox', { name: 'Sam' })).toBeOnTheScreen();
+});
+
+test('keeps typed text when the operator declines to discard it', async () => {
+  const { user } = await renderEditor();
+  await user.paste(screen.getByLabelText('Notes'), 'Likes trains');
+
+  await pressButton(user, 'Back');
+  await pressButton(user, 'Keep editing');
+
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Likes trains');
+});
+
+test('leaves the student unchanged after Discard', async () => {
+  const { user } = await renderEditor();
+  await user.paste(screen.getByLabelText('Name'), 'Samuel');
+
+  await pressButton(user, 'Back');
+  await pressButton(user, 'Discard');
+
+  expect(screen.getByRole('checkbox')).toHaveAccessibleName('Sam');
+});
