@@ -38,7 +38,11 @@ module.exports = defineConfig([
   expoConfig,
   prettierConfig,
   {
-    settings: { 'import/resolver': { typescript: { project: 'tsconfig.json' } } },
+    settings: {
+      'import/resolver': { typescript: { project: 'tsconfig.json' } },
+      // dev/ has its own package.json and shares this directory.
+      'import/external-module-folders': [`${__dirname}/node_modules`],
+    },
     rules: {
       'import/no-restricted-paths': ['error', { zones: importZones }],
       'import/order': [
