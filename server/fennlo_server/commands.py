@@ -64,5 +64,18 @@ def run_export_script(output: BinaryIO) -> None:
     output.write(script)
 
 
+@content_commands.command("verify")
+def run_verify() -> None:
+    """Report loudness, speaking rate, pack size and keyword accuracy against their targets."""
+    from fennlo_server.pipeline.verification import verify_content
+
+    require_migrated_database()
+    results = verify_content(get_catalog_directory())
+    for result in results:
+        click.echo(result)
+    if not all(result.is_passed for result in results):
+        raise click.ClickException("The published audio misses a target.")
+
+
 def get_catalog_directory() -> Path:
     return Path(current_app.config["CATALOG_DIRECTORY"])

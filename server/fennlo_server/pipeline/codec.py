@@ -50,7 +50,7 @@ def encode_m4a(samples: Samples) -> bytes:
         stream = container.add_stream(
             "aac", rate=SAMPLE_RATE, layout="mono", options={"flags": "+bitexact"}
         )
-        stream.bit_rate = AAC_BIT_RATE
+        stream.cctx.bit_rate = AAC_BIT_RATE
         container.mux(stream.encode(create_frame(samples, SAMPLE_RATE)))
         container.mux(stream.encode(None))
     return buffer.getvalue()

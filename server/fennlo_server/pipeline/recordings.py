@@ -71,7 +71,8 @@ def read_recording(path: Path) -> Samples:
     if clipped_ms > MAX_CLIPPED_MS:
         raise AudioError(f"clipped: {clipped_ms:.1f} ms are at full scale; lower the input gain")
 
-    samples = resample(loudest_channel - loudest_channel.mean(), sample_rate)
+    dc_offset = np.median(loudest_channel)
+    samples = resample(loudest_channel - dc_offset, sample_rate)
     level_dbfs = measure_speech_level(samples)
     if level_dbfs < SILENCE_THRESHOLD_DBFS:
         raise AudioError(f"silent: {level_dbfs:.0f} dBFS is below {SILENCE_THRESHOLD_DBFS:.0f}")

@@ -8,8 +8,8 @@ from fennlo_server.pipeline.flite import run_flite
 from fennlo_server.pipeline.waveform import Samples, to_sample_count
 
 VOICE = "rms"
-DURATION_STRETCH = 1.2
-ADDED_PAUSE_MS = 400
+DURATION_STRETCH = 1.25
+ADDED_PAUSE_MS = 320
 
 # The space before a connective, unless punctuation or "but" already precedes it.
 CONNECTIVE_BOUNDARY = re.compile(
