@@ -4,7 +4,7 @@ import type { StoredSession } from '@/lib/domain/session/session-state';
 
 import { selectCachedClip } from '../content/content-slice';
 import { findMissingAudio } from '../content/content-thunks';
-import { saveSessionRecords } from '../records/records-thunks';
+import { discardActiveSession, saveSessionRecords } from '../records/records-thunks';
 import type { AppThunk } from '../store';
 import { listSessionAudioKeys } from './session-audio-keys';
 import { listStudentRecords } from './session-records';
@@ -76,8 +76,8 @@ export function saveSession(): AppThunk<Promise<boolean>> {
 }
 
 export function discardSession(): AppThunk<Promise<void>> {
-  return (dispatch, _getState, { storage }) => {
+  return (dispatch) => {
     dispatch(sessionEvents.sessionClosed());
-    return storage.removeActiveSession();
+    return dispatch(discardActiveSession());
   };
 }

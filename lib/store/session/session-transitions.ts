@@ -1,6 +1,7 @@
 /** The steps that more than one event takes. Each updates the reducer's draft in place. */
 import sortBy from 'lodash/sortBy';
 
+import { isRewardDue } from '@/lib/domain/session/rewards';
 import {
   getTrials,
   isGroupSession,
@@ -64,8 +65,13 @@ export function createSessionState(
     placementLevels: {},
     saveStatus: 'idle',
   };
-  startNextTurn(state);
+  startGameOrNextTurn(state);
   return state;
+}
+
+export function startGameOrNextTurn(state: SessionState): void {
+  if (isRewardDue(state, state.turn.studentId)) state.phase = 'game';
+  else startNextTurn(state);
 }
 
 export function startNextTurn(state: SessionState): void {

@@ -3,7 +3,6 @@ import type { PayloadAction } from '@reduxjs/toolkit';
 import { getExercise } from '@/data/catalog';
 import type { HighlightCue } from '@/lib/domain/catalog/exercise';
 import { scoreTaps } from '@/lib/domain/scoring/score-taps';
-import { isRewardDue } from '@/lib/domain/session/rewards';
 import { getCurrentNoise } from '@/lib/domain/session/session-noise';
 import { getPlan, type SessionPhase, type SessionState } from '@/lib/domain/session/session-state';
 import type { TrialMetadata } from '@/lib/domain/session/trial-record';
@@ -15,7 +14,7 @@ import {
   finishTrial,
   recordSupportUsage,
   startDirection,
-  startNextTurn,
+  startGameOrNextTurn,
 } from './session-transitions';
 
 export const UNSCORED_PHASES: SessionPhase[] = [
@@ -121,8 +120,5 @@ export const trialEventReducers = {
     }),
   },
 
-  feedbackEnded: handleInPhases(['feedback'], (state) => {
-    if (isRewardDue(state, state.turn.studentId)) state.phase = 'game';
-    else startNextTurn(state);
-  }),
+  feedbackEnded: handleInPhases(['feedback'], startGameOrNextTurn),
 };

@@ -1,0 +1,97 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton, pressControl } from '@/test/support/app-actions';
+import {
+  answerTrials,
+  openPartialSummary,
+  readSavedRecords,
+  renderSession,
+  skipTrials,
+} from '@/test/support/session-actions';
+
+async function renderSummary(options = {}) {
+  const app = await renderSession(options);
+  await answerTrials(app);
+  await openPartialSummary(app);
+  return app;
+}
+
+test('shows each student’s percentage with its counts', async () => {
+  const app = await renderSession({ names: ['Ana', 'Ben'] });
+  await answerTrials(app);
+  await skipTrials(app);
+  await answerTrials(app, 1, 'incorrect');
+  await openPartialSummary(app);
+  expect(screen.getByText('50% (1 of 2)')).toBeOnTheScreen();
+  expect(screen.getByText('— (0 of 0, 1 skipped)')).toBeOnTheScreen();
+});
+
+test('celebrates a level pass after the last trial', async () => {
+  const app = await renderSession();
+  await answerTrials(app, 8);
+  await answerTrials(app, 2, 'incorrect');
+  expect(screen.getByText('Level 1 passed!')).toBeOnTheScreen();
+  expect(screen.getByText('Level 2 is next.')).toBeOnTheScreen();
+});
+
+test('says when too few trials were scored for a pass', async () => {
+  await renderSummary();
+  expect(screen.getByText(/^Too few trials/)).toBeOnTheScreen();
+});
+
+test('says that a student with no trial gets no record', async () => {
+  await renderSummary({ names: ['Ana', 'Ben'] });
+  expect(screen.getByText(/^No trials, so nothing is saved/)).toBeOnTheScreen();
+});
+
+test('saves a changed result as scored manually', async () => {
+  const app = await renderSummary();
+  await pressControl(app.user, 'radio', 'Trial 1: Incorrect');
+  expect(screen.getByText('0% (0 of 1)')).toBeOnTheScreen();
+
+  await pressButton(app.user, 'Save');
+  const [{ trials }] = await readSavedRecords(app, 'Sam');
+  expect(trials).toMatchObject([{ result: 'incorrect', scoredBy: 'manual' }]);
+});
+
+test('returns to Students after Save, with no session left unfinished', async () => {
+  const { user } = await renderSummary();
+  await pressButton(user, 'Save');
+  expect(screen.getByRole('heading', { name: 'Students' })).toBeOnTheScreen();
+  expect(screen.queryByText('Unfinished session')).not.toBeOnTheScreen();
+});
+
+test('saves on a second try after a failure', async () => {
+  const app = await renderSummary();
+  app.services.keyValueStore.failsReads = true;
+  await pressButton(app.user, 'Save');
+  expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
+
+  app.services.keyValueStore.failsReads = false;
+  await pressButton(app.user, 'Save');
+  expect(await readSavedRecords(app, 'Sam')).toHaveLength(1);
+});
+
+test('leaves no trial, report or progress after a confirmed Discard', async () => {
+  const { user, services } = await renderSummary();
+  await pressButton(user, 'Discard');
+  await pressButton(user, 'Discard session');
+  const keys = [...services.keyValueStore.values.keys()];
+  expect(keys.filter((key) => /^(active|history|summaries|progress)/.test(key))).toEqual([]);
+});
+
+test('saves the starting level that the operator chose after a placement', async () => {
+  const app = await renderSummary({
+    async configure(user) {
+      await pressButton(user, 'Level 1');
+      await pressButton(user, 'Find my level');
+    },
+  });
+  const suggestedLevel = Number(screen.getByText(/^Suggested/).props.children.match(/\d+/));
+
+  await pressButton(app.user, 'Increase Starting level');
+  await pressButton(app.user, 'Save');
+
+  const [{ plan }] = await readSavedRecords(app, 'Sam');
+  expect(plan).toMatchObject({ mode: 'placement', level: suggestedLevel + 1 });
+});
