@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { commonStyles } from '@/components/common/common-styles';
-import { Icon } from '@/components/common/Icon';
+import { StatusBadge } from '@/components/common/StatusBadge';
 import { formatDate } from '@/lib/domain/text/format-date';
 import { useAppSelector } from '@/lib/hooks/use-store';
 import { selectSettings } from '@/lib/store/settings/settings-slice';
@@ -20,9 +20,9 @@ export function BackupSection(): ReactElement {
         Your records are only on this device. Back them up to keep a copy or move to a new phone.
       </AppText>
       <View style={commonStyles.row}>
-        <Icon
-          name={lastBackupAt ? 'shield-checkmark' : 'shield-outline'}
-          color={lastBackupAt ? 'success' : 'primary'}
+        <StatusBadge
+          icon={lastBackupAt ? 'shield-checkmark-outline' : 'shield-outline'}
+          isComplete={lastBackupAt !== null}
         />
         <AppText variant="label" style={commonStyles.fill}>
           {lastBackupAt ? `Last backup: ${formatDate(lastBackupAt)}` : 'No backup yet'}

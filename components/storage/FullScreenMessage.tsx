@@ -13,7 +13,7 @@ export function FullScreenMessage(props: Props): ReactElement {
   return (
     <SafeAreaView style={styles.screen}>
       <ScrollView contentContainerStyle={commonStyles.scrollContent}>
-        <MessageView pose="encouraging" {...props} />
+        <MessageView pose="listening" {...props} />
       </ScrollView>
     </SafeAreaView>
   );

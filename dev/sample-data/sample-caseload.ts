@@ -7,9 +7,9 @@ import Chance from 'chance';
 import dayjs, { type Dayjs } from 'dayjs';
 import range from 'lodash/range';
 
+import { createSampleId } from './sample-id';
 import { createSampleSession, simulateSession, TRIALS_PER_SESSION } from './sample-sessions';
 import { createLearner, type Learner } from './sample-students';
-import { createSampleId } from './sample-id';
 
 export type CaseloadSize = { studentCount: number; trialCount: number };
 export type SampleStudent = { student: Student; goals: Goal[]; records: SessionRecord[] };

@@ -8,9 +8,9 @@ import { DEFAULT_REWARD_INTERVAL } from '@/lib/domain/records/settings';
 import type { Trial } from '@/lib/domain/records/trial';
 import dayjs, { type Dayjs } from 'dayjs';
 
+import { createSampleId } from './sample-id';
 import type { Learner } from './sample-students';
 import { simulateAnswer } from './sample-trials';
-import { createSampleId } from './sample-id';
 
 export const TRIALS_PER_SESSION = 10;
 

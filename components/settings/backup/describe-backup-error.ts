@@ -16,12 +16,18 @@ export function describeBackupError(error: unknown): string {
       return `Line ${error.lineNumber} of this file is longer than 1 MB, which is too long for a Fennlo backup. Choose another file.`;
     case 'notUtf8':
       return `This file is not UTF-8 text, so it is not a Fennlo backup or another app has changed it. ${USE_ORIGINAL}`;
+    case 'carriageReturns':
+      return `Another app has changed this backup’s line endings to CR. ${USE_ORIGINAL}`;
     case 'foreign':
       return 'This file is not a Fennlo backup: it does not begin with the backup header. Choose a file whose name starts with “fennlo-backup”.';
     case 'newerVersion':
       return 'This backup was made by a newer version of Fennlo. Update the app, then try again.';
-    case 'invalidLine':
-      return `This backup is damaged or was edited at line ${error.lineNumber}. ${USE_ORIGINAL}`;
+    case 'invalidLine': {
+      const fault = error.fieldPath
+        ? `has an invalid “${error.fieldPath}”`
+        : 'does not belong there or is not a valid record';
+      return `This backup is damaged or was edited: line ${error.lineNumber} ${fault}. ${USE_ORIGINAL}`;
+    }
     case 'truncated':
       return 'This backup is incomplete: the end of the file is missing. Copy it to this device again, or make a new backup.';
     case 'countMismatch':

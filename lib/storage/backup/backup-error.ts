@@ -3,6 +3,7 @@ export type BackupErrorCode =
   | 'fileTooLarge'
   | 'lineTooLong'
   | 'notUtf8'
+  | 'carriageReturns'
   | 'foreign'
   | 'newerVersion'
   | 'invalidLine'
@@ -15,6 +16,8 @@ export class BackupError extends Error {
     readonly code: BackupErrorCode,
     /** Counts from 1. Set when one line is the cause. */
     readonly lineNumber?: number,
+    /** Such as `student.name`. Set when one field of that line is the cause. */
+    readonly fieldPath?: string,
   ) {
     super(`The backup operation failed with code "${code}".`);
   }

@@ -32,13 +32,14 @@ function parseLine<Value>(schema: z.ZodType<Value>, line: Line): Value {
   const json = parseJson(line.text);
   if (json === undefined && !line.hasLineFeed) throw new BackupError('truncated');
   const parsed = schema.safeParse(json);
-  if (!parsed.success) throw new BackupError('invalidLine', line.lineNumber);
-  return parsed.data;
+  if (parsed.success) return parsed.data;
+  throw new BackupError('invalidLine', line.lineNumber, parsed.error.issues[0].path.join('.'));
 }
 
 function parseHeader(line: Line | null): BackupHeader {
   if (!line) throw new BackupError('empty');
   if (!line.text.includes(`"${BACKUP_FORMAT}"`)) throw new BackupError('foreign');
+  if (line.text.includes('\r')) throw new BackupError('carriageReturns');
   const { data: signature } = signatureSchema.safeParse(parseJson(line.text));
   if (signature && signature.version > BACKUP_VERSION) throw new BackupError('newerVersion');
   return parseLine(headerSchema, line);

@@ -51,6 +51,7 @@ it.each([
   ['a picture', () => Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a), { code: 'notUtf8' }],
   ['UTF-16 text', (text) => Buffer.from(`\uFEFF${text}`, 'utf16le'), { code: 'notUtf8' }],
   ['Latin-1 text', (text) => Buffer.from(text, 'latin1'), { code: 'notUtf8' }],
+  ['CR line endings', (text) => text.replaceAll('\n', '\r'), { code: 'carriageReturns' }],
   ['a newer version', () => '{"format":"fennlo-backup","version":2}\n', { code: 'newerVersion' }],
   ['a missing session', (text) => spliceLines(text, 2, 1), { code: 'countMismatch' }],
   [
@@ -66,7 +67,7 @@ it.each([
   [
     'a level outside its category',
     (text) => text.replace('"level":1', '"level":16'),
-    { code: 'invalidLine', lineNumber: 3 },
+    { code: 'invalidLine', lineNumber: 3, fieldPath: 'record.plan' },
   ],
   [
     'an id that contains the key separator',
