@@ -25,9 +25,13 @@ def decode_channels(path: Path) -> tuple[Samples, int]:
             ]
     except av.FFmpegError as error:
         raise AudioError(f"unreadable: {error.strerror}") from error
+    except ValueError as error:
+        raise AudioError("unreadable: the audio format changes within the file") from error
     if not frames:
         raise AudioError("silent: the file has no samples")
     channels = np.hstack([frame.to_ndarray() for frame in frames], dtype=np.float64)
+    if not np.isfinite(channels).all():
+        raise AudioError("unreadable: a sample is NaN or infinite")
     return channels, frames[0].sample_rate
 
 

@@ -71,7 +71,11 @@ def check_keyword_accuracy(scores: Mapping[str, KeywordScore]) -> CheckResult:
         accuracy >= MIN_KEYWORD_ACCURACY,
         f"Keyword accuracy: {accuracy:.2%}, {correct_count} of {keyword_count} "
         f"(target: at least {MIN_KEYWORD_ACCURACY:.0%})",
-        [f"Inserted keywords, not counted above: {insertion_count}", *describe_confusions(scores)],
+        [
+            f"Inserted keywords, not counted above: {insertion_count}",
+            *describe_confusions(scores),
+            *describe_mismatched_clips(scores),
+        ],
     )
 
 
@@ -79,17 +83,23 @@ def describe_confusions(scores: Mapping[str, KeywordScore]) -> list[str]:
     """Return a line for each keyword that was missed, the most often missed first."""
     spoken_counts = Counter(keyword for score in scores.values() for keyword in score.keywords)
     replacements: defaultdict[str, Counter[str]] = defaultdict(Counter)
-    example_keys: dict[str, str] = {}
-    for audio_key, score in scores.items():
+    for score in scores.values():
         for confusion in score.confusions:
             replacements[confusion.keyword][confusion.recognized_text] += 1
-            example_keys.setdefault(confusion.keyword, audio_key)
 
     lines = []
     for keyword, counts in sorted(replacements.items(), key=lambda entry: -entry[1].total()):
         texts = ", ".join(f'"{text}" ({count})' for text, count in counts.most_common(3))
         lines.append(
-            f"{keyword}: missed {counts.total()} of {spoken_counts[keyword]}, "
-            f"recognized as {texts}; first in {example_keys[keyword]}"
+            f"{keyword}: missed {counts.total()} of {spoken_counts[keyword]}, recognized as {texts}"
         )
     return lines
+
+
+def describe_mismatched_clips(scores: Mapping[str, KeywordScore]) -> list[str]:
+    """Return a line for each clip that may hold another direction: half its keywords are missed."""
+    return [
+        f"Listen to {audio_key}: missed {len(score.confusions)} of {score.keywords}"
+        for audio_key, score in scores.items()
+        if 2 * len(score.confusions) >= len(score.keywords)
+    ]

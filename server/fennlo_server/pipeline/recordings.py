@@ -16,6 +16,7 @@ from fennlo_server.pipeline.recording_files import match_recordings
 from fennlo_server.pipeline.store import PublishResult, lock_content, publish_audio
 from fennlo_server.pipeline.waveform import Samples, measure_speech_level
 
+MIN_DURATION_MS = 100
 SILENCE_THRESHOLD_DBFS = -55.0
 CLIPPING_AMPLITUDE = 0.99
 # A recording that is normalized to full scale reaches it for less than this in total.
@@ -65,6 +66,8 @@ def read_recording(path: Path) -> Samples:
     channels, sample_rate = decode_channels(path)
     # A mix would add an unused input's noise, and would cancel channels of opposite polarity.
     loudest_channel = channels[channels.var(axis=1).argmax()]
+    if len(loudest_channel) * 1000 / sample_rate < MIN_DURATION_MS:
+        raise AudioError(f"too short: the file lasts less than {MIN_DURATION_MS} ms")
 
     # Measured before resampling, which rounds off flat peaks.
     clipped_ms = np.sum(np.abs(loudest_channel) >= CLIPPING_AMPLITUDE) * 1000 / sample_rate

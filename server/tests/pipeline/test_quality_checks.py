@@ -37,3 +37,14 @@ def test_pools_keywords_instead_of_averaging_clips():
     }
 
     assert "75.00%, 3 of 4" in check_keyword_accuracy(scores).summary
+
+
+def test_names_only_a_clip_with_half_of_its_keywords_missed():
+    scores = {
+        "close": score_keywords(["big", "red", "cup"], ["big", "red", "cups"]),
+        "swapped": score_keywords(["red", "cup"], ["blue", "cup"]),
+    }
+
+    lines = [line for line in check_keyword_accuracy(scores).details if line.startswith("Listen")]
+
+    assert lines == ["Listen to swapped: missed 1 of ['red', 'cup']"]

@@ -4,6 +4,7 @@ import pytest
 from fennlo_server.pipeline.errors import AudioError
 from fennlo_server.pipeline.mastering import master_speech
 from fennlo_server.pipeline.recordings import read_recording
+from fennlo_server.pipeline.waveform import SAMPLE_RATE
 from tests.support.factories import TEXTS, create_noise, create_speech, write_audio, write_catalog
 from tests.support.manifest import get_clips, get_manifest
 
@@ -27,7 +28,7 @@ def test_finds_the_same_word_starts_in_every_format(
     tmp_path, speech, file_name, codec, sample_rate
 ):
     words = ["touch", "the", "dog"]
-    write_audio(tmp_path / file_name, [speech, speech], codec, sample_rate)
+    write_audio(tmp_path / file_name, [np.pad(speech, SAMPLE_RATE)] * 2, codec, sample_rate)
 
     audio = master_speech(read_recording(tmp_path / file_name), words)
 
@@ -55,6 +56,26 @@ def test_rejects_a_file_that_is_not_audio(tmp_path, content):
 
     with pytest.raises(AudioError, match="unreadable"):
         read_recording(tmp_path / "dog.wav")
+
+
+@pytest.mark.parametrize(
+    ("samples", "message"), [(np.full(2, 0.1), "too short"), (np.full(SAMPLE_RATE, np.nan), "NaN")]
+)
+def test_rejects_unusable_samples(tmp_path, samples, message):
+    write_audio(tmp_path / "dog.wav", samples, "pcm_f32le")
+
+    with pytest.raises(AudioError, match=message):
+        read_recording(tmp_path / "dog.wav")
+
+
+def test_rejects_a_file_whose_sample_rate_changes(tmp_path, speech):
+    first_path, second_path = tmp_path / "first.aac", tmp_path / "second.aac"
+    write_audio(first_path, speech, "aac", 16_000)
+    write_audio(second_path, speech, "aac", 24_000)
+    (tmp_path / "dog.m4a").write_bytes(first_path.read_bytes() + second_path.read_bytes())
+
+    with pytest.raises(AudioError, match="format changes"):
+        read_recording(tmp_path / "dog.m4a")
 
 
 def test_lists_every_problem(run_content_command, catalog_directory, recording_directory, speech):
