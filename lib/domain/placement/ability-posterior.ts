@@ -7,6 +7,8 @@ const MAX_SUCCESS_PROBABILITY = 0.95;
 const SLOPE = 1.5;
 /** An ability may lie between two levels. */
 const ABILITY_STEP = 0.5;
+/** Mastering the top level takes an ability above it. Without this margin it is never suggested. */
+const ABILITY_MARGIN = 2;
 
 export type Difficulty = { level: number; guessProbability: number };
 
@@ -27,12 +29,13 @@ function getLikelihood(ability: number, observations: Observation[]): number {
   }, 1);
 }
 
-/** Applies Bayes' rule to a uniform prior over the abilities from 1 to `levelCount`. */
+/** Applies Bayes' rule to a uniform prior over the abilities from 1 to just above `levelCount`. */
 export function getAbilityPosterior(
   levelCount: number,
   observations: Observation[],
 ): AbilityPosterior {
-  const hypotheses = range(1, levelCount + ABILITY_STEP, ABILITY_STEP).map((ability) => ({
+  const maxAbility = levelCount + ABILITY_MARGIN;
+  const hypotheses = range(1, maxAbility + ABILITY_STEP, ABILITY_STEP).map((ability) => ({
     ability,
     likelihood: getLikelihood(ability, observations),
   }));

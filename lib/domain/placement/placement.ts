@@ -2,7 +2,6 @@ import difference from 'lodash/difference';
 import findLast from 'lodash/findLast';
 import maxBy from 'lodash/maxBy';
 
-import type { Trial } from '../records/trial';
 import {
   type AbilityPosterior,
   type Difficulty,
@@ -12,11 +11,12 @@ import {
   predictSuccess,
   predictVarianceReduction,
 } from './ability-posterior';
+import type { Trial } from '../records/trial';
 
 export const PLACEMENT_MAX_TRIAL_COUNT = 20;
 
 /** Placement stops early once the ability's standard deviation is at most this many levels. */
-const STOP_DEVIATION = 0.42;
+const STOP_DEVIATION = 0.45;
 const TARGET_SUCCESS_PROBABILITY = 0.8;
 
 /** One entry for each level of the category, in ascending order. */

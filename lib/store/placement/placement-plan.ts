@@ -18,8 +18,16 @@ import type { SessionPlan } from '@/lib/domain/records/session';
 
 export { PLACEMENT_MAX_TRIAL_COUNT } from '@/lib/domain/placement/placement';
 
-/** Bounds the download. When a level's exercises are used up, an adjacent level takes its turn. */
-const EXERCISES_PER_LEVEL = 6;
+/**
+ * Bounds the download. When a level's exercises are used up, placement moves to the next best level.
+ * Basic must place a child within one level instead of two, so it needs more.
+ */
+const EXERCISES_PER_LEVEL: Record<CategoryId, number> = {
+  basic: 8,
+  quantSpatial: 5,
+  temporal: 5,
+  conditional: 5,
+};
 
 type PlacementPlan = Pick<SessionPlan, 'categoryId' | 'exerciseIds'>;
 
@@ -38,10 +46,11 @@ export const getLevelDifficulties = memoize((categoryId: CategoryId): Difficulty
  * which practice reaches last, so the first session at the suggested level repeats none of them.
  */
 export function selectPlacementExerciseIds(categoryId: CategoryId, random: () => number): string[] {
+  const trialCount = EXERCISES_PER_LEVEL[categoryId];
   return getLevels(categoryId).flatMap(({ level }) => {
     const lastBlock = getLevelExercises(categoryId, level).slice(-EXERCISE_BLOCK_SIZE);
     const poolIds = lastBlock.map((exercise) => exercise.id);
-    return selectExerciseIds({ poolIds, usedIds: [], trialCount: EXERCISES_PER_LEVEL, random });
+    return selectExerciseIds({ poolIds, usedIds: [], trialCount, random });
   });
 }
 
