@@ -3,6 +3,9 @@ import { StyleSheet } from 'react-native';
 import { colors } from '@/constants/colors';
 import { MAX_CONTENT_WIDTH, radii, spacing } from '@/constants/spacing';
 
+/** A right-to-left locale would otherwise swap `left` and `right` in a scene or a game. */
+export const LEFT_TO_RIGHT = { direction: 'ltr' } as const;
+
 const centeredColumn = {
   width: '100%',
   maxWidth: MAX_CONTENT_WIDTH,

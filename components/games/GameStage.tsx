@@ -4,6 +4,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
 
+import { LEFT_TO_RIGHT } from '@/components/common/common-styles';
 import { GAME_DURATION_MS, PLAY_DURATION_MS } from '@/lib/domain/games/game-clock';
 import type { GameEvent, GameState } from '@/lib/domain/games/game-state';
 import { useSoundEffects } from '@/lib/hooks/use-sound-effects';
@@ -63,7 +64,7 @@ export function GameStage<State extends GameState>({
   usePausableTimeout(GAME_DURATION_MS, isPaused, finishGame);
 
   return (
-    <View style={styles.stage}>
+    <View style={[styles.stage, LEFT_TO_RIGHT]}>
       <GameBackdrop playfield={playfield} seed={seed} Ground={Ground} />
       <PlayArea game={game} label={label} isRunning={isRunning} isEnding={isEnding}>
         <Sprites game={game} />

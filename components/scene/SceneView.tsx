@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
+import { LEFT_TO_RIGHT } from '@/components/common/common-styles';
 import { radii } from '@/constants/spacing';
 import type { Scene } from '@/lib/domain/catalog/scene';
 
@@ -8,9 +9,6 @@ import { Decoration } from './Decoration';
 import type { Size } from './scene-layout';
 import { SceneBackdrop } from './SceneBackdrop';
 import { SceneItemView } from './SceneItemView';
-
-/** A right-to-left locale would otherwise swap `left` and `right`, and with them the answers. */
-const LEFT_TO_RIGHT = { direction: 'ltr' } as const;
 
 /** The items in `itemIds` pulse once each time `key` changes. */
 export type SceneHighlight = { key: string; itemIds: string[] };

@@ -7,3 +7,8 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+
+// The presets' frames have no duration, which makes 1,000 frames in each second of fake time.
+const FRAME_DURATION_MS = 16;
+globalThis.requestAnimationFrame = (callback) =>
+  setTimeout(() => callback(performance.now()), FRAME_DURATION_MS);

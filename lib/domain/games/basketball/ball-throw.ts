@@ -19,7 +19,7 @@ const MAX_THROW_ANGLE = Math.PI / 4;
 /** The arc's height above the rim. Even the weakest flick reaches the hoop. */
 const CLEARANCE_RANGE = { min: 60, max: 130 };
 /** The fraction of the aiming error that is removed. */
-const AIM_ASSIST = { easiest: 0.74, hardest: 0.35 };
+const AIM_ASSIST = { easiest: 0.78, hardest: 0.5 };
 
 export function dragBall(ball: Basketball, translation: Point): Basketball {
   const x = SERVE_POSITION.x + clamp(translation.x, -DRAG_LIMITS.side, DRAG_LIMITS.side);

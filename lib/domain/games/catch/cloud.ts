@@ -28,7 +28,8 @@ export function stepCloud(state: CatchState, playfield: Playfield): CatchState {
   }
 
   const maxX = playfield.width / 2 - CLOUD_MARGIN.side;
-  const dropX = interpolate(-maxX, maxX, getRandomFraction(state.seed + nextId));
+  // The cosine favors the sides, which gives the child a reason to move the basket.
+  const dropX = maxX * Math.cos(Math.PI * getRandomFraction(state.seed + nextId));
   // The target glides from the cloud to dropX, so that the cloud starts gently after each drop.
   const progress = state.timeMs / DROP_INTERVAL_MS - nextId;
   const targetX = interpolate(state.cloudX, dropX, progress ** 2);
