@@ -9,7 +9,10 @@ export const CATEGORY_MARKERS = {
 /** The side of the square that holds any marker. */
 export const MARKER_SLOT_SIZE = 26;
 export const MARKER_FONT_SIZE = 11;
-export const MARKER_BORDER_WIDTH = 1.5;
+export const LINE_WIDTH = 1.5;
 
 /** The diameter of a point that has no room for a marker. */
 export const DOT_SIZE = 6;
+
+/** The number of intervals between grid lines. */
+export const Y_STEP_COUNT = 4;

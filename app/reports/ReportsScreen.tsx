@@ -6,7 +6,7 @@ import { Screen } from '@/components/common/Screen';
 import { Caption } from '@/components/reports/Caption';
 import { StudentChartCard } from '@/components/reports/StudentChartCard';
 import { SearchableStudentList } from '@/components/students/SearchableStudentList';
-import { ACCURACY_CHART_KEY } from '@/lib/domain/reports/chart';
+import { MARKER_KEY } from '@/lib/domain/reports/chart';
 import { useAppSelector } from '@/lib/hooks/use-store';
 import { selectStudents } from '@/lib/store/students/students-slice';
 
@@ -33,7 +33,13 @@ export function ReportsScreen({ navigation }: TabScreenProps<'Reports'>): ReactE
         // Students are listed before their first session too, so that they can be given goals.
         <SearchableStudentList
           students={students}
-          header={hasSessions ? <Caption text={ACCURACY_CHART_KEY} /> : emptyState}
+          header={
+            hasSessions ? (
+              <Caption text={`Percent correct in the latest sessions. ${MARKER_KEY}`} />
+            ) : (
+              emptyState
+            )
+          }
           renderStudent={(student) => (
             <StudentChartCard
               student={student}

@@ -11,7 +11,7 @@ import { OverviewCards } from '@/components/reports/progress/OverviewCards';
 import { type Section, SectionTabs } from '@/components/reports/progress/SectionTabs';
 import { SessionList } from '@/components/reports/progress/SessionList';
 import { QueryFallback } from '@/components/reports/QueryFallback';
-import type { RangeSelection } from '@/lib/domain/reports/date-range';
+import { getDefaultSelection, getLocalDate } from '@/lib/domain/reports/date-range';
 import { useAppSelector } from '@/lib/hooks/use-store';
 import { useThunkQuery } from '@/lib/hooks/use-thunk-query';
 import { readStudentReport } from '@/lib/store/reports/report-thunks';
@@ -24,9 +24,12 @@ export function StudentReportScreen({
   route,
 }: StackScreenProps<'StudentReport'>): ReactElement {
   const { studentId } = route.params;
-  const { name } = useAppSelector((state) => selectStudentsById(state)[studentId]);
+  const student = useAppSelector((state) => selectStudentsById(state)[studentId]);
+  const { name } = student;
   const [section, setSection] = useState<Section>('Overview');
-  const [selection, setSelection] = useState<RangeSelection>({ period: 'allTime', range: null });
+  const [selection, setSelection] = useState(() =>
+    getDefaultSelection(student, getLocalDate(new Date())),
+  );
   const query = useThunkQuery(readStudentReport, studentId, selection.range);
   const report = query.status === 'loaded' ? query.data.report : null;
   const rangeField = <DateRangeField value={selection} onChange={setSelection} />;

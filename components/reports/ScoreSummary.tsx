@@ -6,17 +6,22 @@ import { colors } from '@/constants/colors';
 import { fontFamilies, typography } from '@/constants/typography';
 import type { SessionSummary } from '@/lib/domain/progress/session-summary';
 import { formatUnassisted } from '@/lib/domain/reports/format-conditions';
-import { formatCounts, formatPercent } from '@/lib/domain/scoring/result-counts';
-
-import { Caption } from './Caption';
+import { formatCounts, formatPercent, formatScore } from '@/lib/domain/scoring/result-counts';
 
 type Props = { result: Pick<SessionSummary, 'counts' | 'unassistedCounts' | 'supports'> };
 
 export function ScoreSummary({ result }: Props): ReactElement {
   return (
     <View>
-      <Caption text="Percent correct" />
-      <AppText variant="display" color="primary">
+      <AppText aria-hidden variant="caption" color="mutedText">
+        Percent correct
+      </AppText>
+      <AppText
+        aria-label={`Percent correct: ${formatScore(result.counts)}`}
+        role="heading"
+        variant="display"
+        color="primary"
+      >
         {formatPercent(result.counts)}
         <Text style={styles.counts}> ({formatCounts(result.counts)})</Text>
       </AppText>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
@@ -56,7 +56,10 @@ export function StudentChartCard({ student, onOpenStudent, onOpenSession }: Prop
       )}
       {latestSummary && (
         <>
-          <RecentChart summaries={summaries} />
+          {/* Enlarges the heading's touch target. A screen reader gets the chart's text instead. */}
+          <Pressable accessible={false} tabIndex={-1} onPress={onOpenStudent}>
+            <RecentChart summaries={summaries} />
+          </Pressable>
           <Divider />
           <LinkRow
             label={`Latest: ${formatScore(latestSummary.counts)}`}
@@ -72,5 +75,5 @@ export function StudentChartCard({ student, onOpenStudent, onOpenSession }: Prop
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   /** As tall as the loaded content, so that the list neither jumps nor mounts extra rows. */
-  placeholder: { height: 228 },
+  placeholder: { height: 234 },
 });

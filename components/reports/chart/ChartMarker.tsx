@@ -4,7 +4,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import {
   CATEGORY_MARKERS,
   DOT_SIZE,
-  MARKER_BORDER_WIDTH,
+  LINE_WIDTH,
   MARKER_FONT_SIZE,
   MARKER_SLOT_SIZE,
 } from '@/constants/charts';
@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  shape: { position: 'absolute', borderWidth: MARKER_BORDER_WIDTH },
+  shape: { position: 'absolute', borderWidth: LINE_WIDTH },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE / 2 },
   level: { fontFamily: fontFamilies.bold, fontSize: MARKER_FONT_SIZE },
 });

@@ -11,7 +11,7 @@ import { formatDateRange, getSessionsRange } from '@/lib/domain/reports/date-ran
 import { ChartPlot } from './ChartPlot';
 import { usePlotWidth } from './use-plot-width';
 
-const PLOT_HEIGHT = 140;
+const PLOT_HEIGHT = 160;
 
 type Props = {
   chart: Chart;
@@ -28,7 +28,7 @@ export function PagedChart({ chart, subject }: Props): ReactElement {
   const isPaged = pages.length > 1;
   return (
     <View>
-      <ChartPlot key={pageIndex} chart={{ ...chart, points }} height={PLOT_HEIGHT} />
+      <ChartPlot chart={{ ...chart, points }} height={PLOT_HEIGHT} />
       <View style={commonStyles.row}>
         {isPaged && (
           <IconButton

@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { MAX_CONTENT_WIDTH, spacing } from '@/constants/spacing';
 
-export const Y_AXIS_WIDTH = 38;
+export const Y_AXIS_WIDTH = 42;
 
 /** Returns the width beside the y-axis in a full-width card, without waiting for a layout pass. */
 export function usePlotWidth(): number {

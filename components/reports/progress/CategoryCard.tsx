@@ -5,7 +5,7 @@ import { Card } from '@/components/common/Card';
 import { Divider } from '@/components/common/Divider';
 import { CATEGORIES } from '@/lib/domain/catalog/categories';
 import { createAccuracyBar } from '@/lib/domain/reports/bars';
-import { ACCURACY_CHART_KEY } from '@/lib/domain/reports/chart';
+import { MARKER_KEY } from '@/lib/domain/reports/chart';
 import type { CategoryReport } from '@/lib/domain/reports/progress-report';
 import { describeTotals } from '@/lib/domain/reports/progress-text';
 
@@ -24,7 +24,7 @@ export function CategoryCard({ category }: Props): ReactElement {
       <AppText>{describeTotals(totals)}</AppText>
       {chart.points.length > 0 && (
         <>
-          <Caption text={ACCURACY_CHART_KEY} />
+          <Caption text={`${chart.title}. ${MARKER_KEY}`} />
           <PagedChart chart={chart} subject={`${title} sessions`} />
         </>
       )}

@@ -13,8 +13,7 @@ export type ChartPoint = { summary: SessionSummary; value: number; valueLabel: s
 /** One point a practice session, oldest first, on an axis from 0 to `maxValue`. */
 export type Chart = { title: string; maxValue: number; unit: string; points: ChartPoint[] };
 
-export const ACCURACY_CHART_KEY =
-  'Percent correct per session. Numbers are levels. Hollow points used supports.';
+export const MARKER_KEY = 'Numbers are levels. Hollow points used supports.';
 
 const SNR_AXIS_STEP_DB = 20;
 

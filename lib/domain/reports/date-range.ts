@@ -1,11 +1,19 @@
 import dayjs from 'dayjs';
 
+import type { Student } from '../records/student';
 import { formatDate } from '../text/format-date';
 
 /** Local calendar dates as YYYY-MM-DD, both included. */
 export type DateRange = { startDate: string; endDate: string };
 
-export const PERIODS = ['allTime', 'last30Days', 'last90Days', 'schoolYear', 'custom'] as const;
+export const PERIODS = [
+  'allTime',
+  'last30Days',
+  'last90Days',
+  'schoolYear',
+  'last12Months',
+  'custom',
+] as const;
 
 export type Period = (typeof PERIODS)[number];
 
@@ -17,6 +25,7 @@ export const PERIOD_LABELS: Record<Period, string> = {
   last30Days: 'Last 30 days',
   last90Days: 'Last 90 days',
   schoolYear: 'This school year',
+  last12Months: 'Last 12 months',
   custom: 'Custom dates',
 };
 
@@ -27,8 +36,11 @@ export function getLocalDate(time: string | Date | dayjs.Dayjs): string {
   return dayjs(time).format('YYYY-MM-DD');
 }
 
-function getRecentRange(dayCount: number, today: string): DateRange {
-  return { startDate: getLocalDate(dayjs(today).subtract(dayCount - 1, 'day')), endDate: today };
+function getRecentRange(count: number, unit: 'day' | 'month', today: string): DateRange {
+  return {
+    startDate: getLocalDate(dayjs(today).subtract(count, unit).add(1, 'day')),
+    endDate: today,
+  };
 }
 
 /** A custom range starts as about a quarter, for the operator to adjust. */
@@ -37,16 +49,31 @@ export function getPeriodRange(period: Period, today: string): DateRange | null 
     case 'allTime':
       return null;
     case 'last30Days':
-      return getRecentRange(30, today);
+      return getRecentRange(30, 'day', today);
     case 'last90Days':
     case 'custom':
-      return getRecentRange(90, today);
+      return getRecentRange(90, 'day', today);
+    case 'last12Months':
+      return getRecentRange(12, 'month', today);
     case 'schoolYear': {
       const start = dayjs(today).startOf('year').month(SCHOOL_YEAR_START_MONTH_INDEX);
       const startDate = getLocalDate(start.isAfter(today) ? start.subtract(1, 'year') : start);
       return { startDate, endDate: today };
     }
   }
+}
+
+/** A student seen for over a year opens on the last 12 months, which bounds the trials to read. */
+export function getDefaultSelection(
+  { createdAt, lastSessionAt }: Student,
+  today: string,
+): RangeSelection {
+  const range = getRecentRange(12, 'month', today);
+  const isRecent = (timestamp: string | null): boolean =>
+    timestamp !== null && getLocalDate(timestamp) >= range.startDate;
+  return !isRecent(createdAt) && isRecent(lastSessionAt)
+    ? { period: 'last12Months', range }
+    : { period: 'allTime', range: null };
 }
 
 /** Returns the dates that `sessions` span. They must be oldest first, and at least one. */

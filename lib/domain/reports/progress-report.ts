@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
 
@@ -13,6 +14,7 @@ import { type DateRange, getRangeBounds, getSessionsRange } from './date-range';
 import { type ErrorPatterns, findErrorPatterns } from './error-patterns';
 import { evaluateGoal, type GoalProgress } from './goal-progress';
 import { CATEGORY_IDS, type CategoryId } from '../catalog/categories';
+import { isLevelPassed } from '../progress/level-advance';
 import type { SessionSummary } from '../progress/session-summary';
 import type { Goal } from '../records/progress';
 import type { SessionRecord } from '../records/session';
@@ -32,7 +34,7 @@ export type CategoryReport = {
   totals: Totals;
   chart: Chart;
   /** In ascending order. */
-  levels: (AccuracyRow & { level: number })[];
+  levels: (AccuracyRow & { level: number; isPassed: boolean })[];
 };
 
 export type GoalReport = { goal: Goal; progress: GoalProgress };
@@ -138,6 +140,17 @@ function createCategoryReports(summaries: SessionSummary[]): CategoryReport[] {
 function createLevelRow(levelSummaries: SessionSummary[]): CategoryReport['levels'][number] {
   const [{ level }] = levelSummaries;
   const { sessionCount, counts, supports } = poolSummaries(levelSummaries);
-  const description = `${formatCount(sessionCount, 'session')} · ${formatSupports(supports)}`;
-  return { level, label: `Level ${level}`, description, counts };
+  const isPassed = levelSummaries.some(isLevelPassed);
+  const facts = [
+    isPassed && 'Passed',
+    formatCount(sessionCount, 'session'),
+    formatSupports(supports),
+  ];
+  return {
+    level,
+    isPassed,
+    label: `Level ${level}`,
+    description: compact(facts).join(' · '),
+    counts,
+  };
 }

@@ -1,18 +1,19 @@
 import compact from 'lodash/compact';
+import findLast from 'lodash/findLast';
 import lowerFirst from 'lodash/lowerFirst';
 
+import { MARKER_KEY } from './chart';
 import { formatDateRange } from './date-range';
 import { listPatternSentences } from './error-patterns';
 import { formatNumberRange, formatUnassisted } from './format-conditions';
 import { formatGoal, formatGoalResult, formatGoalStatus } from './format-goal';
 import type { CategoryReport, GoalReport, ProgressReport, Totals } from './progress-report';
 import { CATEGORIES } from '../catalog/categories';
-import { formatScore, getScoredCount } from '../scoring/result-counts';
+import { formatCounts, formatPercent, formatScore, getScoredCount } from '../scoring/result-counts';
 import { formatSupports } from '../scoring/supports';
 import { formatCount } from '../text/format-count';
 
-export const SNR_CHART_NOTE =
-  'Where adaptive noise ended in each session. Lower is harder: at 0 dB the noise is as loud as the speech. Numbers are levels.';
+export const SNR_CHART_NOTE = `Where adaptive noise ended in each session. Lower is harder: at 0 dB the noise is as loud as the speech. ${MARKER_KEY}`;
 
 /** Returns a factual paragraph for an IEP. It states counts and draws no conclusion. */
 export function createProgressParagraph(report: ProgressReport, studentLabel: string): string {
@@ -23,7 +24,7 @@ export function createProgressParagraph(report: ProgressReport, studentLabel: st
     getScoredCount(totals.counts) === 0
       ? [`${period}, ${studentLabel} had ${sessions} and no scored trials.`]
       : [
-          `${period}, ${studentLabel} followed spoken directions with ${formatScore(totals.counts)} accuracy in ${sessions}.`,
+          `${period}, ${studentLabel} followed spoken directions with ${formatPercent(totals.counts)} accuracy (${formatCounts(totals.counts)}) in ${sessions}.`,
           describeSupports(totals),
           `${formatUnassisted(totals)}.`,
           ...report.categories.map(describeCategory),
@@ -39,7 +40,9 @@ export function createProgressParagraph(report: ProgressReport, studentLabel: st
 function describeCategory({ categoryId, levels, totals }: CategoryReport): string {
   const levelRange = formatNumberRange(levels[0].level, levels[levels.length - 1].level);
   const noun = levels.length === 1 ? 'level' : 'levels';
-  return `${CATEGORIES[categoryId].title} ${noun} ${levelRange}: ${formatScore(totals.counts)}.`;
+  const highestPass = findLast(levels, 'isPassed');
+  const pass = highestPass ? `; highest level passed: ${highestPass.level}` : '';
+  return `${CATEGORIES[categoryId].title} ${noun} ${levelRange}: ${formatScore(totals.counts)}${pass}.`;
 }
 
 function describeGoal({ goal, progress }: GoalReport): string {

@@ -38,9 +38,20 @@ export function createSessionReport(record: SessionRecord): SessionReport {
   };
 }
 
+/** Returns the range over the scored trials, and the slider's last value if no trial was heard at it. */
+function formatNoiseLevel(
+  { noiseLevel, adaptiveNoise }: SessionRecord['session'],
+  { mode, minNoiseLevel, maxNoiseLevel }: SessionSummary,
+): string {
+  const levels = formatNumberRange(minNoiseLevel, maxNoiseLevel);
+  const range = `${levels} (${formatSnrRange(minNoiseLevel, maxNoiseLevel)})`;
+  const usesSlider = mode === 'practice' && !adaptiveNoise;
+  const isOutsideRange = noiseLevel < minNoiseLevel || noiseLevel > maxNoiseLevel;
+  return usesSlider && isOutsideRange ? `${range}, slider last at ${noiseLevel}` : range;
+}
+
 function listFields({ session, trials }: SessionRecord, summary: SessionSummary): ReportField[] {
-  const { minNoiseLevel, maxNoiseLevel, finalSnrDb, level } = summary;
-  const noiseLevels = formatNumberRange(minNoiseLevel, maxNoiseLevel);
+  const { finalSnrDb, level } = summary;
   return [
     { label: 'Date', value: formatDateTime(session.startedAt) },
     { label: 'Category', value: CATEGORIES[summary.categoryId].title },
@@ -52,10 +63,7 @@ function listFields({ session, trials }: SessionRecord, summary: SessionSummary)
       value: session.status === 'partial' ? `${trials.length}, stopped early` : `${trials.length}`,
     },
     { label: 'Noise type', value: NOISE_TYPE_LABELS[session.noiseType] },
-    {
-      label: 'Noise level',
-      value: `${noiseLevels} (${formatSnrRange(minNoiseLevel, maxNoiseLevel)})`,
-    },
+    { label: 'Noise level', value: formatNoiseLevel(session, summary) },
     ...(finalSnrDb === null
       ? []
       : [{ label: 'Adaptive noise', value: `Reached ${formatSnrDb(finalSnrDb)}` }]),

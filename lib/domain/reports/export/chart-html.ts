@@ -1,8 +1,11 @@
+import times from 'lodash/times';
+
 import {
   CATEGORY_MARKERS,
   DOT_SIZE,
-  MARKER_BORDER_WIDTH,
+  LINE_WIDTH,
   MARKER_FONT_SIZE,
+  Y_STEP_COUNT,
 } from '@/constants/charts';
 import { colors } from '@/constants/colors';
 
@@ -12,7 +15,6 @@ import { paginatePoints, plotPoints, type PlottedPoint, splitIntoLines } from '.
 import { html, type Html } from './html';
 
 const PLOT = { left: 44, top: 16, width: 650, height: 100, bottom: 34 };
-const GRID_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
 const DATE_LABEL_WIDTH = 80;
 
 /** Draws every point, on as many rows as they need. */
@@ -23,12 +25,11 @@ export function renderChart(chart: Chart): Html[] {
 function renderPage({ title, maxValue, unit }: Chart, page: ChartPoint[]): Html {
   const points = plotPoints(page, PLOT.width);
   const getY = (value: number): number => PLOT.height * (1 - value / maxValue);
-  const gridLines = GRID_FRACTIONS.map((fraction) => {
-    const y = getY(fraction * maxValue);
+  const gridLines = times(Y_STEP_COUNT + 1, (index) => {
+    const value = (index * maxValue) / Y_STEP_COUNT;
+    const y = getY(value);
     return html`<path d="M0 ${y}h${PLOT.width}" stroke="${colors.divider}" />
-      <text class="axis" x="-6" y="${y + 4}" text-anchor="end"
-        >${fraction * maxValue}${unit}</text
-      >`;
+      <text class="axis" x="-6" y="${y + 4}" text-anchor="end">${value}${unit}</text>`;
   });
   const lines = splitIntoLines(points).map((line) => {
     const { color } = CATEGORY_MARKERS[line[0].summary.categoryId];
@@ -37,7 +38,7 @@ function renderPage({ title, maxValue, unit }: Chart, page: ChartPoint[]): Html 
       points="${coordinates}"
       fill="none"
       stroke="${color}"
-      stroke-width="1.5"
+      stroke-width="${LINE_WIDTH}"
     />`;
   });
   const viewBox = [
@@ -55,9 +56,9 @@ function renderPage({ title, maxValue, unit }: Chart, page: ChartPoint[]): Html 
 function renderPoint({ summary, x, hasMarker }: PlottedPoint, y: number): Html {
   const { color, size, topRadius, bottomRadius, rotation } = CATEGORY_MARKERS[summary.categoryId];
   const { fillColor, textColor } = getMarkerColors(summary.categoryId, summary.supports.length > 0);
-  const style = `fill:${fillColor};stroke:${color};stroke-width:${MARKER_BORDER_WIDTH}`;
+  const style = `fill:${fillColor};stroke:${color};stroke-width:${LINE_WIDTH}`;
   if (!hasMarker) {
-    const radius = (DOT_SIZE - MARKER_BORDER_WIDTH) / 2;
+    const radius = (DOT_SIZE - LINE_WIDTH) / 2;
     return html`<circle cx="${x}" cy="${y}" r="${radius}" style="${style}" />`;
   }
   const outline = createRoundedSquarePath(size, topRadius, bottomRadius);

@@ -3,7 +3,15 @@ import { PAGE_MARGIN_POINTS } from '@/constants/print';
 
 /** Uses the system's fonts, since the print view loads nothing from the network or the bundle. */
 export const PROGRESS_CSS = `
-@page { size: letter; margin: ${PAGE_MARGIN_POINTS}pt; }
+@page {
+  size: letter;
+  margin: ${PAGE_MARGIN_POINTS}pt;
+  @bottom-right {
+    content: 'Page ' counter(page) ' of ' counter(pages);
+    font: 8pt Arial, sans-serif;
+    color: ${colors.mutedText};
+  }
+}
 * { box-sizing: border-box; margin: 0; }
 body {
   font: 10pt/1.4 Roboto, -apple-system, 'Helvetica Neue', Arial, sans-serif;
@@ -25,8 +33,9 @@ table { width: 100%; margin: 4pt 0; border-collapse: collapse; font-size: 9pt; }
 tr { break-inside: avoid; border-bottom: 0.5pt solid ${colors.divider}; }
 th, td { padding: 2.5pt 8pt 2.5pt 0; text-align: left; }
 thead th { color: ${colors.mutedText}; }
-.bars th { width: 46%; }
-.bars td:last-child { width: 30%; }
+.bars th { width: 50%; }
+.bars th .note { margin-left: 6pt; }
+.bars .score { width: 28%; text-align: left; }
 .score { padding-right: 0; text-align: right; white-space: nowrap; }
 .nowrap { white-space: nowrap; }
 .bar { display: block; width: 100%; height: 8px; }

@@ -1,8 +1,9 @@
 import { CATEGORIES } from '../../catalog/categories';
+import { PASS_MIN_PERCENT, PASS_MIN_SCORED_COUNT } from '../../progress/level-advance';
 import { formatCounts, formatPercent } from '../../scoring/result-counts';
 import type { Breakdown } from '../accuracy-breakdowns';
 import { createAccuracyBar, createErrorBars } from '../bars';
-import { ACCURACY_CHART_KEY, type Chart } from '../chart';
+import { type Chart, MARKER_KEY } from '../chart';
 import { formatDateRange } from '../date-range';
 import { describeErrorPatterns, type ErrorPatterns, listErrorNotes } from '../error-patterns';
 import { formatUnassisted } from '../format-conditions';
@@ -21,6 +22,7 @@ import { renderBars, renderGoalsTable, renderSessionsTable } from './tables-html
 const METHOD_NOTES = [
   'Percent correct is correct ÷ (correct + incorrect). Skipped trials are left out, and totals pool trials rather than average sessions.',
   'Unassisted counts the trials with no highlight and no text on screen; a trial with a replay is not counted as correct.',
+  `A level is passed at ${PASS_MIN_PERCENT}% or more in one session of at least ${PASS_MIN_SCORED_COUNT} scored trials, with or without supports.`,
   'A goal’s baseline is its first session that counted, which can be before this period.',
   'SNR (signal-to-noise ratio) is nominal: it compares the two recordings and is not measured in the room.',
   'Fennlo is practice and record keeping. These results are not a diagnosis, a norm or an age equivalent.',
@@ -88,7 +90,7 @@ function renderCategory({ categoryId, totals, chart, levels }: CategoryReport): 
   return renderSection(
     CATEGORIES[categoryId].title,
     html`<p>${describeTotals(totals)}</p>
-      ${chart.points.length > 0 && html`<p class="note">${ACCURACY_CHART_KEY}</p>`}
+      ${chart.points.length > 0 && html`<p class="note">${chart.title}. ${MARKER_KEY}</p>`}
       ${renderChart(chart)} ${renderBars(levels.map(createAccuracyBar))}`,
   );
 }

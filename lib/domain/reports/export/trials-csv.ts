@@ -4,7 +4,7 @@ import Papa from 'papaparse';
 import { CATEGORIES } from '../../catalog/categories';
 import { getSnrDb, NOISE_TYPE_LABELS } from '../../noise/noise-level';
 import type { SessionSummary } from '../../progress/session-summary';
-import type { SessionRecord } from '../../records/session';
+import type { PlanMode, SessionRecord } from '../../records/session';
 import type { Trial } from '../../records/trial';
 import { countResults, getScoredCount, type ResultCounts } from '../../scoring/result-counts';
 import { countUnassistedResults } from '../../scoring/supports';
@@ -28,23 +28,23 @@ const SESSION_COLUMNS: Record<string, (summary: SessionSummary) => Cell> = {
   Category: ({ categoryId }) => CATEGORIES[categoryId].title,
 };
 
-const TRIAL_COLUMNS: Record<string, (trial: Trial, session: SessionRecord['session']) => Cell> = {
+const TRIAL_COLUMNS: Record<string, (trial: Trial, record: SessionRecord) => Cell> = {
   Level: ({ level }) => level,
   Direction: ({ text }) => text,
   Tapped: ({ tappedLabels }) => tappedLabels.join('; '),
   Result: ({ result }) => RESULT_LABELS[result],
-  Score: (trial) => getScoreCell(countResults([trial])),
-  'Unassisted score': (trial) => getScoreCell(countUnassistedResults([trial])),
+  Score: (trial, { plan }) => getScoreCell(countResults([trial]), plan.mode),
+  'Unassisted score': (trial, { plan }) => getScoreCell(countUnassistedResults([trial]), plan.mode),
   'Error type': ({ errorClassification: error }) => error && ERROR_KIND_LABELS[error.kind],
   'Differed in': ({ errorClassification: error }) => error && formatAttributes(error.attributes),
   Concepts: ({ concepts }) => concepts.join('; '),
   'Scored by': ({ scoredBy }) => scoredBy,
-  'Live voice': (_, { spokenDirections }) => formatBoolean(!spokenDirections),
+  'Live voice': (_, { session }) => formatBoolean(!session.spokenDirections),
   Highlights: ({ highlighted }) => formatBoolean(highlighted),
   'Text shown': ({ textShown }) => formatBoolean(textShown),
   Replays: ({ replays }) => replays,
-  'Noise type': ({ noiseLevel }, { noiseType }) =>
-    noiseLevel > 0 ? NOISE_TYPE_LABELS[noiseType] : 'Quiet',
+  'Noise type': ({ noiseLevel }, { session }) =>
+    noiseLevel > 0 ? NOISE_TYPE_LABELS[session.noiseType] : 'Quiet',
   'Noise level': ({ noiseLevel }) => noiseLevel,
   'Nominal SNR (dB)': ({ noiseLevel }) => (noiseLevel > 0 ? getSnrDb(noiseLevel) : null),
   'Adaptive noise': ({ adaptiveNoise }) => formatBoolean(adaptiveNoise),
@@ -61,9 +61,9 @@ function formatBoolean(value: boolean): string {
   return value ? 'Yes' : 'No';
 }
 
-/** 1, 0 or empty, so that a spreadsheet's AVERAGE of the column is the fraction correct. */
-function getScoreCell(counts: ResultCounts): Cell {
-  return getScoredCount(counts) === 0 ? null : counts.correct;
+/** 1, 0 or empty, so that a spreadsheet's AVERAGE of the column equals the report's total. */
+function getScoreCell(counts: ResultCounts, mode: PlanMode): Cell {
+  return mode === 'placement' || getScoredCount(counts) === 0 ? null : counts.correct;
 }
 
 /** Writes one row a trial, and one marked row for each of `summaries` that has no record. */
@@ -81,7 +81,7 @@ export function createTrialsCsv(
     return record.trials.map((trial, index) => [
       ...sessionCells,
       index + 1,
-      ...trialColumns.map((getCell) => getCell(trial, record.session)),
+      ...trialColumns.map((getCell) => getCell(trial, record)),
     ]);
   });
   return BYTE_ORDER_MARK + Papa.unparse([HEADER, ...rows], { escapeFormulae: FORMULA_PATTERN });
