@@ -44,11 +44,12 @@ export function writeActiveTrials(
   return store.writeValue(getActiveTrialsKey(studentId), trials);
 }
 
-/** The session goes first, so that a kill never leaves a session that has lost some of its trials. */
+/** The session ends first, so that a kill never leaves a session that has lost some of its trials. */
 export async function removeActiveKeys(store: ValueStore): Promise<void> {
   const studentIds = listStudentIds(await store.listKeyNames(), 'active-trials');
-  await store.removeValue(ACTIVE_SESSION_KEY.name);
+  await store.writeValue(ACTIVE_SESSION_KEY, null);
   for (const studentId of studentIds) await store.removeValue(getActiveTrialsKey(studentId).name);
+  await store.removeValue(ACTIVE_SESSION_KEY.name);
 }
 
 /** Skips a deleted student's record. The active keys stay until every other record is written. */

@@ -6,13 +6,13 @@ import {
   ACTIVE_SESSION_KEY,
   getActiveTrialsKey,
   getHistoryKey,
-  getPendingRebuildKey,
   getProgressKey,
   getStudentKey,
   parseKeyName,
   SETTINGS_KEY,
   type StorageKey,
 } from './storage-keys';
+import { setStudentState } from './student-index';
 import { createPlaceholderStudent } from './student-records';
 import type { ValueStore } from './value-store';
 
@@ -34,7 +34,7 @@ export async function replaceIfInvalid<Value>(
 ): Promise<void> {
   if (!(await isInvalid(store, key))) return;
   const { studentId } = parseKeyName(key.name);
-  await store.writeValue(getPendingRebuildKey(studentId), true);
+  await setStudentState(store, studentId, 'stale');
   store.unblockWrites(key.name);
   await store.writeValue(key, replacement);
   await rebuildDerivedData(store, studentId);

@@ -1,7 +1,7 @@
 /**
  * A student's summaries, used exercises, passed levels and status all follow from their history.
- * Whatever changes a history first writes the pending-rebuild key, and this module removes that key
- * once the derived data agrees again. A launch that finds the key rebuilds the derived data.
+ * Whatever changes a history first marks the student as stale, and this module marks them as
+ * current once the derived data agrees again. A launch rebuilds the data of each stale student.
  */
 import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
@@ -15,13 +15,8 @@ import type { SessionRecord } from '@/lib/domain/records/session';
 
 import { listHistoryPageIndexes, readHistoryPage } from './history-pages';
 import type { SummaryRow } from './record-schemas';
-import {
-  getHistoryKey,
-  getPendingRebuildKey,
-  getProgressKey,
-  getStudentKey,
-  parseKeyName,
-} from './storage-keys';
+import { getHistoryKey, getProgressKey, getStudentKey, parseKeyName } from './storage-keys';
+import { setStudentState } from './student-index';
 import { readSummaryPages, summarizeHistoryPage, writeSummaryPages } from './summary-pages';
 import type { ValueStore } from './value-store';
 
@@ -71,7 +66,7 @@ export async function writeDerivedData(
   const isComplete = store
     .listUnreadableKeyNames()
     .every((keyName) => parseKeyName(keyName).studentId !== studentId);
-  if (isComplete) await store.removeValue(getPendingRebuildKey(studentId).name);
+  if (isComplete) await setStudentState(store, studentId, 'current');
   return sortedRows;
 }
 
@@ -80,7 +75,7 @@ export async function rebuildDerivedData(
   store: ValueStore,
   studentId: string,
 ): Promise<SummaryRow[]> {
-  await store.writeValue(getPendingRebuildKey(studentId), true);
+  await setStudentState(store, studentId, 'stale');
   const previousRows = (await readSummaryPages(store, studentId)) ?? [];
   const rows: SummaryRow[] = [];
   let usedExerciseIds: string[] = [];

@@ -1,35 +1,29 @@
-import difference from 'lodash/difference';
-
 import type { Settings } from '@/lib/domain/records/settings';
 import type { Student } from '@/lib/domain/records/student';
 
 import { removeActiveKeys } from './active-session';
 import { rebuildDerivedData } from './derived-data';
 import { readSettings } from './settings-record';
-import { ACTIVE_SESSION_KEY, listStudentIds } from './storage-keys';
+import { ACTIVE_SESSION_KEY } from './storage-keys';
 import { deleteStudent } from './student-deletion';
+import { readStudentIndex } from './student-index';
 import { readStudents } from './student-records';
 import type { ValueStore } from './value-store';
 
 /** The records that stay in memory while the app runs. */
 export type LaunchRecords = { students: Student[]; settings: Settings };
 
-async function finishInterruptedOperations(store: ValueStore, keyNames: string[]): Promise<void> {
-  const deletedIds = listStudentIds(keyNames, 'pending-deletion');
-  for (const studentId of deletedIds) await deleteStudent(store, studentId);
-
-  const staleIds = difference(listStudentIds(keyNames, 'pending-rebuild'), deletedIds);
-  for (const studentId of staleIds) await rebuildDerivedData(store, studentId);
-
-  const hasActiveTrials = listStudentIds(keyNames, 'active-trials').length > 0;
-  if (hasActiveTrials && !keyNames.includes(ACTIVE_SESSION_KEY.name)) await removeActiveKeys(store);
-}
-
-/** Reads no history, unless a kill interrupted a change to it. */
+/** Finishes each operation that a kill interrupted. Without one, it reads no history. */
 export async function readLaunchRecords(store: ValueStore): Promise<LaunchRecords> {
-  const keyNames = await store.listKeyNames();
-  await finishInterruptedOperations(store, keyNames);
+  const studentIndex = await readStudentIndex(store);
+  for (const [studentId, state] of Object.entries(studentIndex)) {
+    if (state === 'deleting') await deleteStudent(store, studentId);
+    if (state === 'stale') await rebuildDerivedData(store, studentId);
+  }
+  const { value: activeSession } = await store.peekValue(ACTIVE_SESSION_KEY);
+  if (activeSession === null) await removeActiveKeys(store);
+
   const settings = await readSettings(store);
-  const students = await readStudents(store, listStudentIds(keyNames, 'student'));
+  const students = await readStudents(store, Object.keys(studentIndex));
   return { students, settings };
 }

@@ -27,8 +27,8 @@ import {
 } from '@/lib/domain/records/trial';
 import { SUPPORTS } from '@/lib/domain/scoring/supports';
 
-/** An id becomes part of a key, so it must not contain the key separator. */
-const id = z.string().regex(/^[^:]{1,64}$/);
+/** An id becomes part of a key and a property name, so it cannot hold a colon or be `__proto__`. */
+const id = z.string().regex(/^(?!__proto__$)[^:]{1,64}$/);
 const timestamp = z.iso.datetime({ offset: true, local: true });
 const count = z.int().nonnegative();
 const level = z.int().positive();
@@ -73,6 +73,11 @@ export const studentSchema = z.object({
   lastSessionAt: timestamp.nullable(),
   lastSnrDb: z.number().nullable(),
 }) satisfies z.ZodType<Student>;
+
+/** `stale` means that the student's derived data may disagree with their history. */
+export const studentIndexSchema = z.record(z.string(), z.enum(['current', 'stale', 'deleting']));
+
+export type StudentIndex = z.infer<typeof studentIndexSchema>;
 
 export const goalSchema = z
   .object({

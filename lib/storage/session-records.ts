@@ -11,7 +11,8 @@ import {
   writeDerivedData,
 } from './derived-data';
 import { appendToHistory, readHistoryPage } from './history-pages';
-import { getHistoryKey, getPendingRebuildKey, getProgressKey } from './storage-keys';
+import { getHistoryKey, getProgressKey } from './storage-keys';
+import { readStudentIndex, setStudentState } from './student-index';
 import { summarizeHistoryPage } from './summary-pages';
 import { readValueOrThrow, type ValueStore } from './value-store';
 
@@ -55,12 +56,12 @@ export async function appendSessionRecords(
   records: SessionRecord[],
 ): Promise<void> {
   if (records.length === 0) return;
-  const { status: markerStatus } = await store.peekValue(getPendingRebuildKey(studentId));
-  if (markerStatus !== 'absent') await rebuildDerivedData(store, studentId);
+  const studentIndex = await readStudentIndex(store);
+  if (studentIndex[studentId] === 'stale') await rebuildDerivedData(store, studentId);
   const previousRows = await readSummaryRows(store, studentId);
   const { value: progress = EMPTY_PROGRESS } = await store.readValue(getProgressKey(studentId));
 
-  await store.writeValue(getPendingRebuildKey(studentId), true);
+  await setStudentState(store, studentId, 'stale');
   const pages = await appendToHistory(store, studentId, records);
   const rows = [...previousRows, ...pages.flatMap(summarizeHistoryPage)];
   const usedExerciseIds = markRecordsUsed(progress.usedExerciseIds, records);
@@ -81,7 +82,7 @@ async function replaceSessionRecord(
   const records = (await readValueOrThrow(store, historyKey)) ?? [];
   const otherRecords = records.filter((record) => record.session.id !== sessionId);
 
-  await store.writeValue(getPendingRebuildKey(studentId), true);
+  await setStudentState(store, studentId, 'stale');
   await store.writeValue(historyKey, [...otherRecords, ...replacements]);
   await rebuildDerivedData(store, studentId);
   return true;

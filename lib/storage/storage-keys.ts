@@ -11,6 +11,7 @@ import {
   progressSchema,
   sessionRecordSchema,
   settingsSchema,
+  studentIndexSchema,
   studentSchema,
   type SummaryRow,
   summaryRowSchema,
@@ -22,12 +23,11 @@ export type KeyKind =
   | 'audio-cache'
   | 'active-session'
   | 'active-trials'
+  | 'student-index'
   | 'student'
   | 'progress'
   | 'history'
-  | 'summaries'
-  | 'pending-rebuild'
-  | 'pending-deletion';
+  | 'summaries';
 
 /** `name` is `kind`, `kind:studentId` or `kind:studentId:pageIndex`. */
 export type StorageKey<Value> = { name: string; schema: z.ZodType<Value> };
@@ -35,7 +35,6 @@ export type StorageKey<Value> = { name: string; schema: z.ZodType<Value> };
 const trialsSchema = z.array(trialSchema);
 const historyPageSchema = z.array(sessionRecordSchema);
 const summaryPageSchema = z.array(summaryRowSchema);
-const markerSchema = z.literal(true);
 
 function createKey<Value>(
   schema: z.ZodType<Value>,
@@ -72,8 +71,10 @@ export function listPageIndexes(keyNames: string[], kind: KeyKind, studentId: st
 }
 
 export const SETTINGS_KEY = createKey(settingsSchema, 'settings');
+export const STUDENT_INDEX_KEY = createKey(studentIndexSchema, 'student-index');
 export const AUDIO_CACHE_KEY = createKey(z.array(audioCacheEntrySchema), 'audio-cache');
-export const ACTIVE_SESSION_KEY = createKey(activeSessionSchema, 'active-session');
+/** Its value is null while the trials of an ended session are being removed. */
+export const ACTIVE_SESSION_KEY = createKey(activeSessionSchema.nullable(), 'active-session');
 
 export function getActiveTrialsKey(studentId: string): StorageKey<Trial[]> {
   return createKey(trialsSchema, 'active-trials', studentId);
@@ -93,14 +94,4 @@ export function getHistoryKey(studentId: string, pageIndex: number): StorageKey<
 
 export function getSummariesKey(studentId: string, pageIndex: number): StorageKey<SummaryRow[]> {
   return createKey(summaryPageSchema, 'summaries', studentId, pageIndex);
-}
-
-/** Present while the student's derived data may disagree with their history. */
-export function getPendingRebuildKey(studentId: string): StorageKey<true> {
-  return createKey(markerSchema, 'pending-rebuild', studentId);
-}
-
-/** Present from the start of the student's deletion until its end. */
-export function getPendingDeletionKey(studentId: string): StorageKey<true> {
-  return createKey(markerSchema, 'pending-deletion', studentId);
 }

@@ -6,7 +6,8 @@ import { omitStudentFromGroups } from '@/lib/domain/students/recent-groups';
 
 import { removeActiveKeys } from './active-session';
 import { readSettings, updateSettings } from './settings-record';
-import { ACTIVE_SESSION_KEY, getPendingDeletionKey, parseKeyName } from './storage-keys';
+import { ACTIVE_SESSION_KEY, parseKeyName } from './storage-keys';
+import { removeFromStudentIndex, setStudentState } from './student-index';
 import type { ValueStore } from './value-store';
 
 function omitStudentFromSession(
@@ -35,15 +36,14 @@ async function deleteFromRecentGroups(store: ValueStore, studentId: string): Pro
   await updateSettings(store, { recentGroups: omitStudentFromGroups(recentGroups, studentId) });
 }
 
-/** Idempotent. A launch that finds the pending-deletion key calls it again. */
+/** Idempotent. A launch calls it again for a student who is still marked as deleting. */
 export async function deleteStudent(store: ValueStore, studentId: string): Promise<void> {
-  const markerKey = getPendingDeletionKey(studentId);
   const keyNames = (await store.listKeyNames()).filter(
-    (name) => parseKeyName(name).studentId === studentId && name !== markerKey.name,
+    (name) => parseKeyName(name).studentId === studentId,
   );
-  await store.writeValue(markerKey, true);
+  await setStudentState(store, studentId, 'deleting');
   for (const keyName of keyNames) await store.removeValue(keyName);
   await deleteFromActiveSession(store, studentId);
   await deleteFromRecentGroups(store, studentId);
-  await store.removeValue(markerKey.name);
+  await removeFromStudentIndex(store, studentId);
 }

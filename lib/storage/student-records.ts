@@ -3,6 +3,7 @@ import { EMPTY_PROGRESS, type Goal, type StudentProgress } from '@/lib/domain/re
 import type { Student } from '@/lib/domain/records/student';
 
 import { getProgressKey, getStudentKey } from './storage-keys';
+import { addToStudentIndex } from './student-index';
 import { readValueOrThrow, type ValueStore } from './value-store';
 
 export const PLACEHOLDER_STUDENT_NAME = 'Unnamed student';
@@ -32,10 +33,11 @@ export async function readStudents(store: ValueStore, studentIds: string[]): Pro
 }
 
 /** `student` is complete, so it may replace a value whose latest read failed. */
-export function writeStudent(store: ValueStore, student: Student): Promise<void> {
+export async function writeStudent(store: ValueStore, student: Student): Promise<void> {
+  await addToStudentIndex(store, student.id);
   const studentKey = getStudentKey(student.id);
   store.unblockWrites(studentKey.name);
-  return store.writeValue(studentKey, student);
+  await store.writeValue(studentKey, student);
 }
 
 export async function readProgress(store: ValueStore, studentId: string): Promise<StudentProgress> {

@@ -116,19 +116,19 @@ it('refuses to delete a session from a damaged page', async () => {
 
 it("keeps the summaries of a damaged page's sessions through a rebuild", async () => {
   const { keyValueStore } = await launchWithDamage('history:sam:0');
-  keyValueStore.values.set('pending-rebuild:sam', 'true');
+  keyValueStore.values.set('student-index', '{"sam":"stale"}');
   const app = await launchStore(keyValueStore);
   expect(await app.dispatch(readSummaries('sam'))).toHaveLength(3);
 });
 
-it('rebuilds damaged summaries from the history', async () => {
-  const app = await launchWithDamage('summaries:sam:0');
+it.each(['summaries:sam:0', 'student-index'])('rebuilds a damaged %s', async (keyName) => {
+  const app = await launchWithDamage(keyName);
   expect(await readCaseload(app)).toEqual(await readCaseload(await launchSeededStore(seed)));
 });
 
 it('recovers the summaries of a page whose read failed once during a rebuild', async () => {
   const app = await launchWithDamage('summaries:sam:0');
-  app.keyValueStore.values.set('pending-rebuild:sam', 'true');
+  app.keyValueStore.values.set('student-index', '{"sam":"stale"}');
   app.keyValueStore.failingReadKeys.add('history:sam:0');
   const relaunch = await launchStore(app.keyValueStore);
   app.keyValueStore.failingReadKeys.clear();

@@ -13,7 +13,20 @@ it('reads no history, summaries or progress', async () => {
   const { keyValueStore } = await launchSeededStore({ students, records: createHistory('sam', 3) });
   const getItem = jest.spyOn(keyValueStore, 'getItem');
   await launchStore(keyValueStore);
-  expect(getItem.mock.calls.flat()).toEqual(['schema-version', 'settings', 'student:sam']);
+  expect(getItem.mock.calls.flat()).toEqual([
+    'schema-version',
+    'student-index',
+    'active-session',
+    'settings',
+    'student:sam',
+  ]);
+});
+
+it('does not list the keys, whose number grows with the histories', async () => {
+  const { keyValueStore } = await launchSeededStore({ students: [createStudent()] });
+  const getAllKeys = jest.spyOn(keyValueStore, 'getAllKeys');
+  await launchStore(keyValueStore);
+  expect(getAllKeys).not.toHaveBeenCalled();
 });
 
 it('sorts the students by name, whatever their case and accents', async () => {
