@@ -46,7 +46,7 @@ export function runPlacement(
   const trials: PlacementTrial[] = [];
   let exerciseId = selectNextExerciseId(pool, trials);
   while (exerciseId) {
-    const { level } = pool.find((entry) => entry.exerciseIds.includes(exerciseId));
+    const { level } = pool.levels.find((entry) => entry.exerciseIds.includes(exerciseId));
     trials.push({ exerciseId, level, result: getResult(level, trials.length) });
     exerciseId = selectNextExerciseId(pool, trials);
   }

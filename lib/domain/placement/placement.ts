@@ -15,12 +15,14 @@ import type { Trial } from '../records/trial';
 
 export const PLACEMENT_MAX_TRIAL_COUNT = 20;
 
-/** Placement stops early once the ability's standard deviation is at most this many levels. */
-const STOP_DEVIATION = 0.45;
 const TARGET_SUCCESS_PROBABILITY = 0.8;
 
-/** One entry for each level of the category, in ascending order. */
-export type PlacementPool = (Difficulty & { exerciseIds: string[] })[];
+export type PlacementPool = {
+  /** One entry for each level of the category, in ascending order. */
+  levels: (Difficulty & { exerciseIds: string[] })[];
+  /** Placement stops early once the ability's standard deviation is at most this many levels. */
+  stopDeviation: number;
+};
 
 export type PlacementTrial = Pick<Trial, 'exerciseId' | 'level' | 'result'>;
 
@@ -31,10 +33,10 @@ function isScored(trial: PlacementTrial): boolean {
 function getPosterior(pool: PlacementPool, trials: PlacementTrial[]): AbilityPosterior {
   const observations = trials.filter(isScored).map(({ level, result }) => ({
     level,
-    guessProbability: pool[level - 1].guessProbability,
+    guessProbability: pool.levels[level - 1].guessProbability,
     isCorrect: result === 'correct',
   }));
-  return getAbilityPosterior(pool.length, observations);
+  return getAbilityPosterior(pool.levels.length, observations);
 }
 
 export function estimateAbility(pool: PlacementPool, trials: PlacementTrial[]): number {
@@ -45,10 +47,10 @@ export function estimateAbility(pool: PlacementPool, trials: PlacementTrial[]): 
 export function selectNextExerciseId(pool: PlacementPool, trials: PlacementTrial[]): string | null {
   if (trials.length >= PLACEMENT_MAX_TRIAL_COUNT) return null;
   const posterior = getPosterior(pool, trials);
-  if (getAbilityDeviation(posterior) <= STOP_DEVIATION) return null;
+  if (getAbilityDeviation(posterior) <= pool.stopDeviation) return null;
 
   const usedIds = trials.map((trial) => trial.exerciseId);
-  const candidates = pool
+  const candidates = pool.levels
     .map((entry) => ({ ...entry, exerciseIds: difference(entry.exerciseIds, usedIds) }))
     .filter((entry) => entry.exerciseIds.length > 0);
   const bestCandidate = maxBy(candidates, (entry) => predictVarianceReduction(posterior, entry));
@@ -60,7 +62,7 @@ export function suggestLevel(pool: PlacementPool, trials: PlacementTrial[]): num
   if (!trials.some(isScored)) return 1;
   const posterior = getPosterior(pool, trials);
   const highestEntry = findLast(
-    pool,
+    pool.levels,
     (entry) => predictSuccess(posterior, entry) >= TARGET_SUCCESS_PROBABILITY,
   );
   return highestEntry?.level ?? 1;

@@ -18,15 +18,17 @@ import type { SessionPlan } from '@/lib/domain/records/session';
 
 export { PLACEMENT_MAX_TRIAL_COUNT } from '@/lib/domain/placement/placement';
 
-/**
- * Bounds the download. When a level's exercises are used up, placement moves to the next best level.
- * Basic must place a child within one level instead of two, so it needs more.
- */
-const EXERCISES_PER_LEVEL: Record<CategoryId, number> = {
-  basic: 8,
-  quantSpatial: 5,
-  temporal: 5,
-  conditional: 5,
+type PlacementPrecision = { exercisesPerLevel: number; stopDeviation: number };
+
+/** `exercisesPerLevel` bounds the download. Placement moves on when a level's are used up. */
+const WITHIN_ONE_LEVEL: PlacementPrecision = { exercisesPerLevel: 8, stopDeviation: 0.45 };
+const WITHIN_TWO_LEVELS: PlacementPrecision = { exercisesPerLevel: 5, stopDeviation: 0.6 };
+
+const CATEGORY_PRECISIONS: Record<CategoryId, PlacementPrecision> = {
+  basic: WITHIN_ONE_LEVEL,
+  quantSpatial: WITHIN_TWO_LEVELS,
+  temporal: WITHIN_TWO_LEVELS,
+  conditional: WITHIN_TWO_LEVELS,
 };
 
 type PlacementPlan = Pick<SessionPlan, 'categoryId' | 'exerciseIds'>;
@@ -46,7 +48,7 @@ export const getLevelDifficulties = memoize((categoryId: CategoryId): Difficulty
  * which practice reaches last, so the first session at the suggested level repeats none of them.
  */
 export function selectPlacementExerciseIds(categoryId: CategoryId, random: () => number): string[] {
-  const trialCount = EXERCISES_PER_LEVEL[categoryId];
+  const trialCount = CATEGORY_PRECISIONS[categoryId].exercisesPerLevel;
   return getLevels(categoryId).flatMap(({ level }) => {
     const lastBlock = getLevelExercises(categoryId, level).slice(-EXERCISE_BLOCK_SIZE);
     const poolIds = lastBlock.map((exercise) => exercise.id);
@@ -56,10 +58,11 @@ export function selectPlacementExerciseIds(categoryId: CategoryId, random: () =>
 
 export function getPlacementPool({ categoryId, exerciseIds }: PlacementPlan): PlacementPool {
   const idsByLevel = groupBy(exerciseIds, (id) => findExercise(id)?.level);
-  return getLevelDifficulties(categoryId).map((difficulty) => ({
+  const levels = getLevelDifficulties(categoryId).map((difficulty) => ({
     ...difficulty,
     exerciseIds: idsByLevel[difficulty.level] ?? [],
   }));
+  return { levels, stopDeviation: CATEGORY_PRECISIONS[categoryId].stopDeviation };
 }
 
 /** Returns null when the placement is finished. `trials` are those of the plan's student. */

@@ -6,7 +6,6 @@ import uniqBy from 'lodash/uniqBy';
 import {
   estimateAbility,
   PLACEMENT_MAX_TRIAL_COUNT,
-  selectNextExerciseId,
   suggestLevel,
 } from '@/lib/domain/placement/placement';
 import { TRIAL_RESULTS } from '@/lib/domain/records/trial';
@@ -14,11 +13,12 @@ import { runPlacement } from '@/test/support/adaptive-simulation';
 import { createTrials } from '@/test/support/factories';
 
 function createPool({ guessProbability = 0.15, exerciseCount = 8 } = {}) {
-  return range(1, 16).map((level) => ({
+  const levels = range(1, 16).map((level) => ({
     level,
     guessProbability,
     exerciseIds: times(exerciseCount, (index) => `${level}-${index}`),
   }));
+  return { levels, stopDeviation: 0.45 };
 }
 
 const POOL = createPool();
