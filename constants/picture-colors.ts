@@ -13,11 +13,11 @@ export const furPalettes = {
   dog: { base: '#F3C07B', shade: '#D99C52' },
   cat: { base: '#FFB02E', shade: '#F08A1E' },
   pig: { base: '#FF8687', shade: '#E9666E' },
-  cow: { base: '#D3D3D3', shade: '#A8A8AC' },
+  cow: { base: '#FFFFFF', shade: '#2B2A33' },
   rabbit: { base: '#CDC4D6', shade: '#AA9FB8' },
   bear: { base: '#A56953', shade: '#8C5543' },
   horse: { base: '#CB7A3E', shade: '#A95F2C' },
-  monkey: { base: '#7D4533', shade: '#633424' },
+  monkey: { base: '#5A3426', shade: '#43251B' },
 } as const;
 
 export const sceneColors = {

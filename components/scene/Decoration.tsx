@@ -1,8 +1,7 @@
-import times from 'lodash/times';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import LaneArrow from '@/assets/images/props/lane-arrow.svg';
+import FirstMedal from '@/assets/images/props/first-medal.svg';
 import StartFlag from '@/assets/images/props/start-flag.svg';
 import { colors } from '@/constants/colors';
 import { sceneColors } from '@/constants/picture-colors';
@@ -10,10 +9,6 @@ import { radii, spacing } from '@/constants/spacing';
 import type { SceneDecoration } from '@/lib/domain/catalog/scene';
 
 import { getFrame, type Size } from './scene-layout';
-
-/** Arrows point to the flag from the gaps between a lane's four items. */
-const LANE_GAP_COUNT = 3;
-const LANE_ARROW_SIZE = 16;
 
 type Props = { decoration: SceneDecoration; sceneSize: Size };
 
@@ -26,13 +21,11 @@ export function Decoration({ decoration, sceneSize }: Props): ReactElement {
       {kind === 'startFlag' && (
         <StartFlag width="100%" height="100%" preserveAspectRatio="xMidYMax meet" />
       )}
-      {kind === 'lane' &&
-        times(LANE_GAP_COUNT, (index) => (
-          <View key={index} style={styles.laneArrows}>
-            <LaneArrow width={LANE_ARROW_SIZE} height={LANE_ARROW_SIZE} />
-            <LaneArrow width={LANE_ARROW_SIZE} height={LANE_ARROW_SIZE} />
-          </View>
-        ))}
+      {kind === 'lane' && (
+        <View style={styles.medal}>
+          <FirstMedal width="100%" height="100%" />
+        </View>
+      )}
     </View>
   );
 }
@@ -54,21 +47,21 @@ const styles = StyleSheet.create({
     borderBottomColor: sceneColors.woodShade,
     borderBottomWidth: 4,
   },
+  // A lane is closed by the gate at its top and open at its bottom, so it has only one front.
   lane: {
-    justifyContent: 'space-evenly',
-    padding: spacing.xs,
     backgroundColor: sceneColors.lane,
     borderColor: sceneColors.laneEdge,
-    borderRadius: radii.field,
-    borderWidth: 2,
+    borderLeftWidth: 3,
+    borderRightWidth: 3,
   },
-  laneArrows: { flexDirection: 'row', justifyContent: 'space-between' },
-  startFlag: { paddingTop: spacing.xs },
+  // Beside the first of the lane's four items.
+  medal: { width: '23%', height: '25%', marginLeft: -spacing.sm },
+  startFlag: { paddingTop: 2 },
   conditionFrame: {
     backgroundColor: colors.surface,
     borderColor: sceneColors.wood,
     borderRadius: radii.field,
-    borderWidth: 4,
+    borderWidth: 3,
     boxShadow: `0 3px 0 ${sceneColors.woodShade}`,
   },
 });

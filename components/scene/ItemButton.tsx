@@ -3,9 +3,6 @@ import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-nat
 
 import { opacities } from '@/constants/spacing';
 
-/** Larger than any screen: Pressable repeats `onPressIn` when a touch leaves this range and returns. */
-const PRESS_RETENTION_OFFSET = 10_000;
-
 type Props = {
   label: string;
   isSelected: boolean;
@@ -24,12 +21,13 @@ export function ItemButton({
 }: Props): ReactElement {
   const hasActivatedRef = useRef(false);
 
-  function handlePressIn(): void {
+  // Unlike `onPressIn`, this also arrives while the child's other hand holds another picture.
+  function handleTouchStart(): void {
     hasActivatedRef.current = true;
     onActivate();
   }
 
-  // TalkBack and hardware keyboards send `onPress` without `onPressIn`.
+  // TalkBack and hardware keyboards send `onPress` without a touch.
   function handlePress(): void {
     if (!hasActivatedRef.current) onActivate();
     hasActivatedRef.current = false;
@@ -40,8 +38,7 @@ export function ItemButton({
       role="button"
       aria-label={label}
       accessibilityState={{ selected: isSelected }}
-      pressRetentionOffset={PRESS_RETENTION_OFFSET}
-      onPressIn={handlePressIn}
+      onTouchStart={handleTouchStart}
       onPress={handlePress}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     >

@@ -9,10 +9,10 @@ type Props = { item: SceneItem; sceneSize: Size };
 
 /** Takes no selection state, so that a tap re-renders no SVG. */
 export function ItemPicture({ item, sceneSize }: Props): ReactElement {
-  const { size, layers } = layOutPicture(item, sceneSize);
+  const { size, layers, rotationDegrees } = layOutPicture(item, sceneSize);
 
   return (
-    <View style={size}>
+    <View style={[size, { transform: [{ rotate: `${rotationDegrees}deg` }] }]}>
       {layers.map(({ image: LayerImage, frame, palette }, index) => (
         <View key={index} style={[styles.layer, frame]}>
           <LayerImage

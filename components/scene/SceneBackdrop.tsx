@@ -7,7 +7,7 @@ import Farm from '@/assets/images/backdrops/farm.svg';
 import Kitchen from '@/assets/images/backdrops/kitchen.svg';
 import Park from '@/assets/images/backdrops/park.svg';
 import Playroom from '@/assets/images/backdrops/playroom.svg';
-import type { Backdrop, Bounds, Scene } from '@/lib/domain/catalog/scene';
+import type { Backdrop, Scene, SceneItem } from '@/lib/domain/catalog/scene';
 
 import type { SvgImage } from './pictures/layer';
 
@@ -22,8 +22,10 @@ const BACKDROP_IMAGES: Record<Backdrop, SvgImage> = {
 
 const HORIZON_Y = 0.2;
 
-function coversTopCenter({ x, y, w }: Bounds): boolean {
-  return y < HORIZON_Y && x < 0.45 && x + w > 0.55;
+/** A picture with an action is wide enough to reach the center from either column. */
+function coversTopCenter({ x, y, w, action }: SceneItem): boolean {
+  const isCentered = x < 0.45 && x + w > 0.55;
+  return y < HORIZON_Y && (isCentered || action !== undefined);
 }
 
 type Props = { scene: Scene };

@@ -11,6 +11,8 @@ import {
 
 export type Size = { width: number; height: number };
 
+type PictureLayout = { size: Size; layers: Layer[]; rotationDegrees: number };
+
 /** The space around a picture, in which its outline is drawn. */
 export const PICTURE_PADDING = 3;
 
@@ -18,7 +20,7 @@ export const PICTURE_PADDING = 3;
 const MAX_CONTENT_ASPECT_RATIO = 1.3;
 
 /** As a fraction of the content width. It keeps the two columns apart in a tall scene. */
-const MAX_PICTURE_HEIGHT = 0.36;
+const MAX_PICTURE_SHORT_SIDE = 0.36;
 
 /** As a fraction of the item's bounds. It leaves room for the badges beside a wide picture. */
 const MAX_PICTURE_WIDTH = 0.88;
@@ -48,13 +50,13 @@ export function getFrame({ x, y, w, h }: Bounds, sceneSize: Size): Frame {
  * Fits the canvas of `item` into its bounds, and returns the canvas size and the layers in dp.
  * `item.size` scales only the layers, so big and little items get equal outlines.
  */
-export function layOutPicture(item: SceneItem, sceneSize: Size): { size: Size; layers: Layer[] } {
-  const { canvasWidth, layers } = composePicture(item);
+export function layOutPicture(item: SceneItem, sceneSize: Size): PictureLayout {
+  const { canvasWidth, layers, rotationDegrees = 0 } = composePicture(item);
   const frame = getFrame(item, sceneSize);
   const fittedScale = Math.min(
     (frame.height - 2 * PICTURE_PADDING) / CANVAS_SIZE,
     (frame.width * MAX_PICTURE_WIDTH) / canvasWidth,
-    (getContentWidth(sceneSize) * MAX_PICTURE_HEIGHT) / CANVAS_SIZE,
+    (getContentWidth(sceneSize) * MAX_PICTURE_SHORT_SIDE) / Math.min(canvasWidth, CANVAS_SIZE),
   );
   const canvasScale = Math.max(0, fittedScale);
   const size = { width: canvasWidth * canvasScale, height: CANVAS_SIZE * canvasScale };
@@ -62,5 +64,9 @@ export function layOutPicture(item: SceneItem, sceneSize: Size): { size: Size; l
   const sizeScale = SIZE_SCALES[item.size ?? 'regular'];
   const left = (size.width * (1 - sizeScale)) / 2;
   const top = size.height * (1 - sizeScale) * TOP_MARGIN_SHARE;
-  return { size, layers: transformLayers(layers, left, top, canvasScale * sizeScale) };
+  return {
+    size,
+    rotationDegrees,
+    layers: transformLayers(layers, left, top, canvasScale * sizeScale),
+  };
 }

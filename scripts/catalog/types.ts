@@ -7,6 +7,7 @@ export type Placement = {
   picture: Picture;
   bounds: Bounds;
   selectable: boolean;
+  isInLine?: boolean;
   /** Added to the label when the scene has identical pictures, such as "top shelf". */
   positionName?: string;
 };

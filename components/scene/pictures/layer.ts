@@ -11,10 +11,16 @@ export type Palette = { base: string; shade: string };
 /** One image of a picture. `frame` is in canvas units. */
 export type Layer = { image: SvgImage; frame: Frame; palette?: Palette };
 
+/**
+ * `layers` are ordered back to front, on a canvas of `canvasWidth` by `CANVAS_SIZE` units.
+ * `rotationDegrees` rotates the whole canvas clockwise about its center.
+ */
+export type Composition = { canvasWidth: number; layers: Layer[]; rotationDegrees?: number };
+
 /** The height of every picture's canvas, and the width of a square one. */
 export const CANVAS_SIZE = 100;
 
-/** The canvas of an animal with an action, furniture or a house. */
+/** The canvas of an animal with an action or a house. */
 export const WIDE_CANVAS_FRAME = createFrame(0, 0, 140, CANVAS_SIZE);
 
 export function createFrame(left: number, top: number, width: number, height = width): Frame {

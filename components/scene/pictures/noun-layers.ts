@@ -8,7 +8,7 @@ import Swimming from '@/assets/images/actions/swimming.svg';
 import { furPalettes, itemPalettes } from '@/constants/picture-colors';
 import type { Action, ActionAnimal, ItemColor, Noun } from '@/lib/domain/catalog/vocabulary';
 
-import { ANIMAL_IMAGES } from './animal-images';
+import { ANIMAL_IMAGES, WHOLE_LYING_IMAGES } from './animal-images';
 import {
   CANVAS_SIZE,
   createFrame,
@@ -29,41 +29,54 @@ const ACTION_LAYOUTS: Record<Action, ActionLayout> = {
   painting: { background: Painting, faceFrame: createFrame(0, 9, 66) },
 };
 
+const SQUARE_FRAME = createFrame(0, 0, CANVAS_SIZE);
+const LYING_FRAME = createFrame(0, 0, 90, 48);
+
 function isActionAnimal(noun: Noun): noun is ActionAnimal {
   return noun in ANIMAL_IMAGES;
 }
 
-export function assertActionAnimal(noun: Noun): asserts noun is ActionAnimal {
+function assertActionAnimal(noun: Noun): asserts noun is ActionAnimal {
   if (!isActionAnimal(noun)) throw new Error(`Expected a noun in ACTION_ANIMALS, got "${noun}".`);
 }
 
 /** Draws `noun` alone on a square canvas. */
 export function createNounLayers(noun: Noun, color?: ItemColor): Layer[] {
-  const frame = createFrame(0, 0, CANVAS_SIZE);
   if (!isActionAnimal(noun)) {
-    return [{ image: NOUN_IMAGES[noun], frame, palette: color && itemPalettes[color] }];
+    return [
+      { image: NOUN_IMAGES[noun], frame: SQUARE_FRAME, palette: color && itemPalettes[color] },
+    ];
   }
 
-  const { uprightBody, face } = ANIMAL_IMAGES[noun];
+  const { upright, face } = ANIMAL_IMAGES[noun];
   // The horse stands in profile, while the other animals sit facing forward.
   const faceFrame = noun === 'horse' ? createFrame(0, 0, 56) : createFrame(17, -2, 66);
   return [
-    { image: uprightBody, frame },
+    { image: upright, frame: SQUARE_FRAME },
     { image: face, frame: faceFrame },
   ];
 }
 
-/** Draws `animal` low enough to fit under furniture with a legible face. */
-export function createLyingLayers(animal: Noun): Layer[] {
-  if (!isActionAnimal(animal)) {
-    // The turtle fills only the lower two thirds of its image.
-    const frame = animal === 'turtle' ? createFrame(9, -17, 66) : createFrame(18, 1, 47);
-    return [{ image: NOUN_IMAGES[animal], frame }];
-  }
+/** Draws an animal or a vehicle facing left on a square canvas. */
+export function createProfileLayers(noun: Noun, color?: ItemColor): Layer[] {
+  if (!isActionAnimal(noun) || noun === 'horse') return createNounLayers(noun, color);
 
-  const { lyingBody, face } = ANIMAL_IMAGES[animal];
+  const { walking, face } = ANIMAL_IMAGES[noun];
   return [
-    { image: lyingBody, frame: createFrame(0, 0, 90, 48) },
+    { image: walking, frame: SQUARE_FRAME },
+    { image: face, frame: createFrame(-1, 10, 58) },
+  ];
+}
+
+/** Draws `animal` low and wide, so that it fills the space under furniture. */
+export function createLyingLayers(animal: Noun): Layer[] {
+  const wholeImage = WHOLE_LYING_IMAGES[animal];
+  if (wholeImage) return [{ image: wholeImage, frame: LYING_FRAME }];
+
+  assertActionAnimal(animal);
+  const { lying, face } = ANIMAL_IMAGES[animal];
+  return [
+    { image: lying, frame: LYING_FRAME },
     { image: face, frame: createFrame(0, 0, 46) },
   ];
 }

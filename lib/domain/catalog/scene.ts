@@ -23,6 +23,8 @@ export type Picture = {
   spatialRelation?: SpatialRelation;
   referenceNoun?: 'table' | 'bed' | 'house';
   contents?: NounCount[];
+  /** In a line, an animal or a vehicle faces the start flag. */
+  isInLine?: boolean;
 };
 
 export type SceneItem = Picture &
@@ -36,7 +38,7 @@ export type SceneItem = Picture &
 
 /**
  * Structure that is drawn behind the items within its bounds: a `shelf` has its board at the bottom,
- * a `lane` is the ground under one line of items, and a `conditionFrame` surrounds the condition items.
+ * a `lane` is the ground under one line of items, and a `conditionFrame` surrounds one condition item.
  */
 export type SceneDecoration = Bounds & { kind: 'shelf' | 'lane' | 'startFlag' | 'conditionFrame' };
 

@@ -45,7 +45,7 @@ function createItems(random: Random, layout: Layout): SceneItem[] {
   );
   const pictureCounts = countBy(layout.placements, ({ picture }) => describePicture(picture));
 
-  return layout.placements.map(({ picture, bounds, selectable, positionName }) => {
+  return layout.placements.map(({ picture, bounds, selectable, isInLine, positionName }) => {
     const coloredPicture = { ...picture, color: picture.color ?? defaultColors.get(picture.noun) };
     const description = describePicture(coloredPicture);
     const isUnique = pictureCounts[describePicture(picture)] === 1;
@@ -53,6 +53,7 @@ function createItems(random: Random, layout: Layout): SceneItem[] {
       id: getItemId(layout, picture),
       label: isUnique ? description : `${description} (${positionName})`,
       ...coloredPicture,
+      isInLine,
       selectable,
       ...roundBounds(bounds),
     };

@@ -14,7 +14,6 @@ export const LINE_ORDINALS = ['first', 'second', 'third', 'last'] as const;
 const MARGIN = 0.015;
 const CONTENT_SIZE = 1 - 2 * MARGIN;
 const COLUMN_WIDTH = 0.47;
-const NARROW_COLUMN_WIDTH = 0.36;
 const MIN_ITEM_HEIGHT = 0.212;
 const MAX_ITEM_HEIGHT = 0.3;
 const ROW_GAP = 0.01;
@@ -36,9 +35,9 @@ function placeRow(
   }));
 }
 
-function placeGrid(rows: Picture[][], top: number): Placement[] {
+function placeGrid(rows: Picture[][], top: number, maxHeight = MAX_ITEM_HEIGHT): Placement[] {
   const rowHeight = (1 - MARGIN - top) / rows.length;
-  const h = Math.min(rowHeight - ROW_GAP, MAX_ITEM_HEIGHT);
+  const h = Math.min(rowHeight - ROW_GAP, maxHeight);
   return rows.flatMap((row, rowIndex) => {
     const y = top + rowIndex * rowHeight + (rowHeight - h) / 2;
     return placeRow(row, { y, w: COLUMN_WIDTH, h }).map((placement, columnIndex) => ({
@@ -57,24 +56,33 @@ export function createShuffledLayout(random: Random, pictures: Picture[]): Layou
   return createGridLayout(chunk(random.shuffle(pictures), SIDES.length));
 }
 
-/** Frames up to three `conditionPictures` above a grid of up to six `choices`. */
+/** Gives each of four `pictures` a quarter of the scene, for contents that must be counted. */
+export function createQuadrantLayout(random: Random, pictures: Picture[]): Layout {
+  const rows = chunk(random.shuffle(pictures), SIDES.length);
+  return { placements: placeGrid(rows, MARGIN, CONTENT_SIZE / 2), decorations: [] };
+}
+
+/** Frames each of up to three `conditionPictures`, above a grid of up to six `choices`. */
 export function createConditionLayout(
   random: Random,
   conditionPictures: Picture[],
   choices: Picture[],
 ): Layout {
   const choiceRows = chunk(random.shuffle(choices), SIDES.length);
-  const w = conditionPictures.length < 3 ? COLUMN_WIDTH : 0.322;
-  const h = choiceRows.length < 3 ? 0.28 : 0.23;
-  const frameWidth = Math.min(conditionPictures.length * w + 2 * MARGIN, 1 - MARGIN);
-  const frame = { x: (1 - frameWidth) / 2, y: MARGIN, w: frameWidth, h: h + 2 * MARGIN };
-  const conditionRow = placeRow(random.shuffle(conditionPictures), { y: 2 * MARGIN, w, h });
+  const [w, frameGap] = conditionPictures.length < 3 ? [0.49, 0.03] : [0.33, 0.016];
+  const cell = { y: MARGIN, w, h: choiceRows.length < 3 ? 0.3 : 0.26 };
+  const conditionRow = placeRow(random.shuffle(conditionPictures), cell);
   return {
     placements: [
       ...conditionRow.map((placement) => ({ ...placement, selectable: false })),
-      ...placeGrid(choiceRows, frame.y + frame.h + MARGIN),
+      ...placeGrid(choiceRows, cell.y + cell.h + MARGIN),
     ],
-    decorations: [{ kind: 'conditionFrame', ...frame }],
+    decorations: conditionRow.map(({ bounds }) => ({
+      kind: 'conditionFrame',
+      ...bounds,
+      x: bounds.x + frameGap / 2,
+      w: w - frameGap,
+    })),
   };
 }
 
@@ -105,25 +113,21 @@ export function createShelfLayout(rows: Picture[][]): Layout {
 
 /** `lines` are the left and the right line of four pictures, each starting at its flag. */
 export function createLineLayout(lines: Picture[][]): Layout {
-  const flagHeight = 0.125;
-  const lanes = [0.09, 0.55].map((x) => ({
-    x,
-    y: MARGIN + flagHeight,
-    w: NARROW_COLUMN_WIDTH,
-    h: LINE_ORDINALS.length * MIN_ITEM_HEIGHT,
-  }));
+  const flagHeight = 0.145;
+  const lanes = [0.06, 0.55].map((x) => ({ x, y: flagHeight, w: 0.39, h: 1 - flagHeight }));
   return {
     placements: lanes.flatMap((lane, lineIndex) =>
       lines[lineIndex].map((picture, index) => ({
         picture,
         bounds: { ...lane, y: lane.y + index * MIN_ITEM_HEIGHT, h: MIN_ITEM_HEIGHT },
         selectable: true,
+        isInLine: true,
         positionName: `${LINE_ORDINALS[index]} in line`,
       })),
     ),
     decorations: lanes.flatMap((lane) => [
       { kind: 'lane', ...lane },
-      { kind: 'startFlag', ...lane, y: MARGIN, h: flagHeight },
+      { kind: 'startFlag', ...lane, y: 0, h: flagHeight },
     ]),
   };
 }
@@ -131,7 +135,7 @@ export function createLineLayout(lines: Picture[][]): Layout {
 /** Puts one of two `references` at each end, with one of two `rows` beside it and a gap between. */
 export function createDistanceLayout(references: Picture[], rows: Picture[][]): Layout {
   const [topReference, bottomReference] = references;
-  const cell = { w: NARROW_COLUMN_WIDTH, h: MIN_ITEM_HEIGHT };
+  const cell = { w: 0.36, h: MIN_ITEM_HEIGHT };
   const top = 0.005;
   const bottom = 1 - top - cell.h;
   return {

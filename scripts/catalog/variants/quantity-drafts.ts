@@ -13,7 +13,7 @@ import {
 
 import { formatCount, pluralizeNoun } from '../grammar';
 import { COUNTABLE_NOUNS } from '../noun-groups';
-import { createShuffledLayout } from '../scenes/layouts';
+import { createQuadrantLayout, createShuffledLayout } from '../scenes/layouts';
 import type { Draft, Random } from '../types';
 
 export const PLATE_COUNTS = range(1, 6);
@@ -64,7 +64,7 @@ export function createSuperlativeDraft(random: Random, superlative: 'most' | 'fe
   return {
     text: `touch the picture with the ${superlative} ${pluralizeNoun(nouns[nounIndex])}`,
     targets: groups.filter(({ contents }) => contents[nounIndex].count === targetCount),
-    layout: createShuffledLayout(random, groups),
+    layout: createQuadrantLayout(random, groups),
   };
 }
 

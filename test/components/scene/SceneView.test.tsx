@@ -52,6 +52,7 @@ beforeEach(() => {
 describe('pressing an item', () => {
   it('reports a tap once', async () => {
     await render(createView());
+    await fireEvent(screen.getByRole('button', { name: 'key' }), 'touchStart');
     await userEvent.press(screen.getByRole('button', { name: 'key' }));
     expect(onItemPress.mock.calls).toEqual([['key']]);
   });
@@ -64,13 +65,14 @@ describe('pressing an item', () => {
 
   it('reports a touch before its release', async () => {
     await render(createView());
-    await fireEvent(screen.getByRole('button', { name: 'key' }), 'pressIn');
+    await fireEvent(screen.getByRole('button', { name: 'key' }), 'touchStart');
     expect(onItemPress.mock.calls).toEqual([['key']]);
   });
 
   it("reports a screen reader's activation, also after a tap", async () => {
     await render(createView());
     const button = screen.getByRole('button', { name: 'key' });
+    await fireEvent(button, 'touchStart');
     await userEvent.press(button);
     await fireEvent(button, 'click', { nativeEvent: {} });
     expect(onItemPress).toHaveBeenCalledTimes(2);

@@ -93,6 +93,15 @@ it('runs each of two lines down from its own start flag', () => {
   });
 });
 
+it('sets isInLine on exactly the items in a lane', () => {
+  expectEveryScene(EXERCISES, (scene) => {
+    const lanes = listDecorations(scene, 'lane');
+    return scene.items.every(
+      (item) => Boolean(item.isInLine) === lanes.some((lane) => isWithin(item, lane)),
+    );
+  });
+});
+
 it('frames exactly the items that cannot be selected', () => {
   expectEveryScene(EXERCISES, (scene) => {
     const frames = listDecorations(scene, 'conditionFrame');
@@ -102,7 +111,15 @@ it('frames exactly the items that cannot be selected', () => {
   });
 });
 
-it("puts a conditional's frame above its choices", () => {
+it('gives each condition item a frame of its own', () => {
+  expectEveryScene(EXERCISES, (scene) =>
+    listDecorations(scene, 'conditionFrame').every(
+      (frame) => scene.items.filter((item) => areOverlapping(item, frame)).length === 1,
+    ),
+  );
+});
+
+it("puts a conditional's frames above its choices", () => {
   const conditionals = EXERCISES.filter(({ categoryId }) => categoryId === 'conditional');
 
   expectEveryScene(conditionals, (scene) => {

@@ -1,4 +1,5 @@
 import { composePicture } from '@/components/scene/pictures/compose-picture';
+import { CANVAS_SIZE } from '@/components/scene/pictures/layer';
 import { itemPalettes } from '@/constants/picture-colors';
 
 /** The first layer is the plate or the card. */
@@ -30,15 +31,53 @@ describe('composePicture', () => {
     expect(Math.min(...distances)).toBeGreaterThan(frames[0].width);
   });
 
-  it('draws each noun of a group in its own row', () => {
-    const tops = getContentFrames('group', [
+  it('draws each noun of a group in its own column', () => {
+    const lefts = getContentFrames('group', [
       { noun: 'egg', count: 1 },
       { noun: 'key', count: 3 },
-    ]).map(({ top }) => top);
-    expect(tops.map((top) => top === tops[0])).toEqual([true, false, false, false]);
+    ]).map(({ left }) => left);
+    expect(lefts.map((left) => left === lefts[0])).toEqual([true, false, false, false]);
+  });
+
+  it('leaves a gap between the nouns in a column of a group', () => {
+    const [lower, upper] = getContentFrames('group', [{ noun: 'duck', count: 2 }]);
+    expect(upper.top + upper.height).toBeLessThan(lower.top);
+  });
+
+  it.each(['cow', 'turtle', 'bus'])('rotates a %s in line toward the start flag', (noun) => {
+    expect(composePicture({ noun, isInLine: true }).rotationDegrees).toBeGreaterThan(0);
+  });
+
+  it('does not rotate an object without a front in line', () => {
+    expect(composePicture({ noun: 'cup', isInLine: true }).rotationDegrees).toBeUndefined();
   });
 
   it('rejects an action for a noun without action images', () => {
     expect(() => composePicture({ noun: 'fish', action: 'reading' })).toThrow('"fish"');
+  });
+});
+
+describe.each(['table', 'bed'])('an animal with a %s', (referenceNoun) => {
+  function getFrames(noun, spatialRelation) {
+    const [, furniture, animal] = composePicture({ noun, spatialRelation, referenceNoun }).layers;
+    return { furniture: furniture.frame, animal: animal.frame };
+  }
+
+  it('is centered above the furniture for "on"', () => {
+    const { furniture, animal } = getFrames('pig', 'on');
+    expect(animal.top + animal.height / 2).toBeLessThan(furniture.top);
+  });
+
+  it('is below the top of the furniture for "under"', () => {
+    const { furniture, animal } = getFrames('pig', 'under');
+    expect(animal.top).toBeGreaterThan(furniture.top);
+  });
+
+  it.each(['on', 'under'])('takes more than half of the canvas height for "%s"', (relation) => {
+    expect(getFrames('pig', relation).animal.height).toBeGreaterThan(CANVAS_SIZE / 2);
+  });
+
+  it.each(['duck', 'elephant', 'turtle'])('is as large for a %s as for a monkey', (noun) => {
+    expect(getFrames(noun, 'under').animal).toEqual(getFrames('monkey', 'under').animal);
   });
 });
