@@ -4,6 +4,7 @@ Each content command imports the pipeline when it runs, since a production serve
 without the pipeline's packages.
 """
 
+from importlib.util import find_spec
 from pathlib import Path
 from typing import BinaryIO
 
@@ -13,14 +14,19 @@ from flask.cli import AppGroup, with_appcontext
 
 from fennlo_server.database_checks import require_migrated_database, require_reachable_database
 
-content_commands = AppGroup("content", help="Build, publish and verify the audio.")
-
 
 @click.command("check-database")
 @with_appcontext
 def check_database() -> None:
     """Exit with an error if the database is unreachable."""
     require_reachable_database()
+
+
+@click.group("content", cls=AppGroup)
+def content_commands() -> None:
+    """Build, publish and verify the audio."""
+    if find_spec("pocketsphinx") is None:
+        raise click.ClickException("The pipeline's packages are missing. Run `poetry install`.")
 
 
 @content_commands.command("build")

@@ -14,3 +14,9 @@ def test_starts_without_importing_the_pipeline_packages():
     )
 
     assert PIPELINE_PACKAGES.isdisjoint(output.split())
+
+
+def test_content_command_asks_for_missing_pipeline_packages(run_content_command, monkeypatch):
+    monkeypatch.setitem(sys.modules, "pocketsphinx", None)
+
+    assert "Run `poetry install`" in run_content_command("build").output

@@ -13,8 +13,21 @@ from fennlo_server.clip_files import (
 from fennlo_server.models import Clip, db
 
 IMMUTABLE_CACHE_CONTROL = "public, max-age=31536000, immutable"
+CONDITIONAL_WSGI_KEYS = {
+    "HTTP_RANGE",
+    "HTTP_IF_MATCH",
+    "HTTP_IF_NONE_MATCH",
+    "HTTP_IF_MODIFIED_SINCE",
+}
 
-BINARY_SCHEMA = {"type": "string", "format": "binary"}
+AUDIO_CONTENT = {"audio/*": {"schema": {"type": "string", "format": "binary"}}}
+RESPONSES = {
+    200: {"description": "OK", "content": AUDIO_CONTENT},
+    206: {"description": "Partial Content", "content": AUDIO_CONTENT},
+    304: "NOT_MODIFIED",
+    400: "BAD_REQUEST",
+    404: "NOT_FOUND",
+}
 PARAMETERS = [
     {
         "name": "audioKey",
@@ -34,12 +47,7 @@ blueprint = Blueprint("audio", __name__, description="Speech clips and noise loo
 
 
 @blueprint.route("/content/audio/<audioKey>", parameters=PARAMETERS)
-@blueprint.doc(operationId="getAudio")
-@blueprint.alt_response(200, schema=BINARY_SCHEMA, content_type="audio/*", success=True)
-@blueprint.alt_response(206, schema=BINARY_SCHEMA, content_type="audio/*", success=True)
-@blueprint.alt_response(304, "NOT_MODIFIED")
-@blueprint.alt_response(400, "BAD_REQUEST")
-@blueprint.alt_response(404, "NOT_FOUND")
+@blueprint.doc(operationId="getAudio", responses=RESPONSES)
 def get_audio(audioKey: str) -> Response:  # noqa: N803 (the name appears in openapi.json)
     """Get a clip, or a byte range of it.
 
@@ -66,8 +74,13 @@ def send_clip(audio_key: str, sha256: str, cache_control: str) -> Response:
             get_file_name(audio_key, sha256),
             mimetype=get_media_type(audio_key),
             etag=sha256,
+            # Evaluating conditions is slow, and most requests have none.
+            conditional=not CONDITIONAL_WSGI_KEYS.isdisjoint(request.environ),
         )
     except NotFound:
         raise NotFound(f"No clip has audioKey {audio_key} and sha256 {sha256}.") from None
+    # Flask-CORS skips its rule matching for a response that has this header.
+    response.headers["Access-Control-Allow-Origin"] = "*"
+    response.headers["Accept-Ranges"] = "bytes"
     response.headers["Cache-Control"] = cache_control
     return response

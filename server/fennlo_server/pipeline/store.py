@@ -41,13 +41,21 @@ class PublishResult:
 def lock_content() -> Iterator[None]:
     """Exclude other publishers. The operating system releases the lock of a killed process."""
     directory = get_content_directory()
+    lock = FileLock(directory / ".publish.lock", blocking=False)
     try:
-        with FileLock(directory / ".publish.lock", blocking=False):
-            yield
+        lock.acquire()
     except Timeout as error:
         raise ClickException(
             f"Another build or publish is writing to {directory}. Wait for it, then try again."
         ) from error
+    except OSError as error:
+        raise ClickException(
+            f"Cannot write to CONTENT_DIRECTORY {directory}: {error.strerror}."
+        ) from error
+    try:
+        yield
+    finally:
+        lock.release()
 
 
 def get_content_directory() -> Path:

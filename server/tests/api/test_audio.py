@@ -44,6 +44,10 @@ def test_serves_the_current_clip_uncached_without_a_version(app, client):
     assert (response.data, response.headers["Cache-Control"]) == (b"new", "no-store")
 
 
+def test_advertises_byte_ranges(client, clip_url):
+    assert client.get(clip_url).accept_ranges == "bytes"
+
+
 def test_serves_a_byte_range(client, clip_url):
     response = client.get(clip_url, headers={"Range": "bytes=4-"})
 
@@ -60,3 +64,9 @@ def test_is_not_modified_for_its_etag(client, clip_url):
     etag = client.get(clip_url).headers["ETag"]
 
     assert client.get(clip_url, headers={"If-None-Match": etag}).status_code == 304
+
+
+def test_allows_any_origin(client, clip_url):
+    response = client.get(clip_url, headers={"Origin": "http://localhost:8081"})
+
+    assert response.headers.getlist("Access-Control-Allow-Origin") == ["*"]

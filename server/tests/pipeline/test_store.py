@@ -65,3 +65,10 @@ def test_full_disk_leaves_the_previous_version_serving(app, client, old_manifest
 def test_refuses_a_concurrent_publish(app):
     with app.app_context(), lock_content(), pytest.raises(ClickException, match="Another build"):
         publish_contents(app, {"dog": b"new"})
+
+
+def test_names_the_variable_for_an_unwritable_directory(app, content_directory):
+    content_directory.write_text("a file, not a directory")
+
+    with pytest.raises(ClickException, match="Cannot write to CONTENT_DIRECTORY"):
+        publish_contents(app, {"dog": b"new"})
