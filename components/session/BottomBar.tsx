@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_CONTENT_WIDTH, spacing } from '@/constants/spacing';
@@ -10,16 +10,16 @@ import { BarButton } from './BarButton';
 import { ResponseControls } from './ResponseControls';
 import { ToolButton } from './ToolButton';
 
-type Props = { state: SessionState; onAnswerHeldChange: (isHeld: boolean) => void };
+type Props = { state: SessionState; answerControl: ReactNode };
 
-export function BottomBar({ state, onAnswerHeldChange }: Props): ReactElement {
+export function BottomBar({ state, answerControl }: Props): ReactElement {
   const sendEvent = useSessionEvents();
   const coverKind = getCoverKind(state);
 
   return (
     <View style={styles.bar}>
       {(coverKind === null || coverKind === 'waiting') && (
-        <ResponseControls state={state} onAnswerHeldChange={onAnswerHeldChange} />
+        <ResponseControls state={state} answerControl={answerControl} />
       )}
       {coverKind === 'handover' && (
         <>

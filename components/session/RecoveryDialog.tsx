@@ -28,10 +28,10 @@ export function RecoveryDialog({ storedSession, onResume, onClosed }: Props): Re
   const { saveAndClose, discardAndClose } = useSessionExit();
   const [step, setStep] = useState<'choosing' | 'saving' | 'confirmingDiscard'>('choosing');
   const { session, plans } = storedSession.activeSession;
-  const firstName = useStudentName(plans[0].studentId);
+  const firstStudentName = useStudentName(plans[0].studentId);
   const participants = isGroupSession(storedSession)
-    ? `${firstName} and ${formatCount(plans.length - 1, 'other')}`
-    : firstName;
+    ? `${firstStudentName} and ${formatCount(plans.length - 1, 'other')}`
+    : firstStudentName;
   const trialCount = listTrials(storedSession).length;
   const isSaving = step === 'saving';
 

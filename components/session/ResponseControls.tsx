@@ -1,17 +1,18 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
+import { commonStyles } from '@/components/common/common-styles';
+import { IconButton } from '@/components/common/IconButton';
 import type { SessionState } from '@/lib/domain/session/session-state';
 import { useSessionEvents } from '@/lib/hooks/session/use-session-events';
 import { sessionEvents } from '@/lib/store/session/session-slice';
 import { REPLAYABLE_PHASES } from '@/lib/store/session/trial-events';
 
 import { BarButton } from './BarButton';
-import { ManualScoreControls } from './ManualScoreControls';
 import { ToolButton } from './ToolButton';
 
-type Props = { state: SessionState; onAnswerHeldChange: (isHeld: boolean) => void };
+type Props = { state: SessionState; answerControl: ReactNode };
 
-export function ResponseControls({ state, onAnswerHeldChange }: Props): ReactElement {
+export function ResponseControls({ state, answerControl }: Props): ReactElement {
   const sendEvent = useSessionEvents();
   const { autoScore } = state.activeSession.session;
   const isAnswering = state.phase === 'answering';
@@ -44,11 +45,25 @@ export function ResponseControls({ state, onAnswerHeldChange }: Props): ReactEle
           onPress={() => sendEvent(sessionEvents.donePressed())}
         />
       ) : (
-        <ManualScoreControls
-          exerciseId={state.turn.exerciseId}
-          disabled={!isAnswering}
-          onAnswerHeldChange={onAnswerHeldChange}
-        />
+        <>
+          {answerControl}
+          <IconButton
+            label="Mark correct"
+            icon="checkmark-sharp"
+            variant="success"
+            disabled={!isAnswering}
+            onPress={() => sendEvent(sessionEvents.trialMarked('correct'))}
+            style={commonStyles.fill}
+          />
+          <IconButton
+            label="Mark incorrect"
+            icon="close-sharp"
+            variant="danger"
+            disabled={!isAnswering}
+            onPress={() => sendEvent(sessionEvents.trialMarked('incorrect'))}
+            style={commonStyles.fill}
+          />
+        </>
       )}
     </>
   );

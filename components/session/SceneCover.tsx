@@ -42,7 +42,7 @@ export function SceneCover({ kind, state }: Props): ReactElement {
       colors={[colors.surface, colors.noticeTint]}
       style={styles.cover}
     >
-      <Mascot pose={pose} size={180} />
+      <Mascot pose={pose} size={168} />
       <FixedText aria-live="polite" variant="display" isCentered numberOfLines={3}>
         {title}
       </FixedText>
@@ -67,5 +67,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.xl,
+    // Keeps the message above a toast on a small phone.
+    paddingBottom: 3 * spacing.xxl,
   },
 });

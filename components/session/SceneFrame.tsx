@@ -10,10 +10,12 @@ import {
   isTextShown,
   type SessionState,
 } from '@/lib/domain/session/session-state';
+import { formatAnswer } from '@/lib/domain/session/trial-record';
 import { useSessionEvents } from '@/lib/hooks/session/use-session-events';
 import { getTrialContent } from '@/lib/store/session/session-catalog';
 import { sessionEvents } from '@/lib/store/session/session-slice';
 
+import type { AnswerDisplay } from './AnswerButton';
 import { FixedText } from './FixedText';
 import { SceneCover } from './SceneCover';
 import { StarBurst } from './StarBurst';
@@ -22,28 +24,37 @@ import { getTrialStatus } from './trial-status';
 
 const BORDER_WIDTH = 4;
 
-type Props = { state: SessionState; isAnswerHeld: boolean };
+type Props = { state: SessionState; answerDisplay: AnswerDisplay };
 
 /** The scene inside a frame whose color, word and fox tell the child what to do now. */
-export function SceneFrame({ state, isAnswerHeld }: Props): ReactElement {
+export function SceneFrame({ state, answerDisplay }: Props): ReactElement {
   const sendEvent = useSessionEvents();
   const { exerciseId, taps, highlightCue, earlyTapCount } = state.turn;
   const { exercise, scene } = getTrialContent(exerciseId);
   const status = getTrialStatus(state);
   const coverKind = getCoverKind(state);
   const result = getFeedbackTrial(state)?.result;
-  const isAnswerShown = result === 'incorrect' || (isAnswerHeld && state.phase === 'answering');
+  const isAnswerMarked = result === 'incorrect' || answerDisplay === 'marks';
 
   return (
     <View style={styles.container}>
       {/* A covered scene stays mounted, so that it is already drawn when the cover goes. */}
       <View
         aria-hidden={coverKind !== null}
-        style={[styles.frame, { backgroundColor: colors[status.frameColor] }]}
+        style={[
+          styles.frame,
+          { backgroundColor: colors[status.frameColor] },
+          coverKind && styles.covered,
+        ]}
       >
         {isTextShown(state) && (
           <FixedText variant="heading" color={status.contentColor} isCentered style={styles.text}>
             {exercise.text}
+          </FixedText>
+        )}
+        {answerDisplay === 'text' && (
+          <FixedText role="alert" color={status.contentColor} isCentered style={styles.text}>
+            {`Answer: ${formatAnswer({ exercise, scene })}`}
           </FixedText>
         )}
         <SceneView
@@ -53,7 +64,7 @@ export function SceneFrame({ state, isAnswerHeld }: Props): ReactElement {
           highlight={
             highlightCue && { key: `${highlightCue.wordIndex}`, itemIds: highlightCue.itemIds }
           }
-          revealedItemIds={isAnswerShown ? exercise.expectedTaps : []}
+          revealedItemIds={isAnswerMarked ? exercise.expectedTaps : []}
           onItemPress={(itemId) => sendEvent(sessionEvents.itemTapped(itemId))}
         />
         <StatusBanner
@@ -75,5 +86,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.card + BORDER_WIDTH,
   },
   frame: { flex: 1, paddingHorizontal: BORDER_WIDTH, paddingTop: BORDER_WIDTH },
+  covered: { opacity: 0 },
   text: { paddingHorizontal: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });

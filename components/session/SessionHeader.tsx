@@ -6,7 +6,6 @@ import { countTokens } from '@/lib/domain/session/rewards';
 import { getPlan, getTrials, type SessionState } from '@/lib/domain/session/session-state';
 import { useSessionEvents } from '@/lib/hooks/session/use-session-events';
 import { useStudentName } from '@/lib/hooks/session/use-student-name';
-import { PLACEMENT_MAX_TRIAL_COUNT } from '@/lib/store/placement/placement-plan';
 import { sessionEvents } from '@/lib/store/session/session-slice';
 
 import { FixedText } from './FixedText';
@@ -15,14 +14,13 @@ import { ToolButton } from './ToolButton';
 
 type Props = { state: SessionState };
 
-/** Returns the student's own position, such as "3 of 10". */
+/** Returns the student's own position, such as "3 of 10". A placement has no fixed length. */
 function formatTrialProgress(state: SessionState): string {
   const { studentId } = state.turn;
   const { mode, exerciseIds } = getPlan(state, studentId);
   const finishedCount = getTrials(state, studentId).length;
   const trialNumber = state.phase === 'feedback' ? finishedCount : finishedCount + 1;
-  const total = mode === 'placement' ? `up to ${PLACEMENT_MAX_TRIAL_COUNT}` : exerciseIds.length;
-  return `${trialNumber} of ${total}`;
+  return mode === 'placement' ? `Trial ${trialNumber}` : `${trialNumber} of ${exerciseIds.length}`;
 }
 
 export function SessionHeader({ state }: Props): ReactElement {

@@ -10,6 +10,7 @@ import Animated, {
 
 import { Icon } from '@/components/common/Icon';
 import { Mascot } from '@/components/common/Mascot';
+import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/spacing';
 
 import { FixedText } from './FixedText';
@@ -44,6 +45,7 @@ export function StatusBanner({ status, emphasisCount }: Props): ReactElement {
   return (
     <View style={styles.banner}>
       <Animated.View style={[styles.mascot, mascotStyle]}>
+        <View style={styles.halo} />
         <Mascot pose={status.pose} size={MASCOT_SIZE} />
       </Animated.View>
       <Icon name={status.icon} color={status.contentColor} />
@@ -56,7 +58,8 @@ export function StatusBanner({ status, emphasisCount }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   banner: {
-    height: 30,
+    // Any taller, and the smallest scene items would fall below 120 dp on a 390x844 phone.
+    height: 29,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -64,4 +67,11 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   mascot: { position: 'absolute', left: 0, bottom: 0, transformOrigin: 'left bottom' },
+  // Sets the fox off from the gold frame, which is close to the color of its fur.
+  halo: {
+    position: 'absolute',
+    inset: 2,
+    borderRadius: MASCOT_SIZE,
+    backgroundColor: colors.surface,
+  },
 });

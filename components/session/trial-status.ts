@@ -1,9 +1,10 @@
 import type { IconName } from '@/components/common/Icon';
 import type { MascotPose } from '@/components/common/Mascot';
 import type { ColorName } from '@/constants/colors';
+import { getExercise } from '@/data/catalog';
 import { getFeedbackTrial, type SessionState } from '@/lib/domain/session/session-state';
 
-/** A status differs from every other in its word, icon and color, since many children cannot read. */
+/** Each phase has its own icon, pose and color as well as a word, since many children cannot read. */
 export type TrialStatus = {
   label: string;
   icon: IconName;
@@ -20,16 +21,19 @@ const LISTENING: TrialStatus = {
   contentColor: 'onPrimary',
 };
 
+const ANSWERING: TrialStatus = {
+  label: 'Your turn',
+  icon: 'hand-left',
+  pose: 'pointing',
+  frameColor: 'reward',
+  contentColor: 'text',
+};
+
 const TRIAL_STATUSES = {
   listening: LISTENING,
   earlyTap: { ...LISTENING, label: 'Listen first' },
-  answering: {
-    label: 'Your turn',
-    icon: 'hand-left',
-    pose: 'pointing',
-    frameColor: 'reward',
-    contentColor: 'text',
-  },
+  answering: ANSWERING,
+  submitting: { ...ANSWERING, label: 'Then tap Done' },
   correct: {
     label: 'Yes!',
     icon: 'checkmark-circle',
@@ -53,9 +57,16 @@ const TRIAL_STATUSES = {
   },
 } satisfies Record<string, TrialStatus>;
 
+function isAwaitingDone({ activeSession, turn }: SessionState): boolean {
+  const { requiresSubmit } = getExercise(turn.exerciseId);
+  return requiresSubmit && activeSession.session.autoScore && turn.taps.length > 0;
+}
+
 export function getTrialStatus(state: SessionState): TrialStatus {
   const trial = getFeedbackTrial(state);
   if (trial) return TRIAL_STATUSES[trial.result];
-  if (state.phase === 'answering') return TRIAL_STATUSES.answering;
+  if (state.phase === 'answering') {
+    return isAwaitingDone(state) ? TRIAL_STATUSES.submitting : TRIAL_STATUSES.answering;
+  }
   return state.turn.earlyTapCount > 0 ? TRIAL_STATUSES.earlyTap : TRIAL_STATUSES.listening;
 }

@@ -13,11 +13,12 @@ import { PlacementResult } from './PlacementResult';
 import { PracticeResult } from './PracticeResult';
 import { TrialCorrectionRow } from './TrialCorrectionRow';
 
-type Props = { plan: SessionPlan; record: SessionRecord | null; isInitiallyExpanded: boolean };
+type Props = { plan: SessionPlan; record: SessionRecord | null };
 
-export function StudentResultCard({ plan, record, isInitiallyExpanded }: Props): ReactElement {
+export function StudentResultCard({ plan, record }: Props): ReactElement {
   const studentName = useStudentName(plan.studentId);
-  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  // Collapsed at first, so that a child who is still tapping changes no result.
+  const [isExpanded, setIsExpanded] = useState(false);
   const isPlacement = plan.mode === 'placement';
   const caption = isPlacement
     ? `${CATEGORIES[plan.categoryId].title}, Find my level`

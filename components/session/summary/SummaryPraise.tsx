@@ -11,7 +11,7 @@ export function SummaryPraise(): ReactElement {
     <View style={commonStyles.row}>
       <Mascot pose="celebrating" size={72} />
       <AppText variant="heading" style={commonStyles.fill}>
-        All done. Good listening!
+        Good listening today!
       </AppText>
     </View>
   );

@@ -3,7 +3,7 @@ import { FlatList } from 'react-native';
 
 import { commonStyles } from '@/components/common/common-styles';
 import { Screen } from '@/components/common/Screen';
-import { isGroupSession, listTrials, type SessionState } from '@/lib/domain/session/session-state';
+import { listTrials, type SessionState } from '@/lib/domain/session/session-state';
 import { useSessionEvents } from '@/lib/hooks/session/use-session-events';
 import { createStudentRecord } from '@/lib/store/session/session-records';
 import { sessionEvents } from '@/lib/store/session/session-slice';
@@ -29,11 +29,7 @@ export function SummaryView({ state }: Props): ReactElement {
         data={state.activeSession.plans}
         keyExtractor={(plan) => plan.studentId}
         renderItem={({ item: plan }) => (
-          <StudentResultCard
-            plan={plan}
-            record={createStudentRecord(state, plan)}
-            isInitiallyExpanded={!isGroupSession(state)}
-          />
+          <StudentResultCard plan={plan} record={createStudentRecord(state, plan)} />
         )}
         initialNumToRender={4}
         windowSize={7}

@@ -46,6 +46,7 @@ test('says that a student with no trial gets no record', async () => {
 
 test('saves a changed result as scored manually', async () => {
   const app = await renderSummary();
+  await pressButton(app.user, 'Review 1 trial');
   await pressControl(app.user, 'radio', 'Trial 1: Incorrect');
   expect(screen.getByText('0% (0 of 1)')).toBeOnTheScreen();
 

@@ -90,6 +90,13 @@ describe('a tap', () => {
     expect(getActiveTrials(app)).toMatchObject([{ result: 'correct' }]);
   });
 
+  test('prompts for Done where only Done scores', async () => {
+    const app = await renderSession({ categoryId: 'quantSpatial' });
+    await hearDirection(app);
+    await pressButton(app.user, getCurrentAnswerKey(app).labels.correct[0]);
+    expect(screen.getByText('Then tap Done')).toBeOnTheScreen();
+  });
+
   test('enables Done', async () => {
     const app = await renderSession({ categoryId: 'quantSpatial' });
     await hearDirection(app);
@@ -154,6 +161,13 @@ describe('manual scoring', () => {
     const [firstLabel, secondLabel] = getCurrentAnswerKey(app).labels.correct;
     await pressButton(app.user, 'Answer');
     expect(screen.getByText(`Answer: ${firstLabel}, then ${secondLabel}`)).toBeOnTheScreen();
+  });
+
+  test('hides the answer again for the next trial', async () => {
+    const app = await renderSession({ settings });
+    await pressButton(app.user, 'Answer');
+    await skipTrials(app);
+    expect(screen.queryByText(/^Answer:/)).not.toBeOnTheScreen();
   });
 });
 

@@ -19,3 +19,22 @@ export async function observeSpeech(page: Page) {
   });
   return playedClips;
 }
+
+/**
+ * Returns a function that reads the gain of the noise loop, or 0 while none plays. Call it before the
+ * first navigation.
+ */
+export async function observeNoise(page: Page) {
+  await page.addInitScript(() => {
+    const { play } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = function () {
+      if (this.loop) window.noiseLoop = this;
+      return play.call(this);
+    };
+  });
+  return () =>
+    page.evaluate(() => {
+      const loop = window.noiseLoop;
+      return loop?.currentTime > 0 && !loop.paused ? loop.volume : 0;
+    });
+}

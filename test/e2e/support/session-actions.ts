@@ -1,9 +1,9 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { listTrials } from '@/lib/domain/session/session-state';
+import { getAnswerKey, parseStoredSession } from '@/test/support/stored-session';
 
 import { getButton } from './app-actions';
-import { getAnswerKey, parseStoredSession } from '../../support/stored-session';
 
 export async function readStoredSession(page: Page) {
   return parseStoredSession(new Map(await page.evaluate(() => Object.entries(localStorage))));
@@ -20,9 +20,9 @@ export function getYourTurnCue(page: Page) {
 /** Presses Ready if a handover is shown, and waits until taps count. */
 export async function hearDirection(page: Page) {
   const readyButton = getButton(page, 'Ready');
-  await expect(readyButton.or(getYourTurnCue(page))).toBeVisible();
+  await readyButton.or(getYourTurnCue(page)).waitFor();
   if (await readyButton.isVisible()) await readyButton.tap();
-  await expect(getYourTurnCue(page)).toBeVisible();
+  await getYourTurnCue(page).waitFor();
 }
 
 /** Plays one trial with auto-scoring, and returns with its feedback on screen. */
@@ -31,11 +31,19 @@ export async function answerTrial(page: Page, result: 'correct' | 'incorrect' = 
   const { exercise, labels } = getAnswerKey(await readStoredSession(page));
   for (const label of labels[result]) await getButton(page, label).tap();
   if (exercise.requiresSubmit) await getButton(page, 'Done').tap();
-  await expect(getYourTurnCue(page)).toBeHidden();
+  await getYourTurnCue(page).waitFor({ state: 'hidden' });
 }
 
 /** Reloads the page, which drops everything in memory as a kill does, and resumes the session. */
 export async function killAndResume(page: Page) {
   await page.reload();
   await getButton(page, 'Resume').tap();
+}
+
+/** Drags the slider named `label` to `fraction` of its track. */
+export async function dragSlider(page: Page, label: string, fraction: number) {
+  const slider = page.getByRole('slider', { name: label, exact: true });
+  const { width, height } = await slider.boundingBox();
+  const targetPosition = { x: 1 + fraction * (width - 2), y: height / 2 };
+  await slider.dragTo(slider, { targetPosition });
 }

@@ -1,6 +1,5 @@
 import { summarizeSession } from '@/lib/domain/progress/session-summary';
 import { getSummaryAdvice } from '@/lib/domain/session/summary-advice';
-
 import { createSessionRecord, createTrials } from '@/test/support/factories';
 
 function getAdvice(counts, trialFields = {}) {

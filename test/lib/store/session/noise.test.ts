@@ -1,6 +1,5 @@
 import { getCurrentNoise } from '@/lib/domain/session/session-noise';
 import { sessionEvents as events } from '@/lib/store/session/session-slice';
-
 import { createSessionDriver } from '@/test/support/session-driver';
 
 const ADAPTIVE_GROUP = [

@@ -1,6 +1,5 @@
 import { getExercise } from '@/data/catalog';
 import { listSessionAudioKeys } from '@/lib/store/session/session-audio-keys';
-
 import { createPlan, createSession } from '@/test/support/factories';
 
 const { id, audioKey } = getExercise('basic-1-01');

@@ -1,6 +1,5 @@
 import { listStudentRecords } from '@/lib/store/session/session-records';
 import { sessionEvents as events } from '@/lib/store/session/session-slice';
-
 import { createSessionDriver } from '@/test/support/session-driver';
 
 const GROUP = [{ studentId: 'ana', trialCount: 1 }, { studentId: 'ben' }, { studentId: 'cy' }];

@@ -11,7 +11,6 @@ import {
   listTrials,
 } from '@/lib/domain/session/session-state';
 import { sessionEvents as events } from '@/lib/store/session/session-slice';
-
 import { createSessionDriver } from '@/test/support/session-driver';
 
 const RUN_OPTIONS = { seed: 20270108, numRuns: 60 };

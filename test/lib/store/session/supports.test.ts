@@ -1,5 +1,4 @@
 import { sessionEvents as events } from '@/lib/store/session/session-slice';
-
 import { createSessionDriver } from '@/test/support/session-driver';
 
 const cueSpoken = events.cueSpoken({ wordIndex: 2, itemIds: ['a'] });
