@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp';
 
-import type { Trial, TrialResult } from '../records/trial';
 import { MAX_NOISE_LEVEL } from './noise-level';
+import type { Trial, TrialResult } from '../records/trial';
 
 export const DEFAULT_START_SNR_DB = 20;
 

@@ -7,7 +7,7 @@ import type { Playfield } from '../playfield';
 import { CATCH_BALL_COUNT, CATCH_BONUS_INTERVAL, type CatchState } from './catch-state';
 
 /** The last ball lands before the ending. */
-const DROP_INTERVAL_MS = 820;
+const DROP_INTERVAL_MS = 800;
 const DROP_SPEED = 110;
 const CLOUD_MARGIN = { side: 64, top: 52 };
 const CLOUD_EASING_MS = 55;
