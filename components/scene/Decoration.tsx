@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     borderRightWidth: 3,
   },
   // Beside the first of the lane's four items.
-  medal: { width: '23%', height: '25%', marginLeft: -spacing.sm },
+  medal: { width: '23%', height: '25%', marginLeft: '-13%' },
   startFlag: { paddingTop: 2 },
   conditionFrame: {
     backgroundColor: colors.surface,

@@ -20,6 +20,10 @@ export function ExerciseCard({ exercise, showsAnswer }: Props): ReactElement {
     .map((itemId) => itemsById[itemId].label)
     .join(exercise.orderMatters ? ', then ' : ', ');
 
+  function toggleItem(itemId: string): void {
+    if (!showsAnswer) setTappedItemIds(xor(tappedItemIds, [itemId]));
+  }
+
   return (
     <Card>
       <AppText variant="caption" color="mutedText">
@@ -33,7 +37,7 @@ export function ExerciseCard({ exercise, showsAnswer }: Props): ReactElement {
           showsOrder={exercise.orderMatters}
           highlight={null}
           revealedItemIds={[]}
-          onItemPress={(itemId) => setTappedItemIds(xor(tappedItemIds, [itemId]))}
+          onItemPress={toggleItem}
         />
       </View>
       {showsAnswer && <AppText color="success">Answer: {answer}</AppText>}

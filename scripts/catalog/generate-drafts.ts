@@ -1,14 +1,12 @@
 import Chance from 'chance';
-import chunk from 'lodash/chunk';
 import countBy from 'lodash/countBy';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 
-import { EXERCISE_BLOCK_SIZE } from '@/lib/domain/catalog/exercise';
-
 import { hasConfusableWords } from './confusable-words';
 import { listWords } from './grammar';
 import { shuffleBlock } from './shuffle-block';
+import { splitBlocks } from './split-blocks';
 import type { Draft, Random, Variant } from './types';
 
 const EXERCISES_PER_LEVEL = 30;
@@ -76,7 +74,7 @@ export function generateDrafts(variants: Variant[], seed: string): Draft[] {
     }
     selected.push(candidate);
   }
-  return chunk(selected, EXERCISE_BLOCK_SIZE)
+  return splitBlocks(random, selected, variants.length)
     .flatMap((block) => shuffleBlock(random, block, ['answerPattern', 'answerKey']))
     .map(({ draft }) => draft);
 }

@@ -6,9 +6,9 @@ import type { Random } from './types';
 
 const CYCLE_LENGTHS = [2, 3];
 /** One less than the 8 of 10 that pass a level. */
-const MAX_CYCLE_SCORE = 7;
+export const MAX_GUESS_SCORE = 7;
 const MAX_RUN_LENGTH = 3;
-const MAX_ATTEMPT_COUNT = 1000;
+export const MAX_SHUFFLE_COUNT = 1000;
 
 /** Returns how many of `values` the best repeating cycle of `cycleLength` guesses matches. */
 function scoreBestCycle(values: unknown[], cycleLength: number): number {
@@ -29,7 +29,7 @@ function isPredictable(values: unknown[]): boolean {
   if (new Set(values).size === 1) return false;
   return (
     hasLongRun(values) ||
-    CYCLE_LENGTHS.some((cycleLength) => scoreBestCycle(values, cycleLength) > MAX_CYCLE_SCORE)
+    CYCLE_LENGTHS.some((cycleLength) => scoreBestCycle(values, cycleLength) > MAX_GUESS_SCORE)
   );
 }
 
@@ -39,7 +39,7 @@ export function shuffleBlock<Entry>(
   block: Entry[],
   features: (keyof Entry)[],
 ): Entry[] {
-  for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt += 1) {
+  for (let attempt = 0; attempt < MAX_SHUFFLE_COUNT; attempt += 1) {
     const shuffled = random.shuffle(block);
     const sequences = features.map((feature) => shuffled.map((entry) => entry[feature]));
     if (!sequences.some(isPredictable)) return shuffled;

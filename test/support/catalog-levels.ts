@@ -4,6 +4,7 @@ import { getLevelExercises, getLevels, getScene } from '@/data/catalog';
 import { CATEGORY_IDS } from '@/lib/domain/catalog/categories';
 import { type Exercise, EXERCISE_BLOCK_SIZE } from '@/lib/domain/catalog/exercise';
 
+import { PASSING_SCORE } from './guessing';
 import { solveDirection } from './solver/solve-direction';
 
 /** Every level of the committed catalog, with a short `name` such as B1, Q12, T8 or C15. */
@@ -19,6 +20,13 @@ export const EXERCISES = LEVELS.flatMap(({ exercises }) => exercises);
 
 export function getLevel(name: string) {
   return LEVELS.find((level) => level.name === name)!;
+}
+
+/** Returns the names of the levels with a block that a guess passes. */
+export function listPassedLevels(isGuessCorrect: (exercise: Exercise) => boolean) {
+  return LEVELS.filter(({ blocks }) =>
+    blocks.some((block) => block.filter(isGuessCorrect).length >= PASSING_SCORE),
+  ).map(({ name }) => name);
 }
 
 export function solveExercise(exercise: Exercise) {

@@ -70,12 +70,12 @@ export function createConditionLayout(
 ): Layout {
   const choiceRows = chunk(random.shuffle(choices), SIDES.length);
   const [w, frameGap] = conditionPictures.length < 3 ? [0.49, 0.03] : [0.33, 0.016];
-  const cell = { y: MARGIN, w, h: choiceRows.length < 3 ? 0.3 : 0.26 };
-  const conditionRow = placeRow(random.shuffle(conditionPictures), cell);
+  const h = conditionPictures.length < 3 && choiceRows.length < 3 ? 0.3 : 0.26;
+  const conditionRow = placeRow(random.shuffle(conditionPictures), { y: MARGIN, w, h });
   return {
     placements: [
       ...conditionRow.map((placement) => ({ ...placement, selectable: false })),
-      ...placeGrid(choiceRows, cell.y + cell.h + MARGIN),
+      ...placeGrid(choiceRows, h + 2 * MARGIN),
     ],
     decorations: conditionRow.map(({ bounds }) => ({
       kind: 'conditionFrame',

@@ -4,20 +4,21 @@ import uniq from 'lodash/uniq';
 
 import { getScene } from '@/data/catalog';
 import type { Exercise } from '@/lib/domain/catalog/exercise';
-import { EXERCISES, LEVELS, listViolations, splitWords } from '@/test/support/catalog-levels';
-import { PASSING_SCORE } from '@/test/support/guessing';
+import {
+  EXERCISES,
+  listPassedLevels,
+  listViolations,
+  splitWords,
+} from '@/test/support/catalog-levels';
 import { showsNoun } from '@/test/support/solver/descriptions';
 import { isCorrectAnswer } from '@/test/support/solver/solve-direction';
 
 /** Returns the levels with a block that `chooseTaps` passes, given only each cue's item ids. */
-function listPassedLevels(chooseTaps: (highlights: string[][]) => string[]) {
-  const isCorrect = (exercise: Exercise) => {
+function listLevelsPassedByHighlights(chooseTaps: (highlights: string[][]) => string[]) {
+  return listPassedLevels((exercise) => {
     const taps = chooseTaps(exercise.highlightCues.map(({ itemIds }) => itemIds));
     return isCorrectAnswer(exercise.text, getScene(exercise), taps);
-  };
-  return LEVELS.filter(({ blocks }) =>
-    blocks.some((block) => block.filter(isCorrect).length >= PASSING_SCORE),
-  ).map(({ name }) => name);
+  });
 }
 
 it('gives every exercise a cue', () => {
@@ -38,7 +39,7 @@ it('highlights, on each spoken noun and on no other word, every item that shows 
 });
 
 it('passes only B1, B2, B6, B10 and Q1 for copying the highlights', () => {
-  expect(listPassedLevels((highlights) => uniq(highlights.flat()))).toEqual([
+  expect(listLevelsPassedByHighlights((highlights) => uniq(highlights.flat()))).toEqual([
     'B1',
     'B2',
     'B6',
@@ -48,5 +49,9 @@ it('passes only B1, B2, B6, B10 and Q1 for copying the highlights', () => {
 });
 
 it('passes only the single-noun levels for tapping the items that every cue highlights', () => {
-  expect(listPassedLevels((highlights) => intersection(...highlights))).toEqual(['B1', 'B2', 'Q1']);
+  expect(listLevelsPassedByHighlights((highlights) => intersection(...highlights))).toEqual([
+    'B1',
+    'B2',
+    'Q1',
+  ]);
 });

@@ -25,3 +25,11 @@ it('gives no answer away while Show answers is off', async () => {
   expect(screen.queryByText(/^Answer:/)).toBeNull();
   expect(screen.queryByTestId(/^outline-/)).toBeNull();
 });
+
+it('ignores a tap while the answers are shown', async () => {
+  const [item] = getScene(getLevelExercises('basic', 1)[0]).items;
+  await render(<Gallery />);
+  await userEvent.press(screen.getAllByRole('button', { name: item.label })[0]);
+  await userEvent.press(screen.getByRole('switch', { name: 'Show answers' }));
+  expect(screen.queryByTestId(/^outline-/)).toBeNull();
+});
