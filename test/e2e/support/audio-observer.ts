@@ -8,12 +8,16 @@ export async function observeSpeech(page: Page) {
   const playedClips: { durationMs: number }[] = [];
   await page.exposeFunction('recordPlayedClip', (durationMs) => playedClips.push({ durationMs }));
   await page.addInitScript(() => {
+    function recordIfEnded({ target: audio }) {
+      // A bundled sound effect has an http: URL, and a loop never ends.
+      if (audio.ended && audio.src.startsWith('blob:'))
+        window.recordPlayedClip(audio.duration * 1000);
+    }
+
     const { play } = HTMLMediaElement.prototype;
     HTMLMediaElement.prototype.play = function () {
-      // A bundled sound effect has an http: URL, and a loop never ends.
-      if (this.src.startsWith('blob:')) {
-        this.addEventListener('ended', () => window.recordPlayedClip(this.duration * 1000));
-      }
+      // The app unloads the element during its last `timeupdate`, so `ended` is never dispatched.
+      this.addEventListener('timeupdate', recordIfEnded, { capture: true });
       return play.call(this);
     };
   });
