@@ -10,6 +10,8 @@ from click import ClickException
 from fennlo_server.pipeline.codec import decode_mono
 from fennlo_server.pipeline.waveform import Samples
 
+LEXICON_PATH = Path(__file__).with_name("pronunciations.txt")
+
 
 @dataclass(frozen=True)
 class Utterance:
@@ -29,8 +31,9 @@ def require_flite() -> None:
 def run_flite(text: str, voice: str, duration_stretch: float) -> Utterance:
     with TemporaryDirectory() as directory:
         path = Path(directory, "utterance.wav")
-        options = ["-voice", voice, "--setf", f"duration_stretch={duration_stretch}", "-psdur"]
-        output = subprocess.check_output(["flite", *options, "-t", text, "-o", path], text=True)
+        command = ["flite", "-voice", voice, "-add_lex", str(LEXICON_PATH), "-psdur"]
+        command += ["--setf", f"duration_stretch={duration_stretch}", "-t", text, "-o", str(path)]
+        output = subprocess.check_output(command, text=True)
         return Utterance(decode_mono(path), parse_pause_times(output))
 
 

@@ -1,3 +1,4 @@
+import numpy as np
 import pytest
 
 from fennlo_server.pipeline.flite import parse_pause_times
@@ -28,3 +29,8 @@ def test_pauses_before_a_connective():
     noun, connective, _ = align_words(samples, ["key", "and", "cup"])
 
     assert 300 <= connective.start_ms - noun.end_ms <= 600
+
+
+def test_uses_the_pronunciation_overrides():
+    # flite's own lexicon has the override's vowel only for the surname.
+    assert np.array_equal(synthesize_speech("rabbit"), synthesize_speech("Rabbitt"))
