@@ -6,7 +6,7 @@ export type SvgImage = FC<SvgProps>;
 export type Frame = { left: number; top: number; width: number; height: number };
 
 /** In a colorable SVG file, shapes without a `fill` take `base`, and `currentColor` is `shade`. */
-export type Palette = { base: string; shade: string };
+type Palette = { base: string; shade: string };
 
 /** One image of a picture. `frame` is in canvas units. */
 export type Layer = { image: SvgImage; frame: Frame; palette?: Palette };

@@ -40,7 +40,6 @@ export const ITEM_COLORS = ['red', 'blue', 'yellow'] as const;
 export const ITEM_SIZES = ['big', 'little'] as const;
 export const ACTIONS = ['reading', 'swimming', 'cooking', 'painting'] as const;
 
-export type ColorableObject = (typeof COLORABLE_OBJECTS)[number];
 export type ActionAnimal = (typeof ACTION_ANIMALS)[number];
 export type Noun = (typeof NOUNS)[number];
 export type ItemColor = (typeof ITEM_COLORS)[number];

@@ -20,12 +20,12 @@ import { getItemId } from './item-id';
 const OUTDOOR_BACKDROPS: Backdrop[] = ['farm', 'park', 'beach'];
 const INDOOR_BACKDROPS: Backdrop[] = ['playroom', 'kitchen', 'classroom'];
 
-/** A backdrop must not contradict a word: no "outside" in a room, no "swimming" beside the sea. */
+/** A backdrop must not contradict a word: no "tree" in a room, no "swimming" or "house" at the sea. */
 function listSuitableBackdrops(draft: Draft): Backdrop[] {
   const words = collectWords(draft);
   const decorationKinds = draft.layout.decorations.map(({ kind }) => kind);
-  if (words.has('swimming')) return without(OUTDOOR_BACKDROPS, 'beach');
-  if (words.has('house') || words.has('tree') || decorationKinds.includes('lane')) {
+  if (words.has('swimming') || words.has('house')) return without(OUTDOOR_BACKDROPS, 'beach');
+  if (words.has('tree') || decorationKinds.includes('lane')) {
     return OUTDOOR_BACKDROPS;
   }
   if (words.has('table') || words.has('bed') || decorationKinds.includes('shelf')) {

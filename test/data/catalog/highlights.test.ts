@@ -3,7 +3,6 @@ import isEqual from 'lodash/isEqual';
 import uniq from 'lodash/uniq';
 
 import { getScene } from '@/data/catalog';
-import type { Exercise } from '@/lib/domain/catalog/exercise';
 import {
   EXERCISES,
   listPassedLevels,

@@ -151,3 +151,11 @@ it('never asks about swimming at the beach', () => {
     ({ imageAsset }) => imageAsset !== 'beach',
   );
 });
+
+it('never shows a house at the beach, where the top row is in front of the sea', () => {
+  expectEveryScene(
+    EXERCISES,
+    ({ imageAsset, items }) =>
+      imageAsset !== 'beach' || items.every(({ noun }) => noun !== 'house'),
+  );
+});
