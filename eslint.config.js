@@ -40,16 +40,23 @@ module.exports = defineConfig([
   {
     settings: {
       'import/resolver': { typescript: { project: 'tsconfig.json' } },
-      // dev/ has its own package.json and shares this directory.
-      'import/external-module-folders': [`${__dirname}/node_modules`],
+      // dev/ has its own package.json, which would make the rest of the project look external.
+      'import/internal-regex': '^@/',
     },
     rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ImportDeclaration[source.value="zod"]',
+          message:
+            'Import "zod/v3". The main entry adds 460 KB, with every locale, to each bundle.',
+        },
+      ],
       'import/no-restricted-paths': ['error', { zones: importZones }],
       'import/order': [
         'error',
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
           'newlines-between': 'always',
           alphabetize: { order: 'asc', caseInsensitive: true },
         },

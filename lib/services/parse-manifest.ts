@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Manifest } from './content-source';
 import { DownloadError } from './download-error';
@@ -12,17 +12,17 @@ const manifestSchema: z.ZodType<Manifest> = z.object({
     z.object({
       audioKey: z.string(),
       url: z.string().startsWith('/'),
-      bytes: z.int().positive(),
+      bytes: z.number().int().positive(),
       sha256: z.string().regex(/^[0-9a-f]{64}$/),
-      durationMs: z.int().positive(),
-      wordStartsMs: z.array(z.int().nonnegative()),
+      durationMs: z.number().int().positive(),
+      wordStartsMs: z.array(z.number().int().nonnegative()),
     }),
   ),
 });
 
 export function parseManifest(body: unknown): Manifest {
   const { data: manifest, error } = manifestSchema.safeParse(body);
-  if (error) throw new DownloadError('malformedManifest', z.prettifyError(error));
+  if (error) throw new DownloadError('malformedManifest', error.message);
 
   const unsafeClip = manifest.clips.find(({ audioKey }) => !AUDIO_KEY_PATTERN.test(audioKey));
   if (unsafeClip) {

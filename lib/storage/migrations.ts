@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { KeyValueStore } from '@/lib/services/key-value-store';
 
@@ -12,7 +12,7 @@ const MIGRATIONS: Migration[] = [];
 
 const SCHEMA_VERSION_KEY_NAME = 'schema-version';
 const FIRST_VERSION = 1;
-const versionSchema = z.int().min(FIRST_VERSION);
+const versionSchema = z.number().int().min(FIRST_VERSION);
 
 export class NewerSchemaError extends Error {}
 

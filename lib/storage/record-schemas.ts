@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { CATEGORIES, CATEGORY_IDS, type CategoryId } from '@/lib/domain/catalog/categories';
 import type { SessionSummary } from '@/lib/domain/progress/session-summary';
@@ -29,9 +29,9 @@ import { SUPPORTS } from '@/lib/domain/scoring/supports';
 
 /** An id becomes part of a key and a property name, so it cannot hold a colon or be `__proto__`. */
 const id = z.string().regex(/^(?!__proto__$)[^:]{1,64}$/);
-const timestamp = z.iso.datetime({ offset: true, local: true });
-const count = z.int().nonnegative();
-const level = z.int().positive();
+const timestamp = z.string().datetime({ offset: true, local: true });
+const count = z.number().int().nonnegative();
+const level = z.number().int().positive();
 const noiseLevel = z.number().min(0).max(100);
 const categoryId = z.enum(CATEGORY_IDS);
 const strings = z.array(z.string());
@@ -52,7 +52,7 @@ export const settingsSchema = z.object({
   noiseType: z.enum(NOISE_TYPES),
   noiseLevel,
   rewardGame: z.enum(REWARD_GAME_CHOICES),
-  rewardInterval: z.int().positive().nullable(),
+  rewardInterval: z.number().int().positive().nullable(),
   trialCountScope: z.enum(TRIAL_COUNT_SCOPES),
   recentGroups: z.array(z.array(id)),
   initialsInExports: z.boolean(),
@@ -64,11 +64,11 @@ export const settingsSchema = z.object({
 export const studentSchema = z.object({
   id,
   name: z.string().min(1),
-  birthYear: z.int().nullable(),
+  birthYear: z.number().int().nullable(),
   notes: z.string(),
   createdAt: timestamp,
   updatedAt: timestamp,
-  currentLevels: z.partialRecord(categoryId, level),
+  currentLevels: z.record(categoryId, level),
   lastCategoryId: categoryId.nullable(),
   lastSessionAt: timestamp.nullable(),
   lastSnrDb: z.number().nullable(),
@@ -134,7 +134,7 @@ const sessionSchema = z.object({
   autoScore: z.boolean(),
   randomized: z.boolean(),
   highlights: z.boolean(),
-  rewardInterval: z.int().positive().nullable(),
+  rewardInterval: z.number().int().positive().nullable(),
   responseDelaySeconds: count,
 });
 

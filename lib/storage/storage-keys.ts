@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { StudentProgress } from '@/lib/domain/records/progress';
 import type { SessionRecord } from '@/lib/domain/records/session';

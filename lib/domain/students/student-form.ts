@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { normalizeName } from './student-name';
 import type { StudentProfile } from '../records/student';
@@ -25,7 +25,7 @@ function countCodePoints(text: string): number {
 function createProfileSchema({
   currentYear,
   storedBirthYear,
-}: ValidationContext): z.ZodType<StudentProfile> {
+}: ValidationContext): z.ZodType<StudentProfile, z.ZodTypeDef, StudentFormValues> {
   const minYear = currentYear - AGE_RANGE.max;
   const maxYear = currentYear - AGE_RANGE.min;
   const birthYearMessage = `Enter a year from ${minYear} to ${maxYear}`;
@@ -40,9 +40,8 @@ function createProfileSchema({
       ),
     birthYear: z
       .string()
-      .normalize('NFKC')
-      .trim()
-      .regex(/^(\d{4})?$/, birthYearMessage)
+      .transform((text) => text.normalize('NFKC').trim())
+      .pipe(z.string().regex(/^(\d{4})?$/, birthYearMessage))
       .transform((text) => (text === '' ? null : Number(text)))
       .refine(
         (year) => year === null || year === storedBirthYear || (year >= minYear && year <= maxYear),
@@ -50,8 +49,7 @@ function createProfileSchema({
       ),
     notes: z
       .string()
-      .normalize('NFC')
-      .trim()
+      .transform((text) => text.normalize('NFC').trim())
       .refine(
         (notes) => countCodePoints(notes) <= MAX_NOTES_LENGTH,
         `Use at most ${MAX_NOTES_LENGTH} characters`,

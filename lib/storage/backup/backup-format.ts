@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { goalSchema, sessionRecordSchema, settingsSchema, studentSchema } from '../record-schemas';
 
@@ -8,7 +8,10 @@ export const MAX_BACKUP_BYTES = 512 * 1024 * 1024;
 export const MAX_LINE_BYTES = 1_000_000;
 
 /** The part of the header that every version keeps. */
-export const signatureSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int() });
+export const signatureSchema = z.object({
+  format: z.literal(BACKUP_FORMAT),
+  version: z.number().int(),
+});
 
 /** Without the fields that describe one device. */
 export const backupSettingsSchema = settingsSchema.omit({
@@ -28,7 +31,7 @@ export const backupStudentSchema = studentSchema.omit({
 export const headerSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
   version: z.literal(BACKUP_VERSION),
-  createdAt: z.iso.datetime(),
+  createdAt: z.string().datetime(),
   settings: backupSettingsSchema,
 });
 
@@ -41,9 +44,9 @@ const studentLineSchema = z.object({
 const footerSchema = z.object({
   type: z.literal('footer'),
   /** The number of student and session lines. */
-  recordCount: z.int().nonnegative(),
+  recordCount: z.number().int().nonnegative(),
   /** The number of stored values that could not be read, in whole or in part. */
-  unreadableCount: z.int().nonnegative(),
+  unreadableCount: z.number().int().nonnegative(),
 });
 
 /** Any line after the header. */

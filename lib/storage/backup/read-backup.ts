@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 
 import type { Goal } from '@/lib/domain/records/progress';
 import type { SessionRecord } from '@/lib/domain/records/session';
