@@ -27,7 +27,7 @@ const SECTIONS = [
   {
     title: 'Credits',
     paragraphs: [
-      'Animal, food and furniture pictures: Fluent Emoji, © Microsoft Corporation, MIT License.',
+      'Some animal, food and tree pictures: Fluent Emoji, © Microsoft Corporation, MIT License.',
       'Icons: Ionicons, © Ionic, MIT License.',
       'Typeface: Roboto, © The Roboto Project Authors, SIL Open Font License.',
       'Voice: Flite, by Carnegie Mellon University.',

@@ -15,6 +15,7 @@ import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 import type { Student } from '@/lib/domain/records/student';
 import { useAppDispatch, useAppSelector } from '@/lib/hooks/use-store';
 import { useStudentSelection } from '@/lib/hooks/use-student-selection';
+import { useToast } from '@/lib/hooks/use-toast';
 import { selectStudents } from '@/lib/store/students/students-slice';
 import { deleteStudent } from '@/lib/store/students/students-thunks';
 
@@ -24,6 +25,7 @@ type OpenDialog = { kind: 'menu' | 'deletion'; student: Student };
 
 export function StudentsScreen({ navigation }: TabScreenProps<'Students'>): ReactElement {
   const dispatch = useAppDispatch();
+  const showToast = useToast();
   const isFocused = useIsFocused();
   const students = useAppSelector(selectStudents);
   const [selectedIds, setSelectedIds] = useStudentSelection();
@@ -42,7 +44,7 @@ export function StudentsScreen({ navigation }: TabScreenProps<'Students'>): Reac
   function confirmDeletion(student: Student): void {
     setDialog(null);
     setSelectedIds((ids) => without(ids, student.id));
-    void dispatch(deleteStudent(student.id));
+    dispatch(deleteStudent(student.id)).catch(() => showToast('Could not delete. Try again.'));
   }
 
   return (
