@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, FileMode } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import type { DocumentPicker } from '../document-picker';
 import { deleteIfPresent } from './file-store';
@@ -18,7 +19,8 @@ async function readRange(file: File, offset: number, length: number): Promise<Ui
 export const documentPicker: DocumentPicker = {
   async pickFile() {
     // There is no `type` filter, since file providers disagree on the MIME type of JSON Lines.
-    const result = await getDocumentAsync({ copyToCacheDirectory: true });
+    // iOS always returns a copy, which would be left behind if it were copied again.
+    const result = await getDocumentAsync({ copyToCacheDirectory: Platform.OS !== 'ios' });
     if (result.canceled) return null;
 
     const file = new File(result.assets[0].uri);

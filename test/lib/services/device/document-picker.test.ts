@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { Platform } from 'react-native';
 
 import { documentPicker } from '@/lib/services/device/document-picker';
 import { File, Paths, setUpAppDirectories } from '@/test/support/expo-mocks/expo-file-system';
@@ -10,12 +11,17 @@ jest.mock('expo-file-system', () =>
 
 setUpAppDirectories();
 
-/** The picker copies the file into the cache directory. Some providers report no `size`. */
+/** iOS makes a copy of its own, before the optional one. Some providers report no `size`. */
 async function pickFile(text: string) {
-  const copy = new File(Paths.cache, 'picked.jsonl');
-  await copy.write(text);
-  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [{ uri: copy.uri }] });
-  return { copy, pickedFile: await documentPicker.pickFile() };
+  const original = new File(Paths.document, 'original.jsonl');
+  const files = [original];
+  jest.mocked(getDocumentAsync).mockImplementation(async ({ copyToCacheDirectory }) => {
+    if (Platform.OS === 'ios') files.push(new File(Paths.cache, 'inbox-copy.jsonl'));
+    if (copyToCacheDirectory) files.push(new File(Paths.cache, 'cache-copy.jsonl'));
+    await Promise.all(files.map((file) => file.write(text)));
+    return { canceled: false, assets: [{ uri: files.at(-1).uri }] };
+  });
+  return { original, files, pickedFile: await documentPicker.pickFile() };
 }
 
 it('returns null when the operator cancels', async () => {
@@ -43,9 +49,9 @@ it('returns fewer bytes at the end of the file', async () => {
   expect(await pickedFile.readBytes(8, 100)).toHaveLength(2);
 });
 
-it("deletes the picker's copy on release", async () => {
-  const { copy, pickedFile } = await pickFile('records');
+it('leaves only the original file after the release', async () => {
+  const { original, files, pickedFile } = await pickFile('records');
   await pickedFile.release();
 
-  expect(copy.exists).toBe(false);
+  expect(files.filter((file) => file.exists)).toEqual([original]);
 });
