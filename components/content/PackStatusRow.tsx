@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { commonStyles } from '@/components/common/common-styles';
-import { Icon, type IconName } from '@/components/common/Icon';
-import { colors } from '@/constants/colors';
-import { radii, spacing } from '@/constants/spacing';
+import type { IconName } from '@/components/common/Icon';
+import { StatusBadge } from '@/components/common/StatusBadge';
 import { formatByteCount } from '@/lib/domain/text/format-byte-count';
 import { formatCount } from '@/lib/domain/text/format-count';
 import type { ClipTotals, PackState, PackStatus } from '@/lib/store/content/pack-status';
@@ -25,12 +24,9 @@ type Props = { status: PackStatus };
 
 export function PackStatusRow({ status: { state, cached, pending } }: Props): ReactElement {
   const { title, icon } = STATE_DISPLAYS[state];
-  const isComplete = state === 'complete';
   return (
     <View style={commonStyles.row}>
-      <View style={[styles.badge, isComplete && styles.completeBadge]}>
-        <Icon name={icon} color={isComplete ? 'success' : 'primary'} />
-      </View>
+      <StatusBadge icon={icon} isComplete={state === 'complete'} />
       <View style={commonStyles.fill}>
         <AppText variant="label" aria-live="polite">
           {title}
@@ -49,8 +45,3 @@ export function PackStatusRow({ status: { state, cached, pending } }: Props): Re
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  badge: { padding: spacing.md, borderRadius: radii.pill, backgroundColor: colors.surfaceTint },
-  completeBadge: { backgroundColor: colors.successTint },
-});
