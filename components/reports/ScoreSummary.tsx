@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { colors } from '@/constants/colors';
-import { fontFamilies, typography } from '@/constants/typography';
 import type { SessionSummary } from '@/lib/domain/progress/session-summary';
 import { formatUnassisted } from '@/lib/domain/reports/format-conditions';
 import { formatCounts, formatPercent, formatScore } from '@/lib/domain/scoring/result-counts';
@@ -11,30 +9,26 @@ import { formatCounts, formatPercent, formatScore } from '@/lib/domain/scoring/r
 type Props = { result: Pick<SessionSummary, 'counts' | 'unassistedCounts' | 'supports'> };
 
 export function ScoreSummary({ result }: Props): ReactElement {
+  const { counts } = result;
   return (
     <View>
       <AppText aria-hidden variant="caption" color="mutedText">
         Percent correct
       </AppText>
-      <AppText
-        aria-label={`Percent correct: ${formatScore(result.counts)}`}
+      <View
+        accessible
         role="heading"
-        variant="display"
-        color="primary"
+        aria-label={`Percent correct: ${formatScore(counts)}`}
+        style={styles.score}
       >
-        {formatPercent(result.counts)}
-        <Text style={styles.counts}> ({formatCounts(result.counts)})</Text>
-      </AppText>
+        <AppText variant="display" color="primary">{`${formatPercent(counts)} `}</AppText>
+        <AppText variant="label">{`(${formatCounts(counts)})`}</AppText>
+      </View>
       <AppText>{formatUnassisted(result)}</AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  /** Sets no line height, which would clip the large number on the same line. */
-  counts: {
-    fontFamily: fontFamilies.medium,
-    fontSize: typography.heading.fontSize,
-    color: colors.text,
-  },
+  score: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
 });

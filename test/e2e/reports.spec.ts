@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Locator, type Page, test } from '@playwright/test';
 
 import { createStudent } from '@/test/support/factories';
@@ -92,7 +92,7 @@ test('draws the markers at 0% and 100% unclipped', async ({ page }) => {
 test('redraws the chart’s line after a session is deleted', async ({ page }) => {
   await openReportsWithHistory(page);
   for (const name of [/^Latest/, 'Delete session', 'Delete']) await getButton(page, name).click();
-  const line = page.getByRole('img', { name: /^Percent correct/ }).locator('path');
+  const line = page.getByRole('img', { name: /^Percent correct/ }).locator('path[d*="L"]');
   const threePointPath = /^M[^L]+(L[^L]+){2}$/;
   await expect(line).toHaveAttribute('d', threePointPath);
 });

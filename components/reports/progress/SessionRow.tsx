@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { commonStyles } from '@/components/common/common-styles';
 import { Touchable } from '@/components/common/Touchable';
+import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 import type { SessionSummary } from '@/lib/domain/progress/session-summary';
 import {
   formatSessionConditions,
@@ -40,15 +41,22 @@ export function SessionRow({ summary, isUnreadable, onOpen }: Props): ReactEleme
         </AppText>
       </View>
       <View style={styles.score}>
-        <AppText variant="title" color={summary.mode === 'placement' ? 'mutedText' : 'primary'}>
+        <AppText
+          variant="title"
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          color={summary.mode === 'placement' ? 'mutedText' : 'primary'}
+        >
           {formatPercent(summary.counts)}
         </AppText>
-        <Caption text={formatCounts(summary.counts)} />
+        <AppText variant="caption" color="mutedText" style={styles.counts}>
+          {formatCounts(summary.counts)}
+        </AppText>
       </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  score: { maxWidth: '50%', alignItems: 'flex-end' },
+  score: { maxWidth: '38%', alignItems: 'flex-end' },
+  counts: { textAlign: 'right' },
 });

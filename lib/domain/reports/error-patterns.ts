@@ -75,10 +75,9 @@ function rankByCount<Row extends { count: number }>(rows: Row[]): Row[] {
 
 /** Returns a sentence for the most frequent kind, or for each of several that tie. */
 export function listPatternSentences({ missCount, kinds }: ErrorPatterns): string[] {
-  const misses = formatCount(missCount, 'miss', 'misses');
   return kinds
     .filter(({ count }) => count > 1 && count === kinds[0].count)
-    .map(({ kind, count }) => `${count} of ${misses} ${ERROR_KIND_PREDICATES[kind]}.`);
+    .map(({ kind, count }) => `${count} of ${missCount} misses ${ERROR_KIND_PREDICATES[kind]}.`);
 }
 
 /** Returns the pattern, or why there is none. */

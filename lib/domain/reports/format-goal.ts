@@ -45,10 +45,11 @@ export function describeExclusions(
     assisted: 'highlights or text on screen',
     tooQuiet: `noise below ${criteria.minimumNoiseLevel}`,
   };
-  const reasons = EXCLUSION_REASONS.filter((reason) => reason in excludedCounts).map(
-    (reason) => `${excludedCounts[reason]} had ${labels[reason]}`,
-  );
+  const reasons = EXCLUSION_REASONS.filter((reason) => reason in excludedCounts);
   if (reasons.length === 0) return null;
+  const details = reasons.map((reason) =>
+    reasons.length > 1 ? `${labels[reason]} (${excludedCounts[reason]})` : labels[reason],
+  );
   const sessions = formatCount(sum(Object.values(excludedCounts)), 'session');
-  return `${sessions} at this level did not count: ${reasons.join(', ')}.`;
+  return `${sessions} at this level did not count: ${details.join(', ')}.`;
 }

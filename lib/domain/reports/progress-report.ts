@@ -21,6 +21,7 @@ import type { SessionRecord } from '../records/session';
 import { poolCounts, type ResultCounts } from '../scoring/result-counts';
 import { formatSupports, type Support, SUPPORTS } from '../scoring/supports';
 import { formatCount } from '../text/format-count';
+import { formatDate } from '../text/format-date';
 
 export type Totals = {
   sessionCount: number;
@@ -140,15 +141,15 @@ function createCategoryReports(summaries: SessionSummary[]): CategoryReport[] {
 function createLevelRow(levelSummaries: SessionSummary[]): CategoryReport['levels'][number] {
   const [{ level }] = levelSummaries;
   const { sessionCount, counts, supports } = poolSummaries(levelSummaries);
-  const isPassed = levelSummaries.some(isLevelPassed);
+  const pass = levelSummaries.find(isLevelPassed);
   const facts = [
-    isPassed && 'Passed',
+    pass && `Passed ${formatDate(pass.startedAt)}`,
     formatCount(sessionCount, 'session'),
     formatSupports(supports),
   ];
   return {
     level,
-    isPassed,
+    isPassed: pass !== undefined,
     label: `Level ${level}`,
     description: compact(facts).join(' · '),
     counts,

@@ -46,7 +46,7 @@ it('evaluates an edited goal again', async () => {
 
 it('says which sessions did not count', async () => {
   await renderGoals({ goals: [createGoal({ minimumNoiseLevel: 30 })] });
-  expect(screen.getByText(/did not count: 1 had noise below 30/)).toBeOnTheScreen();
+  expect(screen.getByText(/did not count: noise below 30/)).toBeOnTheScreen();
 });
 
 it('deletes a goal after confirmation', async () => {

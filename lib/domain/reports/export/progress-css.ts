@@ -33,12 +33,11 @@ table { width: 100%; margin: 4pt 0; border-collapse: collapse; font-size: 9pt; }
 tr { break-inside: avoid; border-bottom: 0.5pt solid ${colors.divider}; }
 th, td { padding: 2.5pt 8pt 2.5pt 0; text-align: left; }
 thead th { color: ${colors.mutedText}; }
-.bars th { width: 50%; }
-.bars th .note { margin-left: 6pt; }
-.bars .score { width: 28%; text-align: left; }
-.score { padding-right: 0; text-align: right; white-space: nowrap; }
+.bars th { white-space: nowrap; }
+.bars .note { width: 100%; }
+.bars td:last-child { min-width: 148pt; }
 .nowrap { white-space: nowrap; }
-.bar { display: block; width: 100%; height: 8px; }
+.bar { display: block; width: 90pt; height: 8px; }
 .chart { display: block; width: 100%; break-inside: avoid; }
 .axis { font-size: 11px; fill: ${colors.mutedText}; }
 .level { font-weight: bold; text-anchor: middle; }

@@ -76,7 +76,7 @@ function renderFigures(report: ProgressReport): Html {
       <p class="note">${formatCounts(totals.counts)}</p>
     </div>
     <div class="figure">
-      Without help <strong>${formatPercent(totals.unassistedCounts)}</strong>
+      Correct unassisted <strong>${formatPercent(totals.unassistedCounts)}</strong>
       <p class="note">${formatUnassisted(totals)}</p>
     </div>
     <div class="figure">
@@ -87,12 +87,13 @@ function renderFigures(report: ProgressReport): Html {
 }
 
 function renderCategory({ categoryId, totals, chart, levels }: CategoryReport): Html {
-  return renderSection(
-    CATEGORIES[categoryId].title,
-    html`<p>${describeTotals(totals)}</p>
-      ${chart.points.length > 0 && html`<p class="note">${chart.title}. ${MARKER_KEY}</p>`}
-      ${renderChart(chart)} ${renderBars(levels.map(createAccuracyBar))}`,
-  );
+  const { title } = CATEGORIES[categoryId];
+  const content = html`<p>${describeTotals(totals)}</p>
+    ${chart.points.length > 0 && html`<p class="note">${chart.title}. ${MARKER_KEY}</p>`}
+    ${renderChart(chart)}`;
+  // A section stays on one page, so the levels follow it and can continue on the next.
+  const levelBars = renderBars(levels.map(createAccuracyBar), `${title} by level`);
+  return html`${renderSection(title, content)}${levelBars}`;
 }
 
 function renderErrorPatterns(patterns: ErrorPatterns): Html {

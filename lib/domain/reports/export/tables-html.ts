@@ -10,22 +10,47 @@ import type { GoalResult } from '../goal-progress';
 import type { GoalReport } from '../progress-report';
 import { html, type Html } from './html';
 
-export function renderBars(bars: Bar[]): Html {
+function renderTable(columns: string[], rows: Html[]): Html {
+  return html`<table>
+    <thead>
+      <tr>
+        ${columns.map((column) => html`<th>${column}</th>`)}
+      </tr>
+    </thead>
+    <tbody>
+      ${rows}
+    </tbody>
+  </table>`;
+}
+
+/** `heading` repeats when the bars continue on another page. */
+export function renderBars(bars: Bar[], heading?: string): Html {
   const rows = bars.map(
     ({ label, description, fraction, value, detail }) =>
       html`<tr>
-        <th scope="row">${label} <span class="note">${description}</span></th>
+        <th scope="row">${label}</th>
+        <td class="note">${description}</td>
         <td>
           <svg class="bar" aria-hidden="true">
             <rect width="100%" height="8" rx="4" fill="${colors.background}" />
             <rect width="${100 * fraction}%" height="8" rx="4" fill="${colors.primary}" />
           </svg>
         </td>
-        <td class="score"><strong>${value}</strong> (${detail})</td>
+        <td class="nowrap"><strong>${value}</strong> (${detail})</td>
       </tr>`,
   );
   return html`<table class="bars">
-    ${rows}
+    ${
+      heading &&
+      html`<thead>
+        <tr>
+          <th colspan="4">${heading}</th>
+        </tr>
+      </thead>`
+    }
+    <tbody>
+      ${rows}
+    </tbody>
   </table>`;
 }
 
@@ -38,22 +63,10 @@ export function renderGoalsTable(goals: GoalReport[]): Html {
           <p class="note">${describeExclusions(goal, progress)}</p>
         </th>
         ${[progress.baseline, progress.current].map(renderGoalResult)}
-        <td class="score ${progress.metAt && 'met'}">${formatGoalStatus(goal, progress)}</td>
+        <td class="nowrap ${progress.metAt && 'met'}">${formatGoalStatus(goal, progress)}</td>
       </tr>`,
   );
-  return html`<table>
-    <thead>
-      <tr>
-        <th>Goal</th>
-        <th>Baseline</th>
-        <th>Current</th>
-        <th class="score">Status</th>
-      </tr>
-    </thead>
-    <tbody>
-      ${rows}
-    </tbody>
-  </table>`;
+  return renderTable(['Goal', 'Baseline', 'Current', 'Status'], rows);
 }
 
 function renderGoalResult(result: GoalResult | null): Html {
@@ -71,20 +84,8 @@ export function renderSessionsTable(summaries: SessionSummary[]): Html {
         <td class="nowrap">${formatDate(summary.startedAt)}</td>
         <td class="nowrap">${formatSessionTitle(summary)}</td>
         <td>${formatSessionConditions(summary)}</td>
-        <td class="score">${formatScore(summary.counts)}</td>
+        <td class="nowrap">${formatScore(summary.counts)}</td>
       </tr>`,
   );
-  return html`<table>
-    <thead>
-      <tr>
-        <th>Date</th>
-        <th>Level</th>
-        <th>Conditions</th>
-        <th class="score">Correct</th>
-      </tr>
-    </thead>
-    <tbody>
-      ${rows}
-    </tbody>
-  </table>`;
+  return renderTable(['Date', 'Level', 'Conditions', 'Correct'], rows);
 }

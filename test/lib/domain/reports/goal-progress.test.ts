@@ -93,11 +93,18 @@ it.each([
   const criteria = { unassisted: true, minimumNoiseLevel: 30 };
   expect(evaluateRecords([createSessionRecord({ trials })], criteria)).toMatchObject({
     current: null,
-    exclusions: `1 session at this level did not count: 1 had ${reason}.`,
+    exclusions: `1 session at this level did not count: ${reason}.`,
   });
 });
 
 it('excludes a session with four scored trials', () => {
   const record = createSessionRecord({ trials: createTrials({ correct: 4, skipped: 6 }) });
-  expect(evaluateRecords([record]).exclusions).toContain('1 had fewer than 5 scored trials');
+  expect(evaluateRecords([record]).exclusions).toContain('fewer than 5 scored trials');
+});
+
+it('counts the excluded sessions for each of several reasons', () => {
+  const records = [createSessionRecord(), ...createDailyRecords([8, 8])];
+  expect(evaluateRecords(records, { minimumNoiseLevel: 30 }).exclusions).toBe(
+    '3 sessions at this level did not count: fewer than 5 scored trials (1), noise below 30 (2).',
+  );
 });
