@@ -1,11 +1,12 @@
+import Chance from 'chance';
+import dayjs, { type Dayjs } from 'dayjs';
+import range from 'lodash/range';
+
 import { getStudentStatus } from '@/lib/domain/progress/level-advance';
 import { type SessionSummary, summarizeSession } from '@/lib/domain/progress/session-summary';
 import type { Goal } from '@/lib/domain/records/progress';
 import type { SessionRecord } from '@/lib/domain/records/session';
 import type { Student } from '@/lib/domain/records/student';
-import Chance from 'chance';
-import dayjs, { type Dayjs } from 'dayjs';
-import range from 'lodash/range';
 
 import { createSampleId } from './sample-id';
 import { createSampleSession, simulateSession, TRIALS_PER_SESSION } from './sample-sessions';

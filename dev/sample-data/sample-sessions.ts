@@ -1,3 +1,5 @@
+import dayjs, { type Dayjs } from 'dayjs';
+
 import { getExercise, getLevelExercises } from '@/data/catalog';
 import { DEFAULT_START_SNR_DB, getAdaptiveNoiseLevel } from '@/lib/domain/noise/adaptive-noise';
 import { getNoiseGain } from '@/lib/domain/noise/noise-level';
@@ -6,7 +8,6 @@ import type { SessionSummary } from '@/lib/domain/progress/session-summary';
 import type { SessionPlan, SessionRecord } from '@/lib/domain/records/session';
 import { DEFAULT_REWARD_INTERVAL } from '@/lib/domain/records/settings';
 import type { Trial } from '@/lib/domain/records/trial';
-import dayjs, { type Dayjs } from 'dayjs';
 
 import { createSampleId } from './sample-id';
 import type { Learner } from './sample-students';

@@ -1,7 +1,8 @@
+import type { Dayjs } from 'dayjs';
+
 import { CATEGORY_IDS, type CategoryId } from '@/lib/domain/catalog/categories';
 import { getStudentStatus } from '@/lib/domain/progress/level-advance';
 import type { Student } from '@/lib/domain/records/student';
-import type { Dayjs } from 'dayjs';
 
 import { createSampleId } from './sample-id';
 

@@ -1,11 +1,12 @@
+import intersection from 'lodash/intersection';
+import maxBy from 'lodash/maxBy';
+
 import { getScene } from '@/data/catalog';
 import type { Exercise } from '@/lib/domain/catalog/exercise';
 import type { Scene } from '@/lib/domain/catalog/scene';
 import type { Trial } from '@/lib/domain/records/trial';
 import { classifyError } from '@/lib/domain/reports/classify-error';
 import { scoreTaps } from '@/lib/domain/scoring/score-taps';
-import intersection from 'lodash/intersection';
-import maxBy from 'lodash/maxBy';
 
 import { ERROR_TENDENCIES, type ErrorTendency } from './sample-students';
 

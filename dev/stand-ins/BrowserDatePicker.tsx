@@ -1,8 +1,9 @@
+import dayjs from 'dayjs';
+import type { ReactElement } from 'react';
+
 import { MIN_TOUCH_SIZE } from '@/constants/spacing';
 import { getLocalDate } from '@/lib/domain/reports/date-range';
 import type { DatePickerProps } from '@/lib/services/date-picker';
-import dayjs from 'dayjs';
-import type { ReactElement } from 'react';
 
 export function BrowserDatePicker({ label, value, onSelect }: DatePickerProps): ReactElement {
   return (
