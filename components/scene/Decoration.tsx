@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import FirstMedal from '@/assets/images/props/first-medal.svg';
 import StartFlag from '@/assets/images/props/start-flag.svg';
 import { colors } from '@/constants/colors';
 import { sceneColors } from '@/constants/picture-colors';
@@ -20,11 +19,6 @@ export function Decoration({ decoration, sceneSize }: Props): ReactElement {
       {kind === 'shelf' && <View style={styles.shelfBoard} />}
       {kind === 'startFlag' && (
         <StartFlag width="100%" height="100%" preserveAspectRatio="xMidYMax meet" />
-      )}
-      {kind === 'lane' && (
-        <View style={styles.medal}>
-          <FirstMedal width="100%" height="100%" />
-        </View>
       )}
     </View>
   );
@@ -54,8 +48,6 @@ const styles = StyleSheet.create({
     borderLeftWidth: 3,
     borderRightWidth: 3,
   },
-  // Beside the first of the lane's four items.
-  medal: { width: '23%', height: '25%', marginLeft: '-13%' },
   startFlag: { paddingTop: 2 },
   conditionFrame: {
     backgroundColor: colors.surface,

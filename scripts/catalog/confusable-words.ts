@@ -29,6 +29,9 @@ const SIMILAR_PICTURES: [Noun, Noun][] = [
   ['lemon', 'balloon'],
 ];
 
+/** Alike only at the small size of counted items. */
+const SIMILAR_COUNTED_PICTURES: [Noun, Noun][] = [['apple', 'strawberry']];
+
 /** The action's prop shows or resembles the noun, or the noun suggests the action. */
 const RELATED_ACTIONS: [Noun, Action][] = [
   ['boat', 'swimming'],
@@ -52,5 +55,7 @@ export function collectWords({ text, layout }: Draft): Set<string> {
 
 export function hasConfusableWords(draft: Draft): boolean {
   const words = collectWords(draft);
-  return CONFUSABLE_PAIRS.some(([first, second]) => words.has(first) && words.has(second));
+  const hasCountedItems = draft.layout.placements.some(({ picture }) => picture.contents);
+  const pairs = [...CONFUSABLE_PAIRS, ...(hasCountedItems ? SIMILAR_COUNTED_PICTURES : [])];
+  return pairs.some(([first, second]) => words.has(first) && words.has(second));
 }

@@ -88,3 +88,14 @@ describe('audioKey', () => {
     expect(uniqBy(EXERCISES, 'audioKey')).toEqual(uniqBy(EXERCISES, 'text'));
   });
 });
+
+it('never has apples and strawberries to count in one scene', () => {
+  const violations = listViolations(EXERCISES, (exercise) => {
+    const countedNouns = getScene(exercise).items.flatMap((item) =>
+      item.contents ? listNouns(item) : [],
+    );
+    return !(countedNouns.includes('apple') && countedNouns.includes('strawberry'));
+  });
+
+  expect(violations).toEqual([]);
+});

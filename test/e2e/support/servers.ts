@@ -53,7 +53,7 @@ function exportWebApp() {
     EXPO_NO_DOTENV: '1',
     EXPO_PUBLIC_API_URL: API_URL,
   };
-  execFileSync('npx', ['expo', 'export', 'dev', '--platform', 'web'], { env });
+  execFileSync('npx', ['expo', 'export', '--platform', 'web'], { env, cwd: 'dev' });
 }
 
 /** Serves a production build of the dev entry and the real API. Returns a function that stops both. */
