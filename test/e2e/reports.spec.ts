@@ -4,28 +4,21 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Locator, type Page, test } from '@playwright/test';
 
 import { createStudent } from '@/test/support/factories';
-import { createFakeKeyValueStore } from '@/test/support/fake-key-value-store';
 import { createDailyRecord, createGoal, parseCsv } from '@/test/support/report-factories';
-import { seedStorage } from '@/test/support/seed-storage';
 
 import { getButton, openAppWithStudents, openSetup, openTab } from './support/app-actions';
+import { openSeededApp } from './support/seed-browser';
 import { answerTrial } from './support/session-actions';
 
 const STUDENT_NAME = '<b>Zoë</b> Núñez';
 
 /** Opens Reports for a student with one goal and sessions on September 1 to 4, 2026. */
 async function openReportsWithHistory(page: Page) {
-  const keyValueStore = createFakeKeyValueStore();
-  await seedStorage(keyValueStore, {
+  await openSeededApp(page, {
     students: [createStudent({ id: 'student', name: STUDENT_NAME })],
     records: [0, 8, 9, 10].map((correct, index) => createDailyRecord(index + 1, correct)),
     goalsByStudentId: { student: [createGoal()] },
   });
-  await page.addInitScript(
-    (entries) => entries.forEach(([key, value]) => localStorage.setItem(key, value)),
-    [...keyValueStore.values],
-  );
-  await page.goto('/');
   await openTab(page, 'Reports');
 }
 
