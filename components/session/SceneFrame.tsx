@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SceneView } from '@/components/scene/SceneView';
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
 import {
@@ -11,9 +10,7 @@ import {
   type SessionState,
 } from '@/lib/domain/session/session-state';
 import { formatAnswer } from '@/lib/domain/session/trial-record';
-import { useSessionEvents } from '@/lib/hooks/session/use-session-events';
 import { getTrialContent } from '@/lib/store/session/session-catalog';
-import { sessionEvents } from '@/lib/store/session/session-slice';
 
 import type { AnswerDisplay } from './AnswerButton';
 import { FixedText } from './FixedText';
@@ -21,6 +18,7 @@ import { SceneCover } from './SceneCover';
 import { StarBurst } from './StarBurst';
 import { StatusBanner } from './StatusBanner';
 import { getTrialStatus } from './trial-status';
+import { TrialScene } from './TrialScene';
 
 const BORDER_WIDTH = 4;
 
@@ -28,8 +26,7 @@ type Props = { state: SessionState; answerDisplay: AnswerDisplay };
 
 /** The scene inside a frame whose color, word and fox tell the child what to do now. */
 export function SceneFrame({ state, answerDisplay }: Props): ReactElement {
-  const sendEvent = useSessionEvents();
-  const { exerciseId, taps, highlightCue, earlyTapCount } = state.turn;
+  const { exerciseId, earlyTapCount } = state.turn;
   const { exercise, scene } = getTrialContent(exerciseId);
   const status = getTrialStatus(state);
   const coverKind = getCoverKind(state);
@@ -57,16 +54,7 @@ export function SceneFrame({ state, answerDisplay }: Props): ReactElement {
             {`Answer: ${formatAnswer({ exercise, scene })}`}
           </FixedText>
         )}
-        <SceneView
-          scene={scene}
-          selectedItemIds={taps}
-          showsOrder={exercise.orderMatters}
-          highlight={
-            highlightCue && { key: `${highlightCue.wordIndex}`, itemIds: highlightCue.itemIds }
-          }
-          revealedItemIds={isAnswerMarked ? exercise.expectedTaps : []}
-          onItemPress={(itemId) => sendEvent(sessionEvents.itemTapped(itemId))}
-        />
+        <TrialScene exerciseId={exerciseId} isAnswerMarked={isAnswerMarked} />
         <StatusBanner
           status={status}
           emphasisCount={earlyTapCount + (result === 'correct' ? 1 : 0)}

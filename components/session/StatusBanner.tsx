@@ -59,7 +59,7 @@ export function StatusBanner({ status, emphasisCount }: Props): ReactElement {
 const styles = StyleSheet.create({
   banner: {
     // Any taller, and the smallest scene items would fall below 120 dp on a 390x844 phone.
-    height: 29,
+    height: 28,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

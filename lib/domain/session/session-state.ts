@@ -39,8 +39,8 @@ export type SessionState = StoredSession & {
   phase: SessionPhase;
   /** From `feedback` until the next turn starts, this is the turn that just ended. */
   turn: Turn;
-  /** The student for whom Ready was last pressed. */
-  readyStudentId: string | null;
+  /** True from Ready until the turn passes to another student. */
+  isStudentReady: boolean;
   isTextEnabled: boolean;
   noiseFailure: 'missing' | 'failed' | null;
   dialog: 'stop' | 'roster' | null;

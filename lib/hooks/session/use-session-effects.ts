@@ -9,7 +9,6 @@ import { useBackgroundNoise } from './use-background-noise';
 import { useDirectionSpeech } from './use-direction-speech';
 import { usePhaseTimers } from './use-phase-timers';
 import { useSessionEvents } from './use-session-events';
-import { useTrialFeedback } from './use-trial-feedback';
 
 function useAppStateEvents(): void {
   const sendEvent = useSessionEvents();
@@ -36,5 +35,4 @@ export function useSessionEffects(state: SessionState): void {
   useBackgroundNoise(state);
   useDirectionSpeech(state);
   usePhaseTimers(state);
-  useTrialFeedback(state);
 }

@@ -1,4 +1,4 @@
-import * as Haptics from 'expo-haptics';
+import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 import { useEffect, useEffectEvent } from 'react';
 
 import { getFeedbackTrial, type SessionState } from '@/lib/domain/session/session-state';
@@ -19,12 +19,12 @@ export function useTrialFeedback(state: SessionState): void {
     if (trial?.result === 'incorrect') playSound(incorrectSound);
     if (trial?.result === 'correct') {
       playSound(correctSound);
-      Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+      void notificationAsync(NotificationFeedbackType.Success);
     }
   });
 
   useEffect(() => {
-    if (tapCount > 0) Haptics.selectionAsync();
+    if (tapCount > 0) void selectionAsync();
   }, [tapCount]);
 
   useEffect(() => {

@@ -6,7 +6,6 @@ import { selectCachedClip } from '../content/content-slice';
 import { findMissingAudio } from '../content/content-thunks';
 import { discardActiveSession, saveSessionRecords } from '../records/records-thunks';
 import type { AppThunk } from '../store';
-import { listSessionAudioKeys } from './session-audio-keys';
 import { listStudentRecords } from './session-records';
 import { selectSession, sessionEvents } from './session-slice';
 
@@ -38,19 +37,21 @@ export function applySessionEvent(event: SessionEvent): AppThunk {
 
     for (const [studentId, trials] of Object.entries(state.trialsByStudentId)) {
       const hasChanged = trials !== previousState.trialsByStudentId[studentId];
-      if (hasChanged) storage.writeActiveTrials(studentId, trials);
+      if (hasChanged) void storage.writeActiveTrials(studentId, trials);
     }
     if (state.activeSession !== previousState.activeSession) {
-      storage.writeActiveSession(state.activeSession);
+      void storage.writeActiveSession(state.activeSession);
     }
   };
 }
 
+/** Also loads the audio cache's index, so that the session can be opened at once. */
 export function readUnfinishedSession(): AppThunk<Promise<StoredSession | null>> {
   return async (dispatch, _getState, { storage }) => {
     const storedSession = await storage.readActiveSession();
     if (storedSession) {
-      await dispatch(findMissingAudio(listSessionAudioKeys(storedSession.activeSession)));
+      const { noiseType } = storedSession.activeSession.session;
+      await dispatch(findMissingAudio([getNoiseAudioKey(noiseType)]));
     }
     return storedSession;
   };

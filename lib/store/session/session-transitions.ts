@@ -55,7 +55,7 @@ export function createSessionState(
     ...storedSession,
     phase: 'handover',
     turn: createTurn(storedSession, previousTurn),
-    readyStudentId: null,
+    isStudentReady: false,
     isTextEnabled: false,
     noiseFailure: isNoiseMissing ? 'missing' : null,
     dialog: null,
@@ -80,9 +80,9 @@ export function startNextTurn(state: SessionState): void {
     state.phase = 'finished';
     return;
   }
+  if (nextTurn.studentId !== state.turn.studentId) state.isStudentReady = false;
   state.turn = createTurn(state, nextTurn);
-  const needsHandover = isGroupSession(state) && nextTurn.studentId !== state.readyStudentId;
-  if (needsHandover) state.phase = 'handover';
+  if (isGroupSession(state) && !state.isStudentReady) state.phase = 'handover';
   else startDirection(state);
 }
 

@@ -47,7 +47,7 @@ function selectItem(state: SessionState, { payload: itemId, meta }: ScoringActio
 /** The state machine of a trial: each event, with the phases that accept it, in a trial's order. */
 export const trialEventReducers = {
   readyPressed: handleInPhases(['handover'], (state) => {
-    state.readyStudentId = state.turn.studentId;
+    state.isStudentReady = true;
     startDirection(state);
   }),
 

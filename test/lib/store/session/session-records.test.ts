@@ -57,6 +57,13 @@ describe('corrections', () => {
     expect(driver.getTrials()).toMatchObject([{ scoredBy: 'auto' }]);
   });
 
+  test('ignores a correction once Save has begun', async () => {
+    const driver = await correctMissTo('correct');
+    const correction = { studentId: 'student', trialIndex: 0, result: 'skipped' } as const;
+    driver.sendEvents(events.saveStarted(), events.resultCorrected(correction));
+    expect(driver.getTrials()).toMatchObject([{ result: 'correct' }]);
+  });
+
   test('keeps a correction across a kill', async () => {
     const driver = await correctMissTo('skipped');
     await driver.killAndResume();

@@ -51,6 +51,13 @@ describe('rotation', () => {
     expect(driver.getState().phase).toBe('listening');
   });
 
+  test('waits for Ready again after a classmate’s turn is skipped at its handover', async () => {
+    const driver = await createSessionDriver({}, GROUP.slice(0, 2));
+    driver.playTrials(1);
+    driver.sendEvents(events.trialSkipped(), events.feedbackEnded());
+    expect(driver.getState()).toMatchObject({ phase: 'handover', turn: { studentId: 'ana' } });
+  });
+
   test('finishes when every student has left', async () => {
     const driver = await createSessionDriver({}, GROUP);
     driver.sendEvents(...GROUP.map(({ studentId }) => events.studentLeft(studentId)));
