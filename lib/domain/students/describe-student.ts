@@ -1,7 +1,7 @@
 import type { Student } from '../records/student';
 import { formatDate } from '../text/format-date';
 
-/** Returns "Age 9–10 · Last session Jan 4, 2027". A birth year alone leaves two ages possible. */
+/** Returns a line for the age and one for the last session. A birth year leaves two ages possible. */
 export function describeStudent(
   { birthYear, lastSessionAt }: Student,
   currentYear: number,
@@ -11,5 +11,5 @@ export function describeStudent(
     : 'No sessions yet';
   if (birthYear === null) return lastSession;
   const ageAtYearEnd = currentYear - birthYear;
-  return `Age ${ageAtYearEnd - 1}–${ageAtYearEnd} · ${lastSession}`;
+  return `Age ${ageAtYearEnd - 1}–${ageAtYearEnd}\n${lastSession}`;
 }
