@@ -3,14 +3,17 @@ import type { Trial } from '@/lib/domain/records/trial';
 import type { StoredSession } from '@/lib/domain/session/session-state';
 
 import { deleteSessionRecord, upsertSessionRecord } from './session-records';
-import {
-  ACTIVE_SESSION_KEY,
-  getActiveTrialsKey,
-  listStudentIds,
-  parseKeyName,
-} from './storage-keys';
+import { ACTIVE_SESSION_KEY, getActiveTrialsKey, listStudentIds } from './storage-keys';
 import { isStudentStored } from './student-records';
 import { readValueOrThrow, type ValueStore } from './value-store';
+
+/** Invalid trials, which the store reports, read as none, so that classmates' trials can be saved. */
+async function readActiveTrials(store: ValueStore, studentId: string): Promise<Trial[]> {
+  const key = getActiveTrialsKey(studentId);
+  const { status, value: trials = [] } = await store.readValue(key);
+  if (status === 'failed') throw new Error(`Cannot read key "${key.name}".`);
+  return trials;
+}
 
 export async function readActiveSession(store: ValueStore): Promise<StoredSession | null> {
   const activeSession = await readValueOrThrow(store, ACTIVE_SESSION_KEY);
@@ -18,22 +21,14 @@ export async function readActiveSession(store: ValueStore): Promise<StoredSessio
   const { id: sessionId, studentIds } = activeSession.session;
   const trialsByStudentId: TrialsByStudentId = {};
   for (const studentId of studentIds) {
-    const trials = (await readValueOrThrow(store, getActiveTrialsKey(studentId))) ?? [];
+    const trials = await readActiveTrials(store, studentId);
     trialsByStudentId[studentId] = trials.filter((trial) => trial.sessionId === sessionId);
   }
   return { activeSession, trialsByStudentId };
 }
 
-/** Replaces an unreadable unfinished session, whose blocked keys would drop this session's trials. */
-export async function writeActiveSession(
-  store: ValueStore,
-  activeSession: ActiveSession,
-): Promise<void> {
-  for (const keyName of store.listUnreadableKeyNames()) {
-    const { kind } = parseKeyName(keyName);
-    if (kind === 'active-session' || kind === 'active-trials') await store.removeValue(keyName);
-  }
-  await store.writeValue(ACTIVE_SESSION_KEY, activeSession);
+export function writeActiveSession(store: ValueStore, activeSession: ActiveSession): Promise<void> {
+  return store.overwriteValue(ACTIVE_SESSION_KEY, activeSession);
 }
 
 export function writeActiveTrials(
@@ -41,13 +36,13 @@ export function writeActiveTrials(
   studentId: string,
   trials: Trial[],
 ): Promise<void> {
-  return store.writeValue(getActiveTrialsKey(studentId), trials);
+  return store.overwriteValue(getActiveTrialsKey(studentId), trials);
 }
 
 /** The session ends first, so that a kill never leaves a session that has lost some of its trials. */
 export async function removeActiveKeys(store: ValueStore): Promise<void> {
   const studentIds = listStudentIds(await store.listKeyNames(), 'active-trials');
-  await store.writeValue(ACTIVE_SESSION_KEY, null);
+  await store.overwriteValue(ACTIVE_SESSION_KEY, null);
   for (const studentId of studentIds) await store.removeValue(getActiveTrialsKey(studentId).name);
   await store.removeValue(ACTIVE_SESSION_KEY.name);
 }

@@ -1,3 +1,4 @@
+import { getStudentStatus } from '@/lib/domain/progress/level-advance';
 import { EMPTY_PROGRESS } from '@/lib/domain/records/progress';
 
 import { rebuildDerivedData } from './derived-data';
@@ -13,10 +14,10 @@ import {
   type StorageKey,
 } from './storage-keys';
 import { setStudentState } from './student-index';
-import { createPlaceholderStudent } from './student-records';
+import { createPlaceholderProfile } from './student-records';
 import type { ValueStore } from './value-store';
 
-/** A value whose read failed may be intact, so only an invalid one is ever given up. */
+/** A value whose read failed may be intact, so only an invalid one is ever discarded. */
 async function isInvalid(store: ValueStore, key: StorageKey<unknown>): Promise<boolean> {
   const { status } = await store.readValue(key);
   return status === 'invalid';
@@ -35,12 +36,11 @@ export async function replaceIfInvalid<Value>(
   if (!(await isInvalid(store, key))) return;
   const { studentId } = parseKeyName(key.name);
   await setStudentState(store, studentId, 'stale');
-  store.unblockWrites(key.name);
-  await store.writeValue(key, replacement);
+  await store.overwriteValue(key, replacement);
   await rebuildDerivedData(store, studentId);
 }
 
-async function removeDamage(store: ValueStore, keyName: string, timestamp: string): Promise<void> {
+async function removeDamagedValue(store: ValueStore, keyName: string): Promise<void> {
   const { kind, studentId, pageIndex } = parseKeyName(keyName);
   switch (kind) {
     case 'settings':
@@ -52,7 +52,7 @@ async function removeDamage(store: ValueStore, keyName: string, timestamp: strin
     case 'progress':
       return replaceIfInvalid(store, getProgressKey(studentId), EMPTY_PROGRESS);
     case 'student': {
-      const placeholder = createPlaceholderStudent(studentId, timestamp);
+      const placeholder = { ...createPlaceholderProfile(studentId), ...getStudentStatus([]) };
       return replaceIfInvalid(store, getStudentKey(studentId), placeholder);
     }
     case 'history': {
@@ -62,9 +62,7 @@ async function removeDamage(store: ValueStore, keyName: string, timestamp: strin
   }
 }
 
-/** Gives up each invalid value that a read has found, and keeps everything that is readable. */
-export async function removeDamagedRecords(store: ValueStore, timestamp: string): Promise<void> {
-  for (const keyName of store.listUnreadableKeyNames()) {
-    await removeDamage(store, keyName, timestamp);
-  }
+/** Discards each invalid value that a read has found, and keeps everything that is readable. */
+export async function removeDamagedRecords(store: ValueStore): Promise<void> {
+  for (const keyName of store.listUnreadableKeyNames()) await removeDamagedValue(store, keyName);
 }

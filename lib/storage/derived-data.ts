@@ -15,16 +15,23 @@ import type { SessionRecord } from '@/lib/domain/records/session';
 
 import { listHistoryPageIndexes, readHistoryPage } from './history-pages';
 import type { SummaryRow } from './record-schemas';
-import { getHistoryKey, getProgressKey, getStudentKey, parseKeyName } from './storage-keys';
+import { getProgressKey, getStudentKey, listStudentKeyNames } from './storage-keys';
 import { setStudentState } from './student-index';
 import { readSummaryPages, summarizeHistoryPage, writeSummaryPages } from './summary-pages';
 import type { ValueStore } from './value-store';
 
-/** Returns `usedIds` after the trials of `records`. An exercise that the catalog has dropped is ignored. */
-export function markRecordsUsed(usedIds: string[], records: SessionRecord[]): string[] {
-  const exercises = records
-    .flatMap((record) => record.trials)
-    .flatMap((trial) => findExercise(trial.exerciseId) ?? []);
+/** The part of a record that is small enough to hold in memory for a whole history. */
+type ExerciseUsage = { startedAt: string; exerciseIds: string[] };
+
+export function getExerciseUsage({ session, trials }: SessionRecord): ExerciseUsage {
+  return { startedAt: session.startedAt, exerciseIds: trials.map((trial) => trial.exerciseId) };
+}
+
+/** Returns `usedIds` after `usages`, oldest first. An exercise that the catalog has dropped is ignored. */
+export function markExercisesUsed(usedIds: string[], usages: ExerciseUsage[]): string[] {
+  const exercises = sortBy(usages, (usage) => usage.startedAt)
+    .flatMap((usage) => usage.exerciseIds)
+    .flatMap((exerciseId) => findExercise(exerciseId) ?? []);
   const exercisesByLevel = groupBy(exercises, ({ categoryId, level }) => `${categoryId}-${level}`);
 
   let nextUsedIds = usedIds;
@@ -63,10 +70,8 @@ export async function writeDerivedData(
   if (student) await store.writeValue(studentKey, { ...student, ...getStudentStatus(summaries) });
 
   // A read may fail only once, so the next launch tries again if any of them did.
-  const isComplete = store
-    .listUnreadableKeyNames()
-    .every((keyName) => parseKeyName(keyName).studentId !== studentId);
-  if (isComplete) await setStudentState(store, studentId, 'current');
+  const hasFailedRead = listStudentKeyNames(store.listFailedKeyNames(), studentId).length > 0;
+  if (!hasFailedRead) await setStudentState(store, studentId, 'current');
   return sortedRows;
 }
 
@@ -78,23 +83,22 @@ export async function rebuildDerivedData(
   await setStudentState(store, studentId, 'stale');
   const previousRows = (await readSummaryPages(store, studentId)) ?? [];
   const rows: SummaryRow[] = [];
-  let usedExerciseIds: string[] = [];
+  const usages: ExerciseUsage[] = [];
   for (const pageIndex of await listHistoryPageIndexes(store, studentId)) {
     const page = await readHistoryPage(store, studentId, pageIndex);
     if (page.isDamaged) {
       rows.push(...previousRows.filter((row) => row.historyPageIndex === pageIndex));
     }
     rows.push(...summarizeHistoryPage(page));
-    usedExerciseIds = markRecordsUsed(usedExerciseIds, page.records);
+    usages.push(...page.records.map(getExerciseUsage));
   }
-  return writeDerivedData(store, studentId, rows, usedExerciseIds);
+  return writeDerivedData(store, studentId, rows, markExercisesUsed([], usages));
 }
 
 /** Returns the rows oldest first. Rebuilds them from the history when they are missing or unreadable. */
 export async function readSummaryRows(store: ValueStore, studentId: string): Promise<SummaryRow[]> {
   const rows = await readSummaryPages(store, studentId);
   if (rows) return rows;
-  const { status } = await store.peekValue(getHistoryKey(studentId, 0));
-  if (status === 'failed') throw new Error(`Cannot read the history of student "${studentId}".`);
-  return status === 'absent' ? [] : rebuildDerivedData(store, studentId);
+  const pageIndexes = await listHistoryPageIndexes(store, studentId);
+  return pageIndexes.length === 0 ? [] : rebuildDerivedData(store, studentId);
 }

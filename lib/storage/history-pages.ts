@@ -69,3 +69,20 @@ export async function appendToHistory(
   }
   return pages;
 }
+
+export function omitSession(records: SessionRecord[], sessionId: string): SessionRecord[] {
+  return records.filter((record) => record.session.id !== sessionId);
+}
+
+/** Writes nothing when the page lacks the session. */
+export async function removeFromHistoryPage(
+  store: ValueStore,
+  studentId: string,
+  pageIndex: number,
+  sessionId: string,
+): Promise<void> {
+  const { records } = await readHistoryPage(store, studentId, pageIndex);
+  const otherRecords = omitSession(records, sessionId);
+  if (otherRecords.length === records.length) return;
+  await store.writeValue(getHistoryKey(studentId, pageIndex), otherRecords);
+}

@@ -27,9 +27,13 @@ import {
 } from '@/lib/domain/records/trial';
 import { SUPPORTS } from '@/lib/domain/scoring/supports';
 
-/** An id becomes part of a key and a property name, so it cannot hold a colon or be `__proto__`. */
-const id = z.string().regex(/^(?!__proto__$)[^:]{1,64}$/);
-const timestamp = z.string().datetime({ offset: true, local: true });
+/** An id becomes part of a key and a property name, so it cannot hold a colon or be `constructor`. */
+const id = z
+  .string()
+  .regex(/^[^:]{1,64}$/)
+  .refine((text) => !(text in Object.prototype));
+/** In UTC, so that timestamps sort as text. */
+const timestamp = z.string().datetime();
 const count = z.number().int().nonnegative();
 const level = z.number().int().positive();
 const noiseLevel = z.number().min(0).max(100);
@@ -78,14 +82,15 @@ export const studentSchema = z.object({
 export const studentIndexSchema = z.record(z.string(), z.enum(['current', 'stale', 'deleting']));
 
 export type StudentIndex = z.infer<typeof studentIndexSchema>;
+export type StudentState = StudentIndex[string];
 
 export const goalSchema = z
   .object({
     id,
     categoryId,
     level,
-    targetPercent: z.number(),
-    consecutiveSessionCount: count,
+    targetPercent: z.number().min(0).max(100),
+    consecutiveSessionCount: z.number().int().positive(),
     unassisted: z.boolean(),
     minimumNoiseLevel: noiseLevel,
     createdAt: timestamp,

@@ -1,16 +1,25 @@
 import uniq from 'lodash/uniq';
+import without from 'lodash/without';
 
 import type { SessionSummary } from '@/lib/domain/progress/session-summary';
 import { EMPTY_PROGRESS } from '@/lib/domain/records/progress';
 import type { SessionRecord } from '@/lib/domain/records/session';
 
 import {
-  markRecordsUsed,
+  getExerciseUsage,
+  markExercisesUsed,
   readSummaryRows,
   rebuildDerivedData,
   writeDerivedData,
 } from './derived-data';
-import { appendToHistory, readHistoryPage } from './history-pages';
+import {
+  appendToHistory,
+  listHistoryPageIndexes,
+  omitSession,
+  readHistoryPage,
+  removeFromHistoryPage,
+} from './history-pages';
+import type { SummaryRow } from './record-schemas';
 import { getHistoryKey, getProgressKey } from './storage-keys';
 import { readStudentIndex, setStudentState } from './student-index';
 import { summarizeHistoryPage } from './summary-pages';
@@ -49,23 +58,35 @@ export async function readSessionRecords(
   };
 }
 
-/** Reads only the last history page. `records` must be absent from the student's readable history. */
+/** A student is still stale after a launch if a read failed during it. */
+async function readCurrentSummaryRows(store: ValueStore, studentId: string): Promise<SummaryRow[]> {
+  const isStale = (await readStudentIndex(store))[studentId] === 'stale';
+  return isStale ? rebuildDerivedData(store, studentId) : readSummaryRows(store, studentId);
+}
+
+/**
+ * `records` must be absent from the student's readable history. Only its last page is read, unless
+ * a record is older than a saved session, which changes the order in which exercises were used.
+ */
 export async function appendSessionRecords(
   store: ValueStore,
   studentId: string,
   records: SessionRecord[],
 ): Promise<void> {
   if (records.length === 0) return;
-  const studentIndex = await readStudentIndex(store);
-  if (studentIndex[studentId] === 'stale') await rebuildDerivedData(store, studentId);
-  const previousRows = await readSummaryRows(store, studentId);
+  const previousRows = await readCurrentSummaryRows(store, studentId);
   const { value: progress = EMPTY_PROGRESS } = await store.readValue(getProgressKey(studentId));
 
   await setStudentState(store, studentId, 'stale');
   const pages = await appendToHistory(store, studentId, records);
+  const lastStartedAt = previousRows.at(-1)?.summary.startedAt ?? '';
+  if (records.some((record) => record.session.startedAt < lastStartedAt)) {
+    await rebuildDerivedData(store, studentId);
+    return;
+  }
   const rows = [...previousRows, ...pages.flatMap(summarizeHistoryPage)];
-  const usedExerciseIds = markRecordsUsed(progress.usedExerciseIds, records);
-  await writeDerivedData(store, studentId, rows, usedExerciseIds);
+  const usedIds = markExercisesUsed(progress.usedExerciseIds, records.map(getExerciseUsage));
+  await writeDerivedData(store, studentId, rows, usedIds);
 }
 
 /** Returns false when the student has no such session. Rejects when its page is damaged. */
@@ -75,15 +96,19 @@ async function replaceSessionRecord(
   sessionId: string,
   replacements: SessionRecord[],
 ): Promise<boolean> {
-  const rows = await readSummaryRows(store, studentId);
+  const rows = await readCurrentSummaryRows(store, studentId);
   const row = rows.find(({ summary }) => summary.sessionId === sessionId);
   if (!row) return false;
   const historyKey = getHistoryKey(studentId, row.historyPageIndex);
   const records = (await readValueOrThrow(store, historyKey)) ?? [];
-  const otherRecords = records.filter((record) => record.session.id !== sessionId);
+  const pageIndexes = await listHistoryPageIndexes(store, studentId);
 
   await setStudentState(store, studentId, 'stale');
-  await store.writeValue(historyKey, [...otherRecords, ...replacements]);
+  // A restore adds a second copy of each session whose page it cannot read.
+  for (const pageIndex of without(pageIndexes, row.historyPageIndex)) {
+    await removeFromHistoryPage(store, studentId, pageIndex, sessionId);
+  }
+  await store.writeValue(historyKey, [...omitSession(records, sessionId), ...replacements]);
   await rebuildDerivedData(store, studentId);
   return true;
 }

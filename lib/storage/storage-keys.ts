@@ -61,6 +61,10 @@ export function listStudentIds(keyNames: string[], kind: KeyKind): string[] {
     .map((name) => parseKeyName(name).studentId);
 }
 
+export function listStudentKeyNames(keyNames: string[], studentId: string): string[] {
+  return keyNames.filter((name) => parseKeyName(name).studentId === studentId);
+}
+
 /** Returns the indexes of the student's pages among `keyNames`, in ascending order. */
 export function listPageIndexes(keyNames: string[], kind: KeyKind, studentId: string): number[] {
   const prefix = `${kind}:${studentId}:`;

@@ -6,7 +6,7 @@ import { omitStudentFromGroups } from '@/lib/domain/students/recent-groups';
 
 import { removeActiveKeys } from './active-session';
 import { readSettings, updateSettings } from './settings-record';
-import { ACTIVE_SESSION_KEY, parseKeyName } from './storage-keys';
+import { ACTIVE_SESSION_KEY, listStudentKeyNames, SETTINGS_KEY } from './storage-keys';
 import { removeFromStudentIndex, setStudentState } from './student-index';
 import type { ValueStore } from './value-store';
 
@@ -38,12 +38,14 @@ async function deleteFromRecentGroups(store: ValueStore, studentId: string): Pro
 
 /** Idempotent. A launch calls it again for a student who is still marked as deleting. */
 export async function deleteStudent(store: ValueStore, studentId: string): Promise<void> {
-  const keyNames = (await store.listKeyNames()).filter(
-    (name) => parseKeyName(name).studentId === studentId,
-  );
+  const keyNames = listStudentKeyNames(await store.listKeyNames(), studentId);
   await setStudentState(store, studentId, 'deleting');
-  for (const keyName of keyNames) await store.removeValue(keyName);
+  await store.purgeKeys(keyNames);
   await deleteFromActiveSession(store, studentId);
   await deleteFromRecentGroups(store, studentId);
-  await removeFromStudentIndex(store, studentId);
+
+  const hasFailedRead = store
+    .listFailedKeyNames()
+    .some((keyName) => keyName === ACTIVE_SESSION_KEY.name || keyName === SETTINGS_KEY.name);
+  if (!hasFailedRead) await removeFromStudentIndex(store, studentId);
 }

@@ -4,7 +4,7 @@
  */
 import omit from 'lodash/omit';
 
-import type { StudentIndex } from './record-schemas';
+import type { StudentIndex, StudentState } from './record-schemas';
 import { listStudentIds, STUDENT_INDEX_KEY } from './storage-keys';
 import type { ValueStore } from './value-store';
 
@@ -20,15 +20,17 @@ export async function readStudentIndex(store: ValueStore): Promise<StudentIndex>
   ]);
 }
 
+/** Cancels an unfinished deletion, which would otherwise remove a restored student again. */
 export async function addToStudentIndex(store: ValueStore, studentId: string): Promise<void> {
   const index = await readStudentIndex(store);
-  await store.writeValue(STUDENT_INDEX_KEY, { [studentId]: 'current', ...index });
+  const state = index[studentId] === 'stale' ? 'stale' : 'current';
+  await store.writeValue(STUDENT_INDEX_KEY, { ...index, [studentId]: state });
 }
 
 export async function setStudentState(
   store: ValueStore,
   studentId: string,
-  state: StudentIndex[string],
+  state: StudentState,
 ): Promise<void> {
   const index = await readStudentIndex(store);
   await store.writeValue(STUDENT_INDEX_KEY, { ...index, [studentId]: state });

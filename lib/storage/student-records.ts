@@ -1,24 +1,33 @@
 import { getStudentStatus } from '@/lib/domain/progress/level-advance';
 import { EMPTY_PROGRESS, type Goal, type StudentProgress } from '@/lib/domain/records/progress';
-import type { Student } from '@/lib/domain/records/student';
+import type { Student, StudentStatus } from '@/lib/domain/records/student';
 
+import { readSummaries } from './session-records';
 import { getProgressKey, getStudentKey } from './storage-keys';
 import { addToStudentIndex } from './student-index';
 import { readValueOrThrow, type ValueStore } from './value-store';
 
+/** The part of a student that does not follow from their history. */
+export type StoredProfile = Omit<Student, keyof StudentStatus>;
+
 export const PLACEHOLDER_STUDENT_NAME = 'Unnamed student';
+const PLACEHOLDER_TIMESTAMP = new Date(0).toISOString();
 
 /** Stands in for an unreadable profile, so that the student's sessions stay reachable. */
-export function createPlaceholderStudent(studentId: string, timestamp: string): Student {
+export function createPlaceholderProfile(studentId: string): StoredProfile {
   return {
     id: studentId,
     name: PLACEHOLDER_STUDENT_NAME,
     birthYear: null,
     notes: '',
-    createdAt: timestamp,
-    updatedAt: timestamp,
-    ...getStudentStatus([]),
+    createdAt: PLACEHOLDER_TIMESTAMP,
+    updatedAt: PLACEHOLDER_TIMESTAMP,
   };
+}
+
+/** False once the operator has edited it. */
+export function isPlaceholderProfile({ updatedAt }: StoredProfile): boolean {
+  return updatedAt === PLACEHOLDER_TIMESTAMP;
 }
 
 export async function isStudentStored(store: ValueStore, studentId: string): Promise<boolean> {
@@ -35,9 +44,13 @@ export async function readStudents(store: ValueStore, studentIds: string[]): Pro
 /** `student` is complete, so it may replace a value whose latest read failed. */
 export async function writeStudent(store: ValueStore, student: Student): Promise<void> {
   await addToStudentIndex(store, student.id);
-  const studentKey = getStudentKey(student.id);
-  store.unblockWrites(studentKey.name);
-  await store.writeValue(studentKey, student);
+  await store.overwriteValue(getStudentKey(student.id), student);
+}
+
+/** Adds the status that follows from the student's stored history. */
+export async function writeProfile(store: ValueStore, profile: StoredProfile): Promise<void> {
+  const summaries = await readSummaries(store, profile.id);
+  await writeStudent(store, { ...profile, ...getStudentStatus(summaries) });
 }
 
 export async function readProgress(store: ValueStore, studentId: string): Promise<StudentProgress> {

@@ -1,15 +1,9 @@
 import type { KeyValueStore } from '@/lib/services/key-value-store';
 
+import { addIosSafeguards } from './ios-safeguards';
 import { parseJson } from './parse-json';
 import type { StorageKey } from './storage-keys';
 import { createWriteBuffer, type WriteBuffer } from './write-buffer';
-
-/**
- * iOS keeps a value of up to 1,024 characters in its manifest and a longer one in a file. When a
- * value shrinks past that limit, iOS deletes the file before it writes the manifest, so a kill in
- * between loses the value. Padding keeps every value in a file, which iOS replaces atomically.
- */
-const MIN_VALUE_LENGTH = 1025;
 
 export type ReadResult<Value> =
   | { status: 'valid'; value: Value }
@@ -23,10 +17,12 @@ export type ValueStore = Omit<WriteBuffer, 'readText' | 'writeText'> & {
   peekValue<Value>(key: StorageKey<Value>): Promise<ReadResult<Value>>;
   /** Does nothing while the key is marked as unreadable, so that its value stays in place. */
   writeValue<Value>(key: StorageKey<Value>, value: Value): Promise<void>;
+  /** Writes even while the key is marked as unreadable, and clears the mark. */
+  overwriteValue<Value>(key: StorageKey<Value>, value: Value): Promise<void>;
   removeValue(keyName: string): Promise<void>;
-  /** Clears the key's mark, so that the next write replaces its value. */
-  unblockWrites(keyName: string): void;
   listUnreadableKeyNames(): string[];
+  /** Lists the unreadable keys whose values may be intact, so that a later read may succeed. */
+  listFailedKeyNames(): string[];
 };
 
 export function isUnreadable({ status }: ReadResult<unknown>): boolean {
@@ -45,8 +41,10 @@ export async function readValueOrThrow<Value>(
 
 /** Stores JSON values, and validates each against its key's schema when it is read. */
 export function createValueStore(keyValueStore: KeyValueStore): ValueStore {
-  const { readText, writeText, ...bufferMethods } = createWriteBuffer(keyValueStore);
-  const unreadableKeyNames = new Set<string>();
+  const writeBuffer = createWriteBuffer(addIosSafeguards(keyValueStore));
+  const { readText, writeText, ...bufferMethods } = writeBuffer;
+  const unreadableStatuses = new Map<string, ReadResult<unknown>['status']>();
+  const listUnreadableKeyNames = (): string[] => [...unreadableStatuses.keys()];
 
   async function peekValue<Value>(key: StorageKey<Value>): Promise<ReadResult<Value>> {
     let text: string | null;
@@ -64,24 +62,34 @@ export function createValueStore(keyValueStore: KeyValueStore): ValueStore {
   return {
     ...bufferMethods,
     peekValue,
-    unblockWrites: (keyName) => unreadableKeyNames.delete(keyName),
-    listUnreadableKeyNames: () => [...unreadableKeyNames],
+    listUnreadableKeyNames,
+    listFailedKeyNames: () =>
+      listUnreadableKeyNames().filter((keyName) => unreadableStatuses.get(keyName) === 'failed'),
 
     async readValue(key) {
       const result = await peekValue(key);
-      if (isUnreadable(result)) unreadableKeyNames.add(key.name);
-      else unreadableKeyNames.delete(key.name);
+      if (isUnreadable(result)) unreadableStatuses.set(key.name, result.status);
+      else unreadableStatuses.delete(key.name);
       return result;
     },
 
     async writeValue(key, value) {
-      if (unreadableKeyNames.has(key.name)) return;
-      await writeText(key.name, JSON.stringify(value).padEnd(MIN_VALUE_LENGTH));
+      if (!unreadableStatuses.has(key.name)) await writeText(key.name, JSON.stringify(value));
+    },
+
+    async overwriteValue(key, value) {
+      unreadableStatuses.delete(key.name);
+      await writeText(key.name, JSON.stringify(value));
     },
 
     async removeValue(keyName) {
-      unreadableKeyNames.delete(keyName);
+      unreadableStatuses.delete(keyName);
       await writeText(keyName, null);
+    },
+
+    async purgeKeys(keyNames) {
+      for (const keyName of keyNames) unreadableStatuses.delete(keyName);
+      await writeBuffer.purgeKeys(keyNames);
     },
   };
 }

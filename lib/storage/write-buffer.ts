@@ -1,4 +1,5 @@
 import findLast from 'lodash/findLast';
+import remove from 'lodash/remove';
 
 import type { KeyValueStore } from '@/lib/services/key-value-store';
 
@@ -10,6 +11,8 @@ export type WriteBuffer = {
   listKeyNames(): Promise<string[]>;
   /** Never rejects. A null `text` removes the key. */
   writeText(keyName: string, text: string | null): Promise<void>;
+  /** Removes the keys ahead of the pending writes, which may be waiting for the space. */
+  purgeKeys(keyNames: string[]): Promise<void>;
   flushWrites(): Promise<void>;
   hasUnsavedWrites(): boolean;
 };
@@ -56,6 +59,12 @@ export function createWriteBuffer(keyValueStore: KeyValueStore): WriteBuffer {
     async writeText(keyName, text) {
       if (pendingWrites.at(-1)?.keyName === keyName) pendingWrites.pop();
       pendingWrites.push({ keyName, text });
+      await flushWrites();
+    },
+
+    async purgeKeys(keyNames) {
+      remove(pendingWrites, (write) => keyNames.includes(write.keyName));
+      pendingWrites.unshift(...keyNames.map((keyName) => ({ keyName, text: null })));
       await flushWrites();
     },
   };

@@ -3,10 +3,11 @@ import type { SessionRecord } from '@/lib/domain/records/session';
 
 import { listHistoryPageIndexes, readHistoryPage } from '../history-pages';
 import { getProgressKey, getStudentKey } from '../storage-keys';
+import { isPlaceholderProfile } from '../student-records';
 import type { ValueStore } from '../value-store';
 import type { StudentBatch } from './read-backup';
 
-/** The part of a batch that this device lacks, or holds only in a damaged value. */
+/** The part of a batch that this device lacks, or holds only as a damaged value or a placeholder. */
 export type Additions = { isNewStudent: boolean; goals: Goal[]; records: SessionRecord[] };
 
 type KnownIds = { hasProfile: boolean; goalIds: Set<string>; sessionIds: Set<string> };
@@ -17,6 +18,9 @@ async function readKnownIds(
   { student, goals }: StudentBatch,
 ): Promise<KnownIds> {
   const profile = await store.readValue(getStudentKey(student.id));
+  const hasProfile = profile.value
+    ? !isPlaceholderProfile(profile.value) || isPlaceholderProfile(student)
+    : profile.status === 'failed';
   const progress = await store.readValue(getProgressKey(student.id));
   const knownGoals =
     progress.status === 'failed' ? goals : (progress.value ?? EMPTY_PROGRESS).goals;
@@ -27,7 +31,7 @@ async function readKnownIds(
     for (const record of page.records) sessionIds.add(record.session.id);
   }
   return {
-    hasProfile: profile.status === 'valid' || profile.status === 'failed',
+    hasProfile,
     goalIds: new Set(knownGoals.map((goal) => goal.id)),
     sessionIds,
   };

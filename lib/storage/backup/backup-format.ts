@@ -1,6 +1,9 @@
 import { z } from 'zod/v3';
 
+import { getStudentFormValues, validateStudentForm } from '@/lib/domain/students/student-form';
+
 import { goalSchema, sessionRecordSchema, settingsSchema, studentSchema } from '../record-schemas';
+import type { StoredProfile } from '../student-records';
 
 export const BACKUP_FORMAT = 'fennlo-backup';
 export const BACKUP_VERSION = 1;
@@ -21,7 +24,7 @@ export const backupSettingsSchema = settingsSchema.omit({
 });
 
 /** Without the status, which a restore derives from the sessions. */
-export const backupStudentSchema = studentSchema.omit({
+export const profileSchema = studentSchema.omit({
   currentLevels: true,
   lastCategoryId: true,
   lastSessionAt: true,
@@ -35,9 +38,20 @@ export const headerSchema = z.object({
   settings: backupSettingsSchema,
 });
 
+/** Normalizes and checks `profile` as saving it unchanged in the student form would. */
+function applyFormRules(profile: StoredProfile, context: z.RefinementCtx): StoredProfile {
+  const result = validateStudentForm(getStudentFormValues(profile), {
+    currentYear: new Date().getFullYear(),
+    storedBirthYear: profile.birthYear,
+  });
+  for (const field of Object.keys(result.errors))
+    context.addIssue({ code: 'custom', path: [field] });
+  return { ...profile, ...result.profile };
+}
+
 const studentLineSchema = z.object({
   type: z.literal('student'),
-  student: backupStudentSchema,
+  student: profileSchema.transform(applyFormRules),
   goals: z.array(goalSchema),
 });
 
@@ -59,4 +73,3 @@ export const lineSchema = z.discriminatedUnion('type', [
 export type BackupHeader = z.infer<typeof headerSchema>;
 export type BackupFooter = z.infer<typeof footerSchema>;
 export type BackupLine = z.infer<typeof lineSchema>;
-export type BackupStudent = z.infer<typeof backupStudentSchema>;

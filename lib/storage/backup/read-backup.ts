@@ -5,13 +5,13 @@ import type { SessionRecord } from '@/lib/domain/records/session';
 import type { PickedFile } from '@/lib/services/document-picker';
 
 import { parseJson } from '../parse-json';
+import type { StoredProfile } from '../student-records';
 import { BackupError } from './backup-error';
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
   type BackupFooter,
   type BackupHeader,
-  type BackupStudent,
   headerSchema,
   lineSchema,
   MAX_BACKUP_BYTES,
@@ -20,11 +20,11 @@ import {
 import { createLineReader, type Line, type ReadLine } from './line-reader';
 import type { TaskMonitor } from './task-monitor';
 
-/** In UTF-16 code units. Bounds the memory that a student with a long history needs. */
-const MAX_BATCH_LENGTH = 1_000_000;
+/** In UTF-16 code units. A batch is held in memory, and rewrites its student's derived data. */
+const MAX_BATCH_LENGTH = 5_000_000;
 
 /** A student with some of their sessions. Their other sessions follow in further batches. */
-export type StudentBatch = { student: BackupStudent; goals: Goal[]; records: SessionRecord[] };
+export type StudentBatch = { student: StoredProfile; goals: Goal[]; records: SessionRecord[] };
 
 type BatchHandler = (batch: StudentBatch) => Promise<void>;
 

@@ -1,18 +1,17 @@
 import sumBy from 'lodash/sumBy';
 
-import { getStudentStatus } from '@/lib/domain/progress/level-advance';
 import { EMPTY_PROGRESS } from '@/lib/domain/records/progress';
 import type { PickedFile } from '@/lib/services/document-picker';
 
 import { removeIfInvalid, replaceIfInvalid } from '../damaged-records';
 import { appendSessionRecords } from '../session-records';
 import { readSettings, updateSettings } from '../settings-record';
-import { getProgressKey, getStudentKey, listStudentIds, SETTINGS_KEY } from '../storage-keys';
-import { isStudentStored, readProgress, writeGoals, writeStudent } from '../student-records';
+import { getProgressKey, listStudentIds, SETTINGS_KEY } from '../storage-keys';
+import { readProgress, type StoredProfile, writeGoals, writeProfile } from '../student-records';
 import type { ValueStore } from '../value-store';
 import { type Additions, createAdditionFinder } from './backup-additions';
 import { BackupError } from './backup-error';
-import type { BackupHeader, BackupStudent } from './backup-format';
+import type { BackupHeader } from './backup-format';
 import { readBackup } from './read-backup';
 import type { TaskMonitor } from './task-monitor';
 
@@ -53,13 +52,11 @@ export async function previewRestore(
 
 async function writeAdditions(
   store: ValueStore,
-  backupStudent: BackupStudent,
-  { goals, records }: Additions,
+  student: StoredProfile,
+  { isNewStudent, goals, records }: Additions,
 ): Promise<void> {
-  const student = { ...backupStudent, ...getStudentStatus([]) };
-  await replaceIfInvalid(store, getStudentKey(student.id), student);
+  if (isNewStudent) await writeProfile(store, student);
   await replaceIfInvalid(store, getProgressKey(student.id), EMPTY_PROGRESS);
-  if (!(await isStudentStored(store, student.id))) await writeStudent(store, student);
   if (goals.length > 0) {
     const progress = await readProgress(store, student.id);
     await writeGoals(store, student.id, [...progress.goals, ...goals]);

@@ -13,7 +13,7 @@ import {
   SETTINGS_KEY,
   type StorageKey,
 } from '../storage-keys';
-import { createPlaceholderStudent } from '../student-records';
+import { createPlaceholderProfile } from '../student-records';
 import { readSummaryPages } from '../summary-pages';
 import { isUnreadable, type ValueStore } from '../value-store';
 import {
@@ -22,7 +22,7 @@ import {
   type BackupHeader,
   type BackupLine,
   backupSettingsSchema,
-  backupStudentSchema,
+  profileSchema,
 } from './backup-format';
 import { reportProgress, type TaskMonitor } from './task-monitor';
 
@@ -73,27 +73,26 @@ async function appendStudent(context: BackupContext, studentId: string): Promise
   const { value: storedStudent } = await context.store.readValue(getStudentKey(studentId));
   if (!storedStudent) reportUnreadableKey(context, getStudentKey(studentId));
   const progress = await readOrReportValue(context, getProgressKey(studentId));
-  const student = backupStudentSchema.parse(
-    storedStudent ?? createPlaceholderStudent(studentId, context.createdAt),
-  );
+  const student = profileSchema.parse(storedStudent ?? createPlaceholderProfile(studentId));
   await appendLines(context, [{ type: 'student', student, goals: progress?.goals ?? [] }]);
   context.result.studentCount += 1;
 }
 
 async function appendSessions(context: BackupContext, studentId: string): Promise<void> {
   const { store, result } = context;
-  const pageIndexes = await listHistoryPageIndexes(store, studentId);
-  for (const pageIndex of pageIndexes) {
+  const sessionIds = new Set<string>();
+  for (const pageIndex of await listHistoryPageIndexes(store, studentId)) {
     const { records, isDamaged } = await readHistoryPage(store, studentId, pageIndex);
     if (isDamaged) reportUnreadableKey(context, getHistoryKey(studentId, pageIndex));
     const lines = records.map((record): BackupLine => ({ type: 'session', record }));
     await appendLines(context, lines);
+    for (const record of records) sessionIds.add(record.session.id);
     result.sessionCount += records.length;
     result.trialCount += sumBy(records, (record) => record.trials.length);
   }
-  // Only the summaries show that a page existed if its key has vanished.
-  for (const { historyPageIndex } of (await readSummaryPages(store, studentId)) ?? []) {
-    if (!pageIndexes.includes(historyPageIndex)) {
+  // Only the summaries show that a session existed if its page's key is missing.
+  for (const { summary, historyPageIndex } of (await readSummaryPages(store, studentId)) ?? []) {
+    if (!sessionIds.has(summary.sessionId)) {
       reportUnreadableKey(context, getHistoryKey(studentId, historyPageIndex));
     }
   }

@@ -6,12 +6,13 @@ import { clearExportFiles, loadRecords } from './storage-thunks';
 
 /** Never rejects: a failure sets the launch status. */
 export function launchApp(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { storage }) => {
+  return async (dispatch, _getState, { storage, crashReporter }) => {
     await dispatch(clearExportFiles());
     try {
       await storage.migrateSchema();
       await dispatch(loadRecords());
     } catch (error) {
+      crashReporter.reportError(error);
       dispatch(launchFailed(error instanceof NewerSchemaError ? 'newerVersion' : 'unreadable'));
     }
   };

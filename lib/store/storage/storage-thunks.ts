@@ -22,7 +22,7 @@ export function retryWrites(): AppThunk<Promise<void>> {
 
 export function removeDamagedRecords(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { storage }) => {
-    await storage.removeDamagedRecords(new Date().toISOString());
+    await storage.removeDamagedRecords();
     await dispatch(loadRecords());
   };
 }

@@ -143,6 +143,38 @@ it('stores a new session in place of a damaged unfinished one', async () => {
   expect((await app.storage.readActiveSession()).trialsByStudentId.sam).toHaveLength(2);
 });
 
+describe("one student's damaged trials in an unfinished group session", () => {
+  const groupSession = createGroupSession(['sam', 'zoe']);
+  const [{ trials: samTrials }, { trials: zoeTrials }] = groupSession.records;
+
+  async function launchWithDamagedTrials() {
+    const app = await launchSeededStore(seed);
+    await playSession(app, groupSession);
+    app.keyValueStore.values.set('active-trials:sam', DAMAGED_TEXT);
+    return launchStore(app.keyValueStore);
+  }
+
+  it("leave a classmate's trials recoverable", async () => {
+    const { storage } = await launchWithDamagedTrials();
+    expect((await storage.readActiveSession()).trialsByStudentId.zoe).toEqual(zoeTrials);
+  });
+
+  it('do not block the trials of the resumed session', async () => {
+    const { storage } = await launchWithDamagedTrials();
+    await storage.readActiveSession();
+    await storage.writeActiveTrials('sam', samTrials);
+    expect((await storage.readActiveSession()).trialsByStudentId.sam).toEqual(samTrials);
+  });
+});
+
+it('does not reread a history with an invalid page at each launch', async () => {
+  const app = await launchWithDamage('history:sam:0');
+  await app.dispatch(saveSessionRecords(createGroupSession(['sam']).records));
+  const getItem = jest.spyOn(app.keyValueStore, 'getItem');
+  await launchStore(app.keyValueStore);
+  expect(getItem).not.toHaveBeenCalledWith('history:sam:1');
+});
+
 it('reads a damaged audio cache index as empty', async () => {
   const app = await launchWithDamage('audio-cache');
   expect(await app.storage.readAudioCache()).toEqual([]);

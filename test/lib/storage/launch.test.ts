@@ -16,9 +16,9 @@ it('reads no history, summaries or progress', async () => {
   expect(getItem.mock.calls.flat()).toEqual([
     'schema-version',
     'student-index',
+    'student:sam',
     'active-session',
     'settings',
-    'student:sam',
   ]);
 });
 
@@ -58,4 +58,11 @@ it('opens the records when the exported files cannot be deleted', async () => {
   const store = createAppStore(services);
   await store.dispatch(launchApp());
   expect(selectLaunchStatus(store.getState())).toBe('ready');
+});
+
+it('reports the error of a failed launch', async () => {
+  const services = createFakeServices();
+  services.keyValueStore.failsReads = true;
+  await createAppStore(services).dispatch(launchApp());
+  expect(services.crashReporter.errors).toHaveLength(1);
 });

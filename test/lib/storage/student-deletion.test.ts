@@ -8,6 +8,7 @@ import {
   createGroupSession,
   dumpStorage,
   launchSeededStore,
+  launchStore,
   playSession,
   readCaseload,
 } from '@/test/support/storage-actions';
@@ -85,4 +86,25 @@ it("does not store a deleted student's part of a session that is saved later", a
   await app.dispatch(deleteStudent('sam'));
   await app.dispatch(saveSessionRecords(createGroupSession(['mia', 'sam']).records));
   expect(dumpStorage(app.keyValueStore)).not.toMatch(/sam/i);
+});
+
+describe("at Android's database limit", () => {
+  it('frees the space that an unsaved session is waiting for', async () => {
+    const app = await launchSeededStore(seed);
+    const { records } = createGroupSession(['zoe']);
+    app.keyValueStore.maxDatabaseBytes = app.keyValueStore.getDatabaseBytes();
+    await app.dispatch(saveSessionRecords(records));
+    await app.dispatch(deleteStudent('sam'));
+    const caseload = await readCaseload(await launchStore(app.keyValueStore));
+    expect(caseload).toMatchObject([{ student: { id: 'mia' } }, { records }]);
+  });
+
+  it('finishes at the next launch when only its removals could be stored', async () => {
+    const app = await launchSeededStore(seed);
+    app.keyValueStore.maxDatabaseBytes = 0;
+    await app.dispatch(deleteStudent('sam'));
+    app.keyValueStore.maxDatabaseBytes = Infinity;
+    await launchStore(app.keyValueStore);
+    expect(dumpStorage(app.keyValueStore)).not.toMatch(/sam/i);
+  });
 });

@@ -38,6 +38,9 @@ it.each([
   ['a byte order mark', (text) => `\uFEFF${text}`],
   ['CRLF line endings', (text) => text.replaceAll('\n', '\r\n')],
   ['no final newline', (text) => text.trimEnd()],
+  ['a decomposed accent in a name', (text) => text.normalize('NFD')],
+  ['a non-breaking space in a name', (text) => text.replace('Zoë 李', 'Zoë\u00A0李')],
+  ['spaces around a name', (text) => text.replace('Zoë 李', ' Zoë 李 ')],
   ['blank lines', (text) => `\n${text.replaceAll('\n', '\n \n')}`],
 ])('restores a file with %s like a clean one', async (_description, changeText) => {
   await restoreFromBackup(app, changeText(backupText));
@@ -79,6 +82,17 @@ it.each([
   await expect(previewBackup(app, changeText(backupText))).rejects.toMatchObject(expectedError);
 });
 
+it.each([
+  ['a name of 41 characters', 'Zoë 李', 'x'.repeat(41), 'student.name'],
+  ['a blank name', 'Zoë 李', ' ', 'student.name'],
+  ['notes of 501 characters', '"notes":""', `"notes":"${'x'.repeat(501)}"`, 'student.notes'],
+  ['a two-digit birth year', '"birthYear":null', '"birthYear":19', 'student.birthYear'],
+  ['an id that every object has as a property', '"sam"', '"constructor"', 'student.id'],
+])('names the field for %s', async (_description, validText, invalidText, fieldPath) => {
+  const preview = previewBackup(app, backupText.replaceAll(validText, invalidText));
+  await expect(preview).rejects.toMatchObject({ code: 'invalidLine', fieldPath });
+});
+
 it('reports a file that is cut at any byte after its signature as truncated', async () => {
   const bytes = Buffer.from(backupText.trimEnd());
   for (let length = '{"format":"fennlo-backup"'.length; length < bytes.length; length += 1) {
@@ -104,7 +118,7 @@ it('refuses a line over 1 MB without reading the rest of it', async () => {
 });
 
 it('reads characters that span two chunks', async () => {
-  const notes = '李'.repeat(300_000);
-  await restoreFromBackup(app, backupText.replace('"notes":""', `"notes":"${notes}"`));
-  expect((await readCaseload(app))[0].student.notes).toBe(notes);
+  const longText = '李'.repeat(300_000);
+  await restoreFromBackup(app, backupText.replace(seed.records[0].trials[0].text, longText));
+  expect((await readCaseload(app))[0].records[0].trials[0].text).toBe(longText);
 });

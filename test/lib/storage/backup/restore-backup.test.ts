@@ -61,8 +61,9 @@ describe('the preview', () => {
 
 describe('a restore', () => {
   it('restores a history that spans several batches', async () => {
-    await restoreFromBackup(newDevice, backupText);
-    expect(await readCaseload(newDevice)).toEqual(await readCaseload(source));
+    const oldDevice = await launchSeededStore({ ...seed, records: createPagedHistory('sam', 20) });
+    await restoreFromBackup(newDevice, await createBackupText(oldDevice));
+    expect(await readCaseload(newDevice)).toEqual(await readCaseload(oldDevice));
   });
 
   it('changes nothing the second time', async () => {
@@ -86,6 +87,27 @@ describe('a restore', () => {
     const app = await launchSeededStore({ students: seed.students, records });
     await restoreFromBackup(app, backupText);
     expect(selectStudents(app.getState())[0].currentLevels).toEqual({ basic: 2 });
+  });
+
+  it('keeps the used exercises of a session that is newer than the restored ones', async () => {
+    const [wholePoolRecord] = createGroupSession(['mia'], 30).records;
+    wholePoolRecord.session.startedAt = '2020-01-06T15:00:00.000Z';
+    const oldDevice = await launchSeededStore({ ...seed, records: [wholePoolRecord] });
+    const app = await launchSeededStore({
+      ...seed,
+      records: createGroupSession(['mia'], 2).records,
+    });
+    await restoreFromBackup(app, await createBackupText(oldDevice));
+    const [mia] = await readCaseload(app);
+    expect(mia.progress.usedExerciseIds).toEqual(['basic-1-01', 'basic-1-02']);
+  });
+
+  it('names a student whom an incomplete backup restored as unnamed', async () => {
+    const expectedCaseload = await readCaseload(source);
+    source.keyValueStore.values.set('student:mia', '{"cut off');
+    await restoreFromBackup(newDevice, await createBackupText(source));
+    await restoreFromBackup(newDevice, backupText);
+    expect(await readCaseload(newDevice)).toEqual(expectedCaseload);
   });
 
   it('keeps the settings of a device that has students', async () => {

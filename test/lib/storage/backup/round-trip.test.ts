@@ -4,6 +4,7 @@ import { CATEGORY_IDS } from '@/lib/domain/catalog/categories';
 import { PLAN_MODES } from '@/lib/domain/records/session';
 import { NOISE_TYPES } from '@/lib/domain/records/settings';
 import { ERROR_KINDS, PICTURE_ATTRIBUTES, TRIAL_RESULTS } from '@/lib/domain/records/trial';
+import { normalizeName } from '@/lib/domain/students/student-name';
 import { selectSettings } from '@/lib/store/settings/settings-slice';
 import { createSessionRecord, createStudent, createTrial } from '@/test/support/factories';
 import { createGoal } from '@/test/support/report-factories';
@@ -20,6 +21,9 @@ const text = fc.string({
   minLength: 1,
   unit: fc.oneof(awkwardCharacter, fc.string({ unit: 'binary', minLength: 1, maxLength: 1 })),
 });
+const name = text.map(normalizeName).filter((normalizedName) => normalizedName !== '');
+const notes = text.map((typedText) => typedText.normalize('NFC').trim());
+const birthYear = fc.option(fc.integer({ min: 2000, max: 2030 }));
 const timestamp = fc
   .date({ min: new Date('2020-01-01'), max: new Date('2040-01-01'), noInvalidDate: true })
   .map((date) => date.toISOString());
@@ -55,9 +59,7 @@ const sessionFields = fc.record({
 });
 
 const studentData = fc.record({
-  student: fc
-    .record({ name: text, notes: text, createdAt: timestamp, birthYear: fc.option(fc.nat(2030)) })
-    .map(createStudent),
+  student: fc.record({ name, notes, birthYear, createdAt: timestamp }).map(createStudent),
   goals: fc.uniqueArray(fc.record({ id: fc.uuid(), categoryId, level }).map(createGoal), {
     maxLength: 3,
     selector: (goal) => goal.id,

@@ -40,7 +40,7 @@ it.each(KEY_NAMES)('reports that it left out a %s whose read failed', async (key
   expect(unreadableKeyNames).toEqual([keyName]);
 });
 
-it.each(['student:sam', 'history:sam:0'])('reports that %s has vanished', async (keyName) => {
+it.each(['student:sam', 'history:sam:0'])('reports that %s is missing', async (keyName) => {
   app.keyValueStore.values.delete(keyName);
   const { unreadableKeyNames } = await app.dispatch(createBackupFile(IDLE_MONITOR));
   expect(unreadableKeyNames).toEqual([keyName]);
@@ -63,4 +63,10 @@ it('leaves no partial file when the disk fills up', async () => {
   const backup = app.dispatch(createBackupFile(IDLE_MONITOR));
   await expect(backup).rejects.toMatchObject({ code: 'writeFailed' });
   expect(app.services.fileStore.files.size).toBe(0);
+});
+
+it('fails when the system empties the cache partway', async () => {
+  const monitor = { ...IDLE_MONITOR, onProgress: () => app.services.fileStore.files.clear() };
+  const backup = app.dispatch(createBackupFile(monitor));
+  await expect(backup).rejects.toMatchObject({ code: 'writeFailed' });
 });
