@@ -41,7 +41,12 @@ export function UnsavedWritesAlert(): ReactElement {
             </>
           }
         >
-          {dialogState === 'retried' && <Notice tone="error" message="Still not saved." />}
+          {dialogState === 'retried' && (
+            <Notice
+              tone="error"
+              message="Still not saved. If this device has free space, back up in Settings, then delete former students."
+            />
+          )}
         </Dialog>
       )}
     </>

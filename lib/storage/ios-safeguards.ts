@@ -21,6 +21,11 @@ export function addIosSafeguards(keyValueStore: KeyValueStore): KeyValueStore {
   const droppedKeys = new Set<string>();
   let isManifestSaved = true;
 
+  function handleWriteError(error: unknown): never {
+    isManifestSaved = false;
+    throw error;
+  }
+
   return {
     getAllKeys: async () => union(await keyValueStore.getAllKeys(), [...droppedKeys]),
 
@@ -39,17 +44,13 @@ export function addIosSafeguards(keyValueStore: KeyValueStore): KeyValueStore {
         text.padEnd(MIN_FILE_VALUE_LENGTH),
       ]);
       if (!isManifestSaved) paddedEntries.push(MANIFEST_WRITE_ENTRY);
-      isManifestSaved = false;
-      await keyValueStore.multiSet(paddedEntries);
+      await keyValueStore.multiSet(paddedEntries).catch(handleWriteError);
       isManifestSaved = true;
       for (const [key] of entries) droppedKeys.delete(key);
     },
 
     async multiRemove(keys) {
-      await keyValueStore.multiRemove(keys).catch((error: unknown) => {
-        isManifestSaved = false;
-        throw error;
-      });
+      await keyValueStore.multiRemove(keys).catch(handleWriteError);
       for (const key of keys) droppedKeys.delete(key);
     },
   };

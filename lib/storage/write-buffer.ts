@@ -64,7 +64,9 @@ export function createWriteBuffer(keyValueStore: KeyValueStore): WriteBuffer {
 
     async purgeKeys(keyNames) {
       remove(pendingWrites, (write) => keyNames.includes(write.keyName));
-      pendingWrites.unshift(...keyNames.map((keyName) => ({ keyName, text: null })));
+      await keyValueStore.multiRemove(keyNames).catch(() => {
+        pendingWrites.push(...keyNames.map((keyName) => ({ keyName, text: null })));
+      });
       await flushWrites();
     },
   };

@@ -12,7 +12,10 @@ const PREVIEW_TEXTS: TaskTexts = {
 };
 
 const RESTORE_TEXTS: TaskTexts = {
-  running: { title: 'Restoring', message: 'If you cancel, what was added so far is kept.' },
+  running: {
+    title: 'Restoring',
+    message: 'Keep Fennlo open. If you cancel, what was added so far is kept.',
+  },
   failed: {
     title: 'Restore stopped partway',
     message: 'Restore the same file again to add the rest. Nothing is added twice.',

@@ -3,10 +3,10 @@ import type { ComponentProps, ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
 import { Dialog } from '@/components/common/Dialog';
 import { Notice } from '@/components/common/Notice';
-import { ProgressBar } from '@/components/common/ProgressBar';
 import type { BackupTaskState } from '@/lib/hooks/use-backup-task';
 
 import { describeBackupError } from './describe-backup-error';
+import { TaskProgress } from './TaskProgress';
 
 export type DialogContent = Omit<ComponentProps<typeof Dialog>, 'onDismiss'>;
 
@@ -37,7 +37,7 @@ export function TaskDialog<Result>({
           onDismiss={onClose}
           actions={<Button label="Cancel" variant="secondary" onPress={onClose} />}
         >
-          <ProgressBar label={texts.running.title} fraction={state.fraction} />
+          <TaskProgress label={texts.running.title} fraction={state.fraction} />
         </Dialog>
       );
     case 'failed':

@@ -1,9 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
 
 import { openTab, pressButton } from '@/test/support/app-actions';
 import { createStudent } from '@/test/support/factories';
 import { renderApp } from '@/test/support/render-app';
 import { createBackupText, createHistory, launchSeededStore } from '@/test/support/storage-actions';
+
+jest.mock('expo-keep-awake');
 
 const seed = { students: [createStudent({ id: 'sam' })], records: createHistory('sam', 2) };
 
@@ -32,6 +35,14 @@ describe('backing up', () => {
         text: expect.stringContaining('"name":"Sam"'),
       },
     ]);
+  });
+
+  it('keeps the screen on while it writes the file', async () => {
+    jest.mocked(useKeepAwake).mockClear();
+    await startBackup(({ fileStore }) => {
+      jest.spyOn(fileStore, 'appendText').mockReturnValue(new Promise(() => {}));
+    });
+    expect(useKeepAwake).toHaveBeenCalled();
   });
 
   it('keeps its dialog open under the share sheet', async () => {

@@ -16,7 +16,7 @@ const goals = [createGoal()];
 
 let disk: ReturnType<typeof createIosDisk>;
 
-const launchOnIos = () => launchStore(createFakeIosKeyValueStore(disk));
+const launchIosStore = () => launchStore(createFakeIosKeyValueStore(disk));
 
 beforeEach(async () => {
   disk = createIosDisk();
@@ -28,7 +28,7 @@ beforeEach(async () => {
 
 describe('a Save whose files fit on the disk, but whose manifest does not', () => {
   async function saveWithoutManifest() {
-    const app = await launchOnIos();
+    const app = await launchIosStore();
     await playSession(app, groupSession);
     disk.failsManifestWrites = true;
     await app.dispatch(saveSessionRecords(groupSession.records));
@@ -43,7 +43,7 @@ describe('a Save whose files fit on the disk, but whose manifest does not', () =
 
   it('can be recovered after a kill', async () => {
     await saveWithoutManifest();
-    const storedSession = await (await launchOnIos()).storage.readActiveSession();
+    const storedSession = await (await launchIosStore()).storage.readActiveSession();
     expect(storedSession?.trialsByStudentId.sam).toEqual(groupSession.records[0].trials);
   });
 
@@ -51,20 +51,20 @@ describe('a Save whose files fit on the disk, but whose manifest does not', () =
     const app = await saveWithoutManifest();
     disk.failsManifestWrites = false;
     await app.dispatch(retryWrites());
-    expect((await readCaseload(await launchOnIos()))[0].records).toEqual(groupSession.records);
+    expect((await readCaseload(await launchIosStore()))[0].records).toEqual(groupSession.records);
   });
 });
 
 describe('a value whose file could not be read once', () => {
   it('does not read as empty afterwards', async () => {
-    const app = await launchOnIos();
+    const app = await launchIosStore();
     disk.failingReadKeys.add('progress:sam');
     await expect(app.dispatch(readProgress('sam'))).rejects.toThrow();
     await expect(app.dispatch(readProgress('sam'))).rejects.toThrow();
   });
 
   it('is not overwritten', async () => {
-    const app = await launchOnIos();
+    const app = await launchIosStore();
     disk.failingReadKeys.add('progress:sam');
     await app.dispatch(saveSessionRecords(groupSession.records));
     expect(JSON.parse(disk.files.get('progress:sam')).goals).toEqual(goals);
@@ -72,10 +72,10 @@ describe('a value whose file could not be read once', () => {
 
   it('does not make Save skip its student as deleted', async () => {
     disk.failingReadKeys.add('student:sam');
-    const app = await launchOnIos();
+    const app = await launchIosStore();
     disk.failingReadKeys.clear();
     await app.dispatch(saveSessionRecords(groupSession.records));
-    expect(await readCaseload(await launchOnIos())).toMatchObject([
+    expect(await readCaseload(await launchIosStore())).toMatchObject([
       { records: groupSession.records },
     ]);
   });

@@ -35,14 +35,14 @@ const seed = {
 };
 const groupSession = createGroupSession(['mia', 'sam'], 10);
 
-function relaunchOn(snapshot: Map<string, string>) {
+function launchSnapshot(snapshot: Map<string, string>) {
   return launchStore(createFakeKeyValueStore(snapshot));
 }
 
 async function relaunchAfterEachWrite(app: StoreApp, action: () => Promise<unknown>) {
   const snapshots = await app.keyValueStore.recordKillSnapshots(action);
   expect(snapshots).not.toHaveLength(0);
-  return Promise.all(snapshots.map(relaunchOn));
+  return Promise.all(snapshots.map(launchSnapshot));
 }
 
 async function expectReportsToAgreeWithTrials(app: StoreApp) {
