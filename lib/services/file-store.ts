@@ -4,6 +4,7 @@ export type FileLocation = { directory: 'document' | 'cache'; path: string };
 export type FileStore = {
   /** Creates missing parent directories and replaces an existing file. Text is written as UTF-8. */
   writeFile(location: FileLocation, content: string | Uint8Array): Promise<void>;
+  /** Rejects when the file is absent. */
   appendText(location: FileLocation, text: string): Promise<void>;
   hasFile(location: FileLocation): Promise<boolean>;
   /** Returns lowercase hexadecimal. */

@@ -31,7 +31,12 @@ export const fileStore: FileStore = {
     createParentDirectory(file);
     await file.write(content);
   },
-  appendText: async (location, text) => getFile(location).write(text, { append: true }),
+  async appendText(location, text) {
+    const file = getFile(location);
+    // `write` would recreate a file that the system removed from the cache, without its beginning.
+    if (!file.exists) throw new Error(`No file exists at ${file.uri}.`);
+    await file.write(text, { append: true });
+  },
   hasFile: async (location) => getFile(location).exists,
   computeSha256: async (location) => getFile(location).digest('SHA-256'),
   moveFile: async (source, destination) => moveToLocation(getFile(source), destination),

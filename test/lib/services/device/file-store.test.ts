@@ -32,6 +32,13 @@ it('appends text', async () => {
   expect(await getFile(FILE).text()).toBe('Zoë');
 });
 
+it('refuses to append to an absent file', async () => {
+  await fileStore.writeFile(FILE, 'header');
+  await fileStore.deleteFile(FILE);
+
+  await expect(fileStore.appendText(FILE, 'record')).rejects.toThrow('No file exists');
+});
+
 it('computes the SHA-256 of written bytes', async () => {
   await fileStore.writeFile(FILE, Uint8Array.of(97, 98, 99));
 
