@@ -16,7 +16,7 @@ import { writeBackup } from './backup/write-backup';
 import { removeDamagedRecords } from './damaged-records';
 import { readLaunchRecords } from './launch-records';
 import { migrateSchema } from './migrations';
-import { deleteSessionRecord, readSessionRecords, readSummaries } from './session-records';
+import { deleteSessionRecord, readHistory, readSummaries } from './session-records';
 import { updateSettings } from './settings-record';
 import { deleteStudent } from './student-deletion';
 import { readProgress, readStudents, writeGoals, writeStudent } from './student-records';
@@ -85,7 +85,7 @@ export function createRecordStorage(
 
     saveSessionRecords: bindToQueue(saveSessionRecords),
     readSummaries: bindToQueue(readSummaries),
-    readSessionRecords: bindToQueue(readSessionRecords),
+    readHistory: bindToQueue(readHistory),
     deleteSessionRecord: bindToQueue(deleteSessionRecord),
 
     writeBackup: bindToQueue(writeBackup),

@@ -25,7 +25,8 @@ import { readStudentIndex, setStudentState } from './student-index';
 import { summarizeHistoryPage } from './summary-pages';
 import { readValueOrThrow, type ValueStore } from './value-store';
 
-export type SessionRecordsResult = { records: SessionRecord[]; unreadableSessionIds: string[] };
+/** Both lists have the oldest session first. */
+export type StudentHistory = { summaries: SessionSummary[]; records: SessionRecord[] };
 
 /** Returns the oldest session first. */
 export async function readSummaries(
@@ -36,25 +37,23 @@ export async function readSummaries(
   return rows.map((row) => row.summary);
 }
 
-/** Returns the oldest session first. An id that the student has no session for is in neither list. */
-export async function readSessionRecords(
+/** Returns every summary, and the record of each requested session that is readable. */
+export async function readHistory(
   store: ValueStore,
   studentId: string,
-  sessionIds: string[],
-): Promise<SessionRecordsResult> {
-  const requestedIds = new Set(sessionIds);
+  isRequested: (summary: SessionSummary) => boolean,
+): Promise<StudentHistory> {
   const allRows = await readSummaryRows(store, studentId);
-  const rows = allRows.filter((row) => requestedIds.has(row.summary.sessionId));
+  const rows = allRows.filter((row) => isRequested(row.summary));
 
   const recordsById = new Map<string, SessionRecord>();
   for (const pageIndex of uniq(rows.map((row) => row.historyPageIndex))) {
     const page = await readHistoryPage(store, studentId, pageIndex);
     for (const record of page.records) recordsById.set(record.session.id, record);
   }
-  const savedIds = rows.map((row) => row.summary.sessionId);
   return {
-    records: savedIds.flatMap((sessionId) => recordsById.get(sessionId) ?? []),
-    unreadableSessionIds: savedIds.filter((sessionId) => !recordsById.has(sessionId)),
+    summaries: allRows.map((row) => row.summary),
+    records: rows.flatMap((row) => recordsById.get(row.summary.sessionId) ?? []),
   };
 }
 

@@ -8,7 +8,7 @@ import type { CategoryId } from '@/lib/domain/catalog/categories';
 import type { Settings } from '@/lib/domain/records/settings';
 import { getFeedbackDurationMs } from '@/lib/domain/session/feedback-duration';
 import { listTrials } from '@/lib/domain/session/session-state';
-import { readSessionRecords, readSummaries } from '@/lib/store/records/records-thunks';
+import { readHistory } from '@/lib/store/records/records-thunks';
 import { createAppStore } from '@/lib/store/store';
 
 import { pressButton, startSessionFor } from './app-actions';
@@ -57,9 +57,7 @@ export function getCurrentAnswerKey({ services }: RenderedApp) {
 /** Reads the student's history from the device, as a new launch would. */
 export async function readSavedRecords({ services }: RenderedApp, studentId: string) {
   const { dispatch } = createAppStore(services);
-  const summaries = await dispatch(readSummaries(studentId));
-  const sessionIds = summaries.map((summary) => summary.sessionId);
-  const { records } = await dispatch(readSessionRecords(studentId, sessionIds));
+  const { records } = await dispatch(readHistory(studentId, () => true));
   return records;
 }
 

@@ -4,11 +4,7 @@ import times from 'lodash/times';
 
 import { getLevelExercises } from '@/data/catalog';
 import { createBackupFile, previewRestore, restoreBackup } from '@/lib/store/backup/backup-thunks';
-import {
-  readProgress,
-  readSessionRecords,
-  readSummaries,
-} from '@/lib/store/records/records-thunks';
+import { readHistory, readProgress } from '@/lib/store/records/records-thunks';
 import { launchApp } from '@/lib/store/storage/launch-thunks';
 import { selectStorageFaults } from '@/lib/store/storage/storage-slice';
 import { createAppStore } from '@/lib/store/store';
@@ -49,9 +45,7 @@ export async function readCaseload({ dispatch, getState }: StoreApp) {
   const caseload = [];
   for (const student of selectStudents(getState())) {
     const progress = await dispatch(readProgress(student.id));
-    const summaries = await dispatch(readSummaries(student.id));
-    const sessionIds = summaries.map((summary) => summary.sessionId);
-    const { records } = await dispatch(readSessionRecords(student.id, sessionIds));
+    const { summaries, records } = await dispatch(readHistory(student.id, () => true));
     caseload.push({ student, progress, summaries, records });
   }
   return caseload;

@@ -1,7 +1,7 @@
 import type { SessionSummary } from '@/lib/domain/progress/session-summary';
 import type { Goal, StudentProgress } from '@/lib/domain/records/progress';
 import type { SessionRecord } from '@/lib/domain/records/session';
-import type { SessionRecordsResult } from '@/lib/storage/session-records';
+import type { StudentHistory } from '@/lib/storage/session-records';
 
 import { clearExportFiles } from '../storage/storage-thunks';
 import type { AppThunk } from '../store';
@@ -20,11 +20,11 @@ export function readSummaries(studentId: string): AppThunk<Promise<SessionSummar
   return (_dispatch, _getState, { storage }) => storage.readSummaries(studentId);
 }
 
-export function readSessionRecords(
+export function readHistory(
   studentId: string,
-  sessionIds: string[],
-): AppThunk<Promise<SessionRecordsResult>> {
-  return (_dispatch, _getState, { storage }) => storage.readSessionRecords(studentId, sessionIds);
+  isRequested: (summary: SessionSummary) => boolean,
+): AppThunk<Promise<StudentHistory>> {
+  return (_dispatch, _getState, { storage }) => storage.readHistory(studentId, isRequested);
 }
 
 /** Saves one record for each student of the active session, and ends that session. Idempotent. */

@@ -1,22 +1,29 @@
 import type { SessionSummary } from '@/lib/domain/progress/session-summary';
 import type { Goal } from '@/lib/domain/records/progress';
-import type { DateRange } from '@/lib/domain/reports/date-range';
+import type { SessionRecord } from '@/lib/domain/records/session';
+import { createRangeFilter, type DateRange } from '@/lib/domain/reports/date-range';
+import type { GoalProgress } from '@/lib/domain/reports/goal-progress';
 import {
-  createGoalReports,
   createProgressReport,
-  filterByRange,
-  type GoalReport,
+  evaluateGoals,
   type ProgressReport,
 } from '@/lib/domain/reports/progress-report';
 import { createSessionReport, type SessionReport } from '@/lib/domain/reports/session-report';
 
-import { readProgress, readSessionRecords, readSummaries } from '../records/records-thunks';
+import { readHistory, readProgress, readSummaries } from '../records/records-thunks';
 import type { AppThunk } from '../store';
 
 export type GoalHistory = { goals: Goal[]; summaries: SessionSummary[] };
 
-/** A student has goals also when the range has no session, and so no report. */
-export type StudentReport = { report: ProgressReport | null; goals: GoalReport[] };
+export type StudentReport = {
+  /** Null when the range has no session. */
+  report: ProgressReport | null;
+  /** Every goal, also one that starts after the range. Null when they could not be read. */
+  goals: GoalProgress[] | null;
+};
+
+/** One student's records by session id. */
+export type RecordCache = Map<string, SessionRecord>;
 
 export function readGoalHistory(studentId: string): AppThunk<Promise<GoalHistory>> {
   return async (dispatch) => {
@@ -25,17 +32,31 @@ export function readGoalHistory(studentId: string): AppThunk<Promise<GoalHistory
   };
 }
 
+/** Reads only the records that `recordCache` lacks, and adds them to it. */
 export function readStudentReport(
   studentId: string,
   range: DateRange | null,
+  recordCache: RecordCache,
 ): AppThunk<Promise<StudentReport>> {
   return async (dispatch) => {
-    const history = await dispatch(readGoalHistory(studentId));
-    const sessionIds = filterByRange(history.summaries, range).map(({ sessionId }) => sessionId);
-    const { records } = await dispatch(readSessionRecords(studentId, sessionIds));
-    const source = { ...history, range, records };
-    const report = createProgressReport(source);
-    return { report, goals: report?.goals ?? createGoalReports(source) };
+    // Storage reports the fault itself, and the results do not depend on the goals.
+    const progress = await dispatch(readProgress(studentId)).catch(() => null);
+    const isInRange = createRangeFilter(range);
+    const { summaries, records } = await dispatch(
+      readHistory(
+        studentId,
+        (summary) => isInRange(summary) && !recordCache.has(summary.sessionId),
+      ),
+    );
+    for (const record of records) recordCache.set(record.session.id, record);
+
+    const source = {
+      range,
+      summaries,
+      records: [...recordCache.values()],
+      goals: progress?.goals ?? null,
+    };
+    return { report: createProgressReport(source), goals: evaluateGoals(source) };
   };
 }
 
@@ -44,9 +65,12 @@ export function readSessionReport(
   sessionId: string,
 ): AppThunk<Promise<SessionReport>> {
   return async (dispatch) => {
-    const { records } = await dispatch(readSessionRecords(studentId, [sessionId]));
-    if (records.length === 0)
+    const { records } = await dispatch(
+      readHistory(studentId, (summary) => summary.sessionId === sessionId),
+    );
+    if (records.length === 0) {
       throw new Error(`The record of session "${sessionId}" is unreadable.`);
+    }
     return createSessionReport(records[0]);
   };
 }

@@ -2,7 +2,7 @@ import { DEFAULT_SETTINGS } from '@/lib/domain/records/settings';
 import {
   deleteSessionRecord,
   readProgress,
-  readSessionRecords,
+  readHistory,
   readSummaries,
   saveGoals,
   saveSessionRecords,
@@ -57,7 +57,9 @@ describe.each(['student:sam', 'progress:sam', 'history:sam:0', 'settings'])(
       const [record] = createGroupSession(['sam']).records;
       await app.dispatch(saveSessionRecords([record]));
       const { dispatch } = await launchStore(app.keyValueStore);
-      const result = await dispatch(readSessionRecords('sam', [record.session.id]));
+      const result = await dispatch(
+        readHistory('sam', ({ sessionId }) => sessionId === record.session.id),
+      );
       expect(result.records).toEqual([record]);
     });
 
@@ -102,10 +104,9 @@ it('refuses to save goals over damaged progress', async () => {
 
 it('opens the other sessions of a page with one damaged session', async () => {
   const app = await launchWithDamage('history:sam:0', partlyDamagedPage);
-  expect(await app.dispatch(readSessionRecords('sam', sessionIds))).toEqual({
-    records: [records[0], records[2]],
-    unreadableSessionIds: [sessionIds[1]],
-  });
+  const history = await app.dispatch(readHistory('sam', () => true));
+  expect(history.summaries.map(({ sessionId }) => sessionId)).toEqual(sessionIds);
+  expect(history.records).toEqual([records[0], records[2]]);
 });
 
 it('refuses to delete a session from a damaged page', async () => {
@@ -183,7 +184,7 @@ it('reads a damaged audio cache index as empty', async () => {
 describe('removing damaged records', () => {
   it('keeps the readable sessions of a page', async () => {
     const app = await launchWithDamage('history:sam:0', partlyDamagedPage);
-    await app.dispatch(readSessionRecords('sam', sessionIds));
+    await app.dispatch(readHistory('sam', () => true));
     await app.dispatch(removeDamagedRecords());
     const [sam] = await readCaseload(app);
     expect(sam.summaries.map((summary) => summary.sessionId)).toEqual([
@@ -202,7 +203,7 @@ describe('removing damaged records', () => {
   it('keeps a value whose read failed, since it may be intact', async () => {
     const app = await launchSeededStore(seed);
     app.keyValueStore.failingReadKeys.add('history:sam:0');
-    await app.dispatch(readSessionRecords('sam', sessionIds));
+    await app.dispatch(readHistory('sam', () => true));
     await app.dispatch(removeDamagedRecords());
     app.keyValueStore.failingReadKeys.clear();
     expect((await readCaseload(app))[0].records).toEqual(records);

@@ -2,7 +2,7 @@ import { getLevelExercises } from '@/data/catalog';
 import {
   deleteSessionRecord,
   readProgress,
-  readSessionRecords,
+  readHistory,
   readSummaries,
   saveGoals,
   saveSessionRecords,
@@ -110,10 +110,10 @@ describe('reading sessions', () => {
     expect(await app.dispatch(readSummaries('sam'))).toHaveLength(sessionCount);
   });
 
-  it('lists an unknown id as neither read nor unreadable', async () => {
+  it('returns the summary but not the record of a session that is not requested', async () => {
     const app = await launchSeededStore({ students, records: createHistory('sam', 1) });
-    const result = await app.dispatch(readSessionRecords('sam', ['unknown']));
-    expect(result).toEqual({ records: [], unreadableSessionIds: [] });
+    const history = await app.dispatch(readHistory('sam', () => false));
+    expect(history).toEqual({ summaries: [expect.anything()], records: [] });
   });
 
   it('stores nothing for an unknown student', async () => {
