@@ -13,8 +13,7 @@ import { SessionList } from '@/components/reports/progress/SessionList';
 import { QueryFallback } from '@/components/reports/QueryFallback';
 import { getDefaultSelection, getLocalDate } from '@/lib/domain/reports/date-range';
 import { useAppSelector } from '@/lib/hooks/use-store';
-import { useThunkQuery } from '@/lib/hooks/use-thunk-query';
-import { readStudentReport } from '@/lib/store/reports/report-thunks';
+import { useStudentReport } from '@/lib/hooks/use-student-report';
 import { selectStudentsById } from '@/lib/store/students/students-slice';
 
 import type { StackScreenProps } from '../navigation/routes';
@@ -30,7 +29,7 @@ export function StudentReportScreen({
   const [selection, setSelection] = useState(() =>
     getDefaultSelection(student, getLocalDate(new Date())),
   );
-  const query = useThunkQuery(readStudentReport, studentId, selection.range);
+  const query = useStudentReport(studentId, selection.range);
   const report = query.status === 'loaded' ? query.data.report : null;
   const rangeField = <DateRangeField value={selection} onChange={setSelection} />;
 
@@ -39,6 +38,7 @@ export function StudentReportScreen({
       return <QueryFallback status={query.status} onRetry={query.reload} />;
     }
     if (section === 'Goals') {
+      if (!query.data.goals) return <QueryFallback status="failed" onRetry={query.reload} />;
       return (
         <GoalList
           goals={query.data.goals}

@@ -12,12 +12,12 @@ import {
 import { BarList } from './BarList';
 import { Caption } from './Caption';
 
-type Props = { patterns: ErrorPatterns };
+type Props = { title: string; patterns: ErrorPatterns };
 
-export function ErrorPatternsCard({ patterns }: Props): ReactElement | null {
+export function ErrorPatternsCard({ title, patterns }: Props): ReactElement | null {
   if (patterns.missCount === 0) return null;
   return (
-    <Card title="Error patterns">
+    <Card title={title}>
       <AppText>{describeErrorPatterns(patterns)}</AppText>
       <BarList bars={createErrorBars(patterns)} />
       <Caption text={listErrorNotes(patterns).join(' ')} />

@@ -6,19 +6,22 @@ import type { SessionSummary } from '@/lib/domain/progress/session-summary';
 import { formatUnassisted } from '@/lib/domain/reports/format-conditions';
 import { formatCounts, formatPercent, formatScore } from '@/lib/domain/scoring/result-counts';
 
-type Props = { result: Pick<SessionSummary, 'counts' | 'unassistedCounts' | 'supports'> };
+type Props = {
+  label?: string;
+  result: Pick<SessionSummary, 'counts' | 'unassistedCounts' | 'supports'>;
+};
 
-export function ScoreSummary({ result }: Props): ReactElement {
+export function ScoreSummary({ label = 'Percent correct', result }: Props): ReactElement {
   const { counts } = result;
   return (
     <View>
       <AppText aria-hidden variant="caption" color="mutedText">
-        Percent correct
+        {label}
       </AppText>
       <View
         accessible
         role="heading"
-        aria-label={`Percent correct: ${formatScore(counts)}`}
+        aria-label={`${label}: ${formatScore(counts)}`}
         style={styles.score}
       >
         <AppText variant="display" color="primary">{`${formatPercent(counts)} `}</AppText>

@@ -26,9 +26,9 @@ export function useReportExport(
   const [outcome, setOutcome] = useState<ExportOutcome | null>(null);
 
   async function startExport(channel: ExportChannel): Promise<void> {
-    const reportExport = createExport(getStudentLabel(studentName, initialsInExports));
+    const studentLabel = getStudentLabel(studentName, initialsInExports);
     setPendingChannel(channel);
-    setOutcome(await dispatch(exportReport(reportExport, channel)));
+    setOutcome(await dispatch(exportReport(() => createExport(studentLabel), channel)));
     setPendingChannel(null);
   }
 

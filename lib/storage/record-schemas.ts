@@ -94,6 +94,7 @@ export const goalSchema = z
     unassisted: z.boolean(),
     minimumNoiseLevel: noiseLevel,
     createdAt: timestamp,
+    startDate: z.string().date().optional(),
   })
   .refine(isLevelInCategory) satisfies z.ZodType<Goal>;
 

@@ -22,6 +22,10 @@ async function openReportsWithHistory(page: Page) {
   await openTab(page, 'Reports');
 }
 
+function getBounds(locator: Locator) {
+  return locator.evaluate((element) => element.getBoundingClientRect().toJSON());
+}
+
 async function downloadText(page: Page, control: Locator) {
   const [download] = await Promise.all([page.waitForEvent('download'), control.click()]);
   return readFile(await download.path(), 'utf8');
@@ -73,13 +77,19 @@ test('shares a progress report for custom dates', async ({ page }) => {
   await expect(printPage.getByRole('cell', { name: 'Met on Sep 4, 2026' })).toBeVisible();
 });
 
-test('draws the markers at 0% and 100% unclipped', async ({ page }) => {
+test('centers the markers at 0% and 100% on the ends of their line', async ({ page }) => {
   await openReportsWithHistory(page);
-  const markers = page
-    .getByRole('img', { name: /^Percent correct/ })
-    .locator('foreignObject > div');
-  await expect(markers).toHaveCount(4);
-  for (const marker of await markers.all()) await expect(marker).toBeInViewport({ ratio: 0.99 });
+  const chart = page.getByRole('img', { name: /^Percent correct/ });
+  const markers = chart.getByTestId('chart-marker');
+
+  const line = await getBounds(chart.locator('path[d*="L"]'));
+  const first = await getBounds(markers.first());
+  const last = await getBounds(markers.last());
+
+  expect(first.left + first.width / 2).toBeCloseTo(line.left, 0);
+  expect(first.top + first.height / 2).toBeCloseTo(line.bottom, 0);
+  expect(last.left + last.width / 2).toBeCloseTo(line.right, 0);
+  expect(last.top + last.height / 2).toBeCloseTo(line.top, 0);
 });
 
 test('redraws the chart’s line after a session is deleted', async ({ page }) => {

@@ -11,7 +11,7 @@ import { formatDateRange, getSessionsRange } from '@/lib/domain/reports/date-ran
 import { ChartPlot } from './ChartPlot';
 import { usePlotWidth } from './use-plot-width';
 
-const PLOT_HEIGHT = 160;
+const PLOT_HEIGHT = 140;
 
 type Props = {
   chart: Chart;

@@ -9,7 +9,7 @@ import { ChartLegend } from './ChartLegend';
 import { ChartPlot } from './ChartPlot';
 import { usePlotWidth } from './use-plot-width';
 
-const PLOT_HEIGHT = 115;
+const PLOT_HEIGHT = 106;
 
 type Props = { summaries: SessionSummary[] };
 

@@ -6,42 +6,61 @@ import { Card } from '@/components/common/Card';
 import { commonStyles } from '@/components/common/common-styles';
 import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
+import { ProgressBar } from '@/components/common/ProgressBar';
 import { spacing } from '@/constants/spacing';
-import { describeExclusions, formatGoal, formatGoalStatus } from '@/lib/domain/reports/format-goal';
-import type { GoalCriteria, GoalProgress } from '@/lib/domain/reports/goal-progress';
+import { formatLevel } from '@/lib/domain/catalog/categories';
+import {
+  describeGoalSessions,
+  formatGoal,
+  formatGoalCriteria,
+  formatGoalStatus,
+} from '@/lib/domain/reports/format-goal';
+import type { GoalProgress } from '@/lib/domain/reports/goal-progress';
 
 import { Caption } from '../Caption';
 import { GoalResultView } from './GoalResultView';
 
-type Props = { criteria: GoalCriteria; progress: GoalProgress; onEdit?: () => void };
+type Props = { progress: GoalProgress; onEdit?: () => void };
 
-export function GoalCard({ criteria, progress, onEdit }: Props): ReactElement {
-  const { baseline, current, metAt } = progress;
-  const title = formatGoal(criteria);
+export function GoalCard({ progress, onEdit }: Props): ReactElement {
+  const { goal, baseline, current, metAt, streakLength } = progress;
   const statusColor = metAt ? 'success' : 'text';
   return (
     <Card>
       <View style={commonStyles.row}>
-        <AppText role="heading" variant="heading" style={commonStyles.fill}>
-          {title}
-        </AppText>
+        <View style={commonStyles.fill}>
+          <AppText role="heading" variant="heading">
+            {formatLevel(goal.categoryId, goal.level)}
+          </AppText>
+          <AppText>{formatGoalCriteria(goal)}</AppText>
+        </View>
         {onEdit && (
-          <IconButton icon="create-outline" label={`Edit goal: ${title}`} onPress={onEdit} />
+          <IconButton
+            icon="create-outline"
+            label={`Edit goal: ${formatGoal(goal)}`}
+            onPress={onEdit}
+          />
         )}
       </View>
       <View style={styles.row}>
         <Icon name={metAt ? 'checkmark-circle' : 'flag-outline'} color={statusColor} />
         <AppText variant="label" color={statusColor} style={commonStyles.fill}>
-          {formatGoalStatus(criteria, progress)}
+          {formatGoalStatus(progress)}
         </AppText>
       </View>
-      {baseline && current && (
+      {baseline && !metAt && (
+        <ProgressBar
+          label="Sessions in a row"
+          fraction={streakLength / goal.consecutiveSessionCount}
+        />
+      )}
+      {baseline && (
         <View style={styles.row}>
           <GoalResultView label="Baseline" result={baseline} />
           <GoalResultView label="Current" result={current} />
         </View>
       )}
-      <Caption text={describeExclusions(criteria, progress)} />
+      <Caption text={describeGoalSessions(progress)} />
     </Card>
   );
 }

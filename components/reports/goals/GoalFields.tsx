@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { Card } from '@/components/common/Card';
 import { ChipGroup } from '@/components/common/ChipGroup';
@@ -7,19 +7,22 @@ import { SwitchRow } from '@/components/common/SwitchRow';
 import { getLevels } from '@/data/catalog';
 import { CATEGORIES, CATEGORY_IDS } from '@/lib/domain/catalog/categories';
 import { formatNoiseSnr, MAX_NOISE_LEVEL } from '@/lib/domain/noise/noise-level';
+import type { Goal } from '@/lib/domain/records/progress';
 import type { StudentStatus } from '@/lib/domain/records/student';
-import { GOAL_MIN_SCORED_COUNT, type GoalCriteria } from '@/lib/domain/reports/goal-progress';
+import { getGoalStartDate, GOAL_MIN_SCORED_COUNT } from '@/lib/domain/reports/goal-progress';
 
 import { Caption } from '../Caption';
+import { DateField } from '../DateField';
 
 type Props = {
   currentLevels: StudentStatus['currentLevels'];
-  value: GoalCriteria;
-  onChange: (changes: Partial<GoalCriteria>) => void;
+  value: Goal;
+  onChange: (changes: Partial<Goal>) => void;
 };
 
 export function GoalFields({ currentLevels, value, onChange }: Props): ReactElement {
   const { categoryId, level, minimumNoiseLevel } = value;
+  const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
   return (
     <>
       <Card>
@@ -54,6 +57,14 @@ export function GoalFields({ currentLevels, value, onChange }: Props): ReactElem
           min={1}
           max={10}
           onChange={(consecutiveSessionCount) => onChange({ consecutiveSessionCount })}
+        />
+        <DateField
+          label="Start date"
+          description="Earlier sessions give only the baseline."
+          value={getGoalStartDate(value)}
+          isOpen={isDatePickerOpen}
+          onOpenChange={setIsDatePickerOpen}
+          onChange={(startDate) => onChange({ startDate })}
         />
       </Card>
       <Card title="Conditions">

@@ -6,7 +6,7 @@ import { Screen } from '@/components/common/Screen';
 import { UnsavedChangesGuard } from '@/components/common/UnsavedChangesGuard';
 import type { Goal } from '@/lib/domain/records/progress';
 import type { Student } from '@/lib/domain/records/student';
-import { evaluateGoal, getDefaultCriteria } from '@/lib/domain/reports/goal-progress';
+import { createDefaultGoal, evaluateGoal } from '@/lib/domain/reports/goal-progress';
 import { useServices } from '@/lib/hooks/use-services';
 import { useAppDispatch } from '@/lib/hooks/use-store';
 import { useToast } from '@/lib/hooks/use-toast';
@@ -32,8 +32,10 @@ export function GoalForm({ title, student, history, goalId, onClose }: Props): R
   const { createId } = useServices();
   const { goals, summaries } = history;
   const storedGoal = goals.find((goal) => goal.id === goalId);
-  const initialCriteria = storedGoal ?? getDefaultCriteria(student);
-  const [criteria, setCriteria] = useState(initialCriteria);
+  const [initialGoal] = useState(
+    () => storedGoal ?? createDefaultGoal(student, createId(), new Date().toISOString()),
+  );
+  const [draft, setDraft] = useState(initialGoal);
   const [isSaved, setIsSaved] = useState(false);
 
   // Closing waits for the render that turns UnsavedChangesGuard off.
@@ -50,9 +52,7 @@ export function GoalForm({ title, student, history, goalId, onClose }: Props): R
 
   function saveGoal(): void {
     submitGoals(
-      storedGoal
-        ? goals.map((goal) => (goal === storedGoal ? { ...goal, ...criteria } : goal))
-        : [...goals, { ...criteria, id: createId(), createdAt: new Date().toISOString() }],
+      storedGoal ? goals.map((goal) => (goal === storedGoal ? draft : goal)) : [...goals, draft],
     );
   }
 
@@ -73,11 +73,11 @@ export function GoalForm({ title, student, history, goalId, onClose }: Props): R
     >
       <GoalFields
         currentLevels={student.currentLevels}
-        value={criteria}
-        onChange={(changes) => setCriteria({ ...criteria, ...changes })}
+        value={draft}
+        onChange={(changes) => setDraft({ ...draft, ...changes })}
       />
-      <GoalCard criteria={criteria} progress={evaluateGoal(criteria, summaries)} />
-      <UnsavedChangesGuard hasChanges={!isSaved && !isEqual(criteria, initialCriteria)} />
+      <GoalCard progress={evaluateGoal(draft, summaries)} />
+      <UnsavedChangesGuard hasChanges={!isSaved && !isEqual(draft, initialGoal)} />
     </Screen>
   );
 }

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { MessageView } from '@/components/common/MessageView';
-import type { GoalReport } from '@/lib/domain/reports/progress-report';
+import type { GoalProgress } from '@/lib/domain/reports/goal-progress';
 
 import { GoalCard } from './GoalCard';
 
 type Props = {
-  goals: GoalReport[];
+  goals: GoalProgress[];
   /** Called without an id to add a goal. */
   onEdit: (goalId?: string) => void;
 };
@@ -29,12 +29,11 @@ export function GoalList({ goals, onEdit }: Props): ReactElement {
   }
   return (
     <>
-      {goals.map(({ goal, progress }) => (
+      {goals.map((progress) => (
         <GoalCard
-          key={goal.id}
-          criteria={goal}
+          key={progress.goal.id}
           progress={progress}
-          onEdit={() => onEdit(goal.id)}
+          onEdit={() => onEdit(progress.goal.id)}
         />
       ))}
       {addButton}

@@ -11,17 +11,17 @@ import { formatDate } from '@/lib/domain/text/format-date';
 
 import { Caption } from '../Caption';
 
-type Props = { label: string; result: GoalResult };
+type Props = { label: string; result: GoalResult | null };
 
 export function GoalResultView({ label, result }: Props): ReactElement {
   return (
     <View accessible style={styles.result}>
       <Caption text={label} />
       <AppText variant="title" color="primary" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
-        {formatPercent(result.counts)}
+        {result ? formatPercent(result.counts) : '—'}
       </AppText>
-      <AppText variant="caption">{formatCounts(result.counts)}</AppText>
-      <Caption text={formatDate(result.startedAt)} />
+      <AppText variant="caption">{result ? formatCounts(result.counts) : 'No session yet'}</AppText>
+      <Caption text={result && formatDate(result.startedAt)} />
     </View>
   );
 }

@@ -1,10 +1,8 @@
-import dayjs from 'dayjs';
-import { Fragment, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { ChipGroup } from '@/components/common/ChipGroup';
 import { Dialog } from '@/components/common/Dialog';
-import { LinkRow } from '@/components/common/LinkRow';
 import {
   type DateRange,
   getLocalDate,
@@ -15,8 +13,8 @@ import {
   type RangeSelection,
   setRangeDate,
 } from '@/lib/domain/reports/date-range';
-import { formatDate } from '@/lib/domain/text/format-date';
-import { useServices } from '@/lib/hooks/use-services';
+
+import { DateField } from '../DateField';
 
 const DATE_FIELDS = [
   { field: 'startDate', label: 'First day' },
@@ -30,7 +28,6 @@ type Props = {
 };
 
 export function DateRangeDialog({ initialValue, onApply, onCancel }: Props): ReactElement {
-  const { DatePicker } = useServices();
   const [selection, setSelection] = useState(initialValue);
   const [openField, setOpenField] = useState<keyof DateRange | null>(null);
   const customRange = selection.period === 'custom' ? selection.range : null;
@@ -38,7 +35,7 @@ export function DateRangeDialog({ initialValue, onApply, onCancel }: Props): Rea
   function selectPeriod(period: Period): void {
     const periodSelection = { period, range: getPeriodRange(period, getLocalDate(new Date())) };
     if (period !== 'custom') onApply(periodSelection);
-    else if (!customRange) setSelection(periodSelection);
+    else setSelection({ period, range: selection.range ?? periodSelection.range });
   }
 
   return (
@@ -61,26 +58,16 @@ export function DateRangeDialog({ initialValue, onApply, onCancel }: Props): Rea
       />
       {customRange &&
         DATE_FIELDS.map(({ field, label }) => (
-          <Fragment key={field}>
-            <LinkRow
-              label={`${label}: ${formatDate(customRange[field])}`}
-              isExpanded={field === openField}
-              onPress={() => setOpenField(field === openField ? null : field)}
-            />
-            {field === openField && (
-              <DatePicker
-                label={label}
-                value={dayjs(customRange[field]).toDate()}
-                onSelect={(date) =>
-                  setSelection({
-                    period: 'custom',
-                    range: setRangeDate(customRange, field, getLocalDate(date)),
-                  })
-                }
-                onClose={() => setOpenField(null)}
-              />
-            )}
-          </Fragment>
+          <DateField
+            key={field}
+            label={label}
+            value={customRange[field]}
+            isOpen={field === openField}
+            onOpenChange={(isOpen) => setOpenField(isOpen ? field : null)}
+            onChange={(date) =>
+              setSelection({ period: 'custom', range: setRangeDate(customRange, field, date) })
+            }
+          />
         ))}
     </Dialog>
   );

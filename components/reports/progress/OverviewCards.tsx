@@ -18,9 +18,8 @@ import { BreakdownCard } from '../BreakdownCard';
 import { Caption } from '../Caption';
 import { ChartLegend } from '../chart/ChartLegend';
 import { PagedChart } from '../chart/PagedChart';
-import { ErrorPatternsCard } from '../ErrorPatternsCard';
 import { ScoreSummary } from '../ScoreSummary';
-import { CategoryCard } from './CategoryCard';
+import { CategoryCards } from './CategoryCards';
 
 type Props = { studentName: string; report: ProgressReport };
 
@@ -36,9 +35,8 @@ export function OverviewCards({ studentName, report }: Props): ReactElement {
         <Caption text={notes.join(' ')} />
       </Card>
       {report.categories.map((category) => (
-        <CategoryCard key={category.categoryId} category={category} />
+        <CategoryCards key={category.categoryId} category={category} />
       ))}
-      <ErrorPatternsCard patterns={report.errorPatterns} />
       {report.breakdowns.map((breakdown) => (
         <BreakdownCard key={breakdown.title} breakdown={breakdown} />
       ))}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { commonStyles } from '@/components/common/common-styles';
 import { Touchable } from '@/components/common/Touchable';
+import { spacing } from '@/constants/spacing';
 import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 import type { SessionSummary } from '@/lib/domain/progress/session-summary';
 import {
@@ -31,16 +32,12 @@ export function SessionRow({ summary, isUnreadable, onOpen }: Props): ReactEleme
       aria-label={`${date}: ${title}, ${formatScore(summary.counts)}`}
       accessibilityHint={conditions}
       onPress={() => onOpen(summary.sessionId)}
-      style={[commonStyles.card, commonStyles.row]}
+      style={commonStyles.card}
     >
-      <View style={commonStyles.fill}>
-        <AppText variant="label">{title}</AppText>
-        <Caption text={date} />
-        <AppText variant="caption" color={isUnreadable ? 'error' : 'mutedText'}>
-          {conditions}
+      <View style={commonStyles.row}>
+        <AppText variant="label" style={commonStyles.fill}>
+          {title}
         </AppText>
-      </View>
-      <View style={styles.score}>
         <AppText
           variant="title"
           maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
@@ -48,15 +45,23 @@ export function SessionRow({ summary, isUnreadable, onOpen }: Props): ReactEleme
         >
           {formatPercent(summary.counts)}
         </AppText>
-        <AppText variant="caption" color="mutedText" style={styles.counts}>
-          {formatCounts(summary.counts)}
-        </AppText>
       </View>
+      <View style={styles.details}>
+        <Caption text={date} />
+        <Caption text={formatCounts(summary.counts)} />
+      </View>
+      <AppText variant="caption" color={isUnreadable ? 'error' : 'mutedText'}>
+        {conditions}
+      </AppText>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  score: { maxWidth: '38%', alignItems: 'flex-end' },
-  counts: { textAlign: 'right' },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
 });

@@ -29,7 +29,7 @@ export function SessionReportCards({ studentName, report }: Props): ReactElement
         <InitialsSwitch studentName={studentName} />
       </Card>
       <FieldsCard fields={fields} />
-      <ErrorPatternsCard patterns={errorPatterns} />
+      <ErrorPatternsCard title="Error patterns" patterns={errorPatterns} />
       {concepts.rows.length > 1 && <BreakdownCard breakdown={concepts} />}
       <Card title="Trials">
         {record.trials.map((trial, index) => (

@@ -10,6 +10,8 @@ export type Goal = {
   unassisted: boolean;
   minimumNoiseLevel: number;
   createdAt: string;
+  /** The local date (YYYY-MM-DD) from which sessions count. Defaults to the date of `createdAt`. */
+  startDate?: string;
 };
 
 /** A passed level, with the supports of the pass that used the fewest. */

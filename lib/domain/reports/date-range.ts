@@ -92,13 +92,22 @@ export function setRangeDate(range: DateRange, field: keyof DateRange, date: str
     : { startDate: date, endDate: date };
 }
 
-/** Returns the first and the last millisecond of `range` in the device's time zone. */
-export function getRangeBounds(range: DateRange | null): { startMs: number; endMs: number } {
-  if (!range) return { startMs: -Infinity, endMs: Infinity };
-  return {
-    startMs: dayjs(range.startDate).valueOf(),
-    endMs: dayjs(range.endDate).endOf('day').valueOf(),
-  };
+export function getDayStartMs(date: string): number {
+  return dayjs(date).valueOf();
+}
+
+export function getDayEndMs(date: string): number {
+  return dayjs(date).endOf('day').valueOf();
+}
+
+/** A session belongs to the local day on which it started. A null `range` accepts every session. */
+export function createRangeFilter(
+  range: DateRange | null,
+): (session: { startedAt: string }) => boolean {
+  if (!range) return () => true;
+  const startMs = getDayStartMs(range.startDate);
+  const endMs = getDayEndMs(range.endDate);
+  return ({ startedAt }) => Date.parse(startedAt) >= startMs && Date.parse(startedAt) <= endMs;
 }
 
 export function formatDateRange({ startDate, endDate }: DateRange): string {

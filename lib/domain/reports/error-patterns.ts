@@ -11,7 +11,9 @@ import {
 } from '../records/trial';
 import { formatCount } from '../text/format-count';
 
-export const PATTERN_MIN_MISS_COUNT = 5;
+export const UNCLASSIFIED_LABEL = 'Unclassified';
+
+const PATTERN_MIN_MISS_COUNT = 5;
 
 export const ERROR_KIND_LABELS: Record<ErrorKind, string> = {
   wrongOrder: 'Wrong order',
@@ -110,7 +112,7 @@ export function formatAttributes(attributes: PictureAttribute[]): string {
 
 /** Returns "Wrong order" or "Wrong picture (color, size)". */
 export function formatError(error: ErrorClassification | null): string {
-  if (!error) return 'Unclassified';
+  if (!error) return UNCLASSIFIED_LABEL;
   const label = ERROR_KIND_LABELS[error.kind];
   return error.attributes.length === 0 ? label : `${label} (${formatAttributes(error.attributes)})`;
 }

@@ -1,5 +1,6 @@
 import compact from 'lodash/compact';
 import groupBy from 'lodash/groupBy';
+import minBy from 'lodash/minBy';
 import partition from 'lodash/partition';
 
 import {
@@ -10,14 +11,15 @@ import {
   groupByResponseDelay,
 } from './accuracy-breakdowns';
 import { type Chart, createAccuracyChart, createSnrChart } from './chart';
-import { type DateRange, getRangeBounds, getSessionsRange } from './date-range';
+import { createRangeFilter, type DateRange, getDayEndMs, getSessionsRange } from './date-range';
 import { type ErrorPatterns, findErrorPatterns } from './error-patterns';
-import { evaluateGoal, type GoalProgress } from './goal-progress';
+import { evaluateGoal, getGoalStartDate, type GoalProgress } from './goal-progress';
 import { CATEGORY_IDS, type CategoryId } from '../catalog/categories';
 import { isLevelPassed } from '../progress/level-advance';
 import type { SessionSummary } from '../progress/session-summary';
 import type { Goal } from '../records/progress';
 import type { SessionRecord } from '../records/session';
+import type { Trial } from '../records/trial';
 import { poolCounts, type ResultCounts } from '../scoring/result-counts';
 import { formatSupports, type Support, SUPPORTS } from '../scoring/supports';
 import { formatCount } from '../text/format-count';
@@ -30,15 +32,18 @@ export type Totals = {
   supports: Support[];
 };
 
+/** `pass` is the passing session that used the fewest supports. */
+export type LevelRow = AccuracyRow & { level: number; pass: SessionSummary | undefined };
+
 export type CategoryReport = {
   categoryId: CategoryId;
   totals: Totals;
   chart: Chart;
   /** In ascending order. */
-  levels: (AccuracyRow & { level: number; isPassed: boolean })[];
+  levels: LevelRow[];
+  /** Not pooled across categories: only a conditional has another branch, for example. */
+  errorPatterns: ErrorPatterns;
 };
-
-export type GoalReport = { goal: Goal; progress: GoalProgress };
 
 /**
  * One student's results in a date range, as the screen, the paragraph, the PDF and the CSV show them.
@@ -55,8 +60,8 @@ export type ProgressReport = {
   categories: CategoryReport[];
   snrChart: Chart;
   breakdowns: Breakdown[];
-  errorPatterns: ErrorPatterns;
-  goals: GoalReport[];
+  /** The goals that had started by the end of the range. Null when they could not be read. */
+  goals: GoalProgress[] | null;
 };
 
 export type ReportSource = {
@@ -65,52 +70,47 @@ export type ReportSource = {
   summaries: SessionSummary[];
   /** At least the readable sessions in `range`. */
   records: SessionRecord[];
-  goals: Goal[];
+  /** Null when they could not be read. */
+  goals: Goal[] | null;
 };
 
-export function filterByRange(
-  summaries: SessionSummary[],
-  range: DateRange | null,
-): SessionSummary[] {
-  const { startMs, endMs } = getRangeBounds(range);
-  return summaries.filter(({ startedAt }) => {
-    const startedAtMs = Date.parse(startedAt);
-    return startedAtMs >= startMs && startedAtMs <= endMs;
-  });
-}
-
 /** A goal's baseline can precede the range, but no later session changes an earlier report. */
-export function createGoalReports({ range, summaries, goals }: ReportSource): GoalReport[] {
-  const { endMs } = getRangeBounds(range);
+export function evaluateGoals({ range, summaries, goals }: ReportSource): GoalProgress[] | null {
+  const endMs = range ? getDayEndMs(range.endDate) : Infinity;
   const summariesToDate = summaries.filter(({ startedAt }) => Date.parse(startedAt) <= endMs);
-  return goals.map((goal) => ({ goal, progress: evaluateGoal(goal, summariesToDate) }));
+  return goals && goals.map((goal) => evaluateGoal(goal, summariesToDate));
 }
 
 /** Returns null when the range has no session. */
 export function createProgressReport(source: ReportSource): ProgressReport | null {
-  const summaries = filterByRange(source.summaries, source.range);
+  const { range } = source;
+  const summaries = source.summaries.filter(createRangeFilter(range));
   if (summaries.length === 0) return null;
 
   const recordsById = new Map(source.records.map((record) => [record.session.id, record]));
   const records = summaries.flatMap(({ sessionId }) => recordsById.get(sessionId) ?? []);
   const [practiceSummaries, placementSummaries] = partition(summaries, { mode: 'practice' });
-  const trials = records.flatMap((record) =>
-    record.plan.mode === 'practice' ? record.trials : [],
-  );
+  const trials = listPracticeTrials(records);
   const breakdowns = [groupByConcept(trials), groupByNoise(trials), groupByResponseDelay(trials)];
+  const startedGoals = evaluateGoals(source)?.filter(
+    ({ goal }) => range === null || getGoalStartDate(goal) <= range.endDate,
+  );
   return {
-    range: source.range ?? getSessionsRange(summaries),
+    range: range ?? getSessionsRange(summaries),
     summaries,
     records,
     unreadableSummaries: summaries.filter(({ sessionId }) => !recordsById.has(sessionId)),
     placementCount: placementSummaries.length,
     totals: poolSummaries(practiceSummaries),
-    categories: createCategoryReports(practiceSummaries),
+    categories: createCategoryReports(practiceSummaries, records),
     snrChart: createSnrChart(practiceSummaries),
     breakdowns: trials.length > 0 ? breakdowns.filter(({ rows }) => rows.length > 0) : [],
-    errorPatterns: findErrorPatterns(trials),
-    goals: createGoalReports(source),
+    goals: startedGoals ?? null,
   };
+}
+
+function listPracticeTrials(records: SessionRecord[]): Trial[] {
+  return records.flatMap(({ plan, trials }) => (plan.mode === 'practice' ? trials : []));
 }
 
 function poolSummaries(summaries: SessionSummary[]): Totals {
@@ -124,32 +124,38 @@ function poolSummaries(summaries: SessionSummary[]): Totals {
   };
 }
 
-function createCategoryReports(summaries: SessionSummary[]): CategoryReport[] {
+function createCategoryReports(
+  summaries: SessionSummary[],
+  records: SessionRecord[],
+): CategoryReport[] {
   const summariesByCategory = groupBy(summaries, 'categoryId');
   return CATEGORY_IDS.filter((id) => id in summariesByCategory).map((categoryId) => {
     const categorySummaries = summariesByCategory[categoryId];
+    const categoryRecords = records.filter(({ plan }) => plan.categoryId === categoryId);
     return {
       categoryId,
       totals: poolSummaries(categorySummaries),
       chart: createAccuracyChart(categorySummaries),
       // Integer keys enumerate in ascending order.
       levels: Object.values(groupBy(categorySummaries, 'level')).map(createLevelRow),
+      errorPatterns: findErrorPatterns(listPracticeTrials(categoryRecords)),
     };
   });
 }
 
-function createLevelRow(levelSummaries: SessionSummary[]): CategoryReport['levels'][number] {
+function createLevelRow(levelSummaries: SessionSummary[]): LevelRow {
   const [{ level }] = levelSummaries;
   const { sessionCount, counts, supports } = poolSummaries(levelSummaries);
-  const pass = levelSummaries.find(isLevelPassed);
+  const pass = minBy(levelSummaries.filter(isLevelPassed), 'supports.length');
   const facts = [
-    pass && `Passed ${formatDate(pass.startedAt)}`,
     formatCount(sessionCount, 'session'),
     formatSupports(supports),
+    pass &&
+      `Passed ${formatDate(pass.startedAt)} with ${formatSupports(pass.supports).toLowerCase()}`,
   ];
   return {
     level,
-    isPassed: pass !== undefined,
+    pass,
     label: `Level ${level}`,
     description: compact(facts).join(' · '),
     counts,

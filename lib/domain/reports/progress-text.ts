@@ -7,7 +7,8 @@ import { formatDateRange } from './date-range';
 import { listPatternSentences } from './error-patterns';
 import { formatNumberRange, formatUnassisted } from './format-conditions';
 import { formatGoal, formatGoalResult, formatGoalStatus } from './format-goal';
-import type { CategoryReport, GoalReport, ProgressReport, Totals } from './progress-report';
+import type { GoalProgress } from './goal-progress';
+import type { CategoryReport, ProgressReport, Totals } from './progress-report';
 import { CATEGORIES } from '../catalog/categories';
 import { formatCounts, formatPercent, formatScore, getScoredCount } from '../scoring/result-counts';
 import { formatSupports } from '../scoring/supports';
@@ -27,37 +28,34 @@ export function createProgressParagraph(report: ProgressReport, studentLabel: st
           `${period}, ${studentLabel} followed spoken directions with ${formatPercent(totals.counts)} accuracy (${formatCounts(totals.counts)}) in ${sessions}.`,
           describeSupports(totals),
           `${formatUnassisted(totals)}.`,
-          ...report.categories.map(describeCategory),
-          ...listPatternSentences(report.errorPatterns),
+          ...report.categories.flatMap((category) => [
+            describeCategory(category),
+            ...listPatternSentences(category.errorPatterns),
+          ]),
         ];
-  return compact([
-    ...resultSentences,
-    ...report.goals.map(describeGoal),
-    describeUnreadableSessions(report),
-  ]).join(' ');
+  const goalSentences = report.goals?.map(describeGoal) ?? ['The goals could not be read.'];
+  return compact([...resultSentences, ...goalSentences, describeUnreadableSessions(report)]).join(
+    ' ',
+  );
 }
 
 function describeCategory({ categoryId, levels, totals }: CategoryReport): string {
   const levelRange = formatNumberRange(levels[0].level, levels[levels.length - 1].level);
   const noun = levels.length === 1 ? 'level' : 'levels';
-  const highestPass = findLast(levels, 'isPassed');
-  const pass = highestPass ? `; highest level passed: ${highestPass.level}` : '';
-  return `${CATEGORIES[categoryId].title} ${noun} ${levelRange}: ${formatScore(totals.counts)}${pass}.`;
+  const pass = findLast(levels, 'pass')?.pass;
+  const passClause = pass
+    ? `, and the highest level passed was ${pass.level} (${formatSupports(pass.supports).toLowerCase()})`
+    : '';
+  return `At ${CATEGORIES[categoryId].title} ${noun} ${levelRange}, accuracy was ${formatScore(totals.counts)}${passClause}.`;
 }
 
-function describeGoal({ goal, progress }: GoalReport): string {
-  const { baseline, current } = progress;
-  const facts = compact<string>([
-    lowerFirst(formatGoalStatus(goal, progress)),
-    baseline && `baseline ${formatGoalResult(baseline)}`,
-    current && current !== baseline && `current ${formatGoalResult(current)}`,
-  ]);
-  return `Goal (${formatGoal(goal)}) ${facts.join('; ')}.`;
-}
-
-export function describeTotals(totals: Totals): string {
-  const sessions = formatCount(totals.sessionCount, 'session');
-  return `${formatScore(totals.counts)} in ${sessions}. ${formatUnassisted(totals)}.`;
+function describeGoal(progress: GoalProgress): string {
+  const { goal, baseline, current } = progress;
+  return compact<string>([
+    `The goal “${formatGoal(goal)}” was ${lowerFirst(formatGoalStatus(progress))}.`,
+    baseline && `Its baseline was ${formatGoalResult(baseline)}.`,
+    current && current !== baseline && `Its latest result was ${formatGoalResult(current)}.`,
+  ]).join(' ');
 }
 
 export function describeSupports({ supports }: Totals): string | null {

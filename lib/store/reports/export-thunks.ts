@@ -12,15 +12,18 @@ export type ExportOutcome = 'opened' | 'mailUnavailable' | 'failed';
 
 const MIME_TYPES: Record<ExportFormat, string> = { pdf: 'application/pdf', csv: 'text/csv' };
 
+/** Calls `createExport` after an await, so that the busy state renders before a large export is built. */
 export function exportReport(
-  reportExport: ReportExport,
+  createExport: () => ReportExport,
   channel: ExportChannel,
 ): AppThunk<Promise<ExportOutcome>> {
   return async (_dispatch, _getState, services) => {
-    const { mailer, shareSheet, crashReporter } = services;
-    const { subject, body, format } = reportExport;
+    const { mailer, shareSheet, fileStore, crashReporter } = services;
     try {
       if (channel === 'mail' && !(await mailer.isAvailable())) return 'mailUnavailable';
+      await deleteExportFiles(fileStore);
+      const reportExport = createExport();
+      const { subject, body, format } = reportExport;
       const location = await writeExportFile(reportExport, services);
       if (channel === 'mail') await mailer.composeMail({ subject, body, attachments: [location] });
       else await shareSheet.shareFile(location, MIME_TYPES[format]);
@@ -37,7 +40,6 @@ async function writeExportFile(
   { fileName, format, content }: ReportExport,
   { fileStore, printer }: Services,
 ): Promise<FileLocation> {
-  await deleteExportFiles(fileStore);
   const location = getExportLocation(fileName);
   if (format === 'pdf') await printer.printToPdf(content, location);
   else await fileStore.writeFile(location, content);

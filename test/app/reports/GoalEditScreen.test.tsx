@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { openTab, pressButton, pressControl } from '@/test/support/app-actions';
 import { renderStudentReport } from '@/test/support/report-actions';
@@ -29,7 +29,7 @@ it('replaces a level that the newly chosen category lacks', async () => {
   });
   await pressButton(user, /^Edit goal/);
   await pressControl(user, 'radio', 'Conditional');
-  expect(screen.getByText(/^Conditional level 1,/)).toBeOnTheScreen();
+  expect(screen.getByText('Conditional level 1')).toBeOnTheScreen();
 });
 
 it('evaluates an edited goal again', async () => {
@@ -44,9 +44,33 @@ it('evaluates an edited goal again', async () => {
   expect(screen.getByText('Met on Sep 2, 2026')).toBeOnTheScreen();
 });
 
+describe('a goal added after three sessions on target', () => {
+  async function renderNewGoal() {
+    const app = await renderGoals({ records: [1, 2, 3].map((day) => createDailyRecord(day, 8)) });
+    jest.setSystemTime(new Date(2026, 9, 1));
+    await pressButton(app.user, 'Add goal');
+    await pressButton(app.user, 'Decrease Level');
+    return app;
+  }
+
+  it('is not met by them', async () => {
+    const { user } = await renderNewGoal();
+    await pressButton(user, 'Save');
+    expect(screen.getByText('Not met yet: 0 of 3 in a row')).toBeOnTheScreen();
+  });
+
+  it('is met by them when it is saved with an earlier start date', async () => {
+    const { user } = await renderNewGoal();
+    await pressButton(user, 'Start date: Oct 1, 2026');
+    await fireEvent.changeText(screen.getByLabelText('Start date'), '2026-09-01');
+    await pressButton(user, 'Save');
+    expect(screen.getByText('Met on Sep 3, 2026')).toBeOnTheScreen();
+  });
+});
+
 it('says which sessions did not count', async () => {
   await renderGoals({ goals: [createGoal({ minimumNoiseLevel: 30 })] });
-  expect(screen.getByText(/did not count: noise below 30/)).toBeOnTheScreen();
+  expect(screen.getByText(/did not count: too little noise/)).toBeOnTheScreen();
 });
 
 it('deletes a goal after confirmation', async () => {

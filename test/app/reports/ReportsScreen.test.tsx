@@ -34,6 +34,13 @@ it('shows the level on each point', async () => {
   expect(screen.getAllByText(/^1[12]$/, { includeHiddenElements: true })).toHaveLength(3);
 });
 
+it('mounts no view inside the chart’s SVG, where a phone would misplace it', async () => {
+  await renderReports();
+  const chart = screen.getByRole('img', { name: /^Percent correct/ });
+  const [svgView] = chart.queryAll(({ type }) => type.startsWith('RNSVGSvgView'));
+  expect(svgView.queryAll(({ type }) => type === 'View')).toEqual([]);
+});
+
 it('lists a placement session as a starting point without charting it', async () => {
   await renderReports({
     records: [createDailyRecord(1, 5, { plan: { mode: 'placement', level: 4 } })],

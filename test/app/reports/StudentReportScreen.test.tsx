@@ -3,7 +3,7 @@ import times from 'lodash/times';
 
 import { openTab, pressButton, pressControl } from '@/test/support/app-actions';
 import { renderReports, renderStudentReport } from '@/test/support/report-actions';
-import { createDailyRecord, parseCsv } from '@/test/support/report-factories';
+import { createDailyRecord, createGoal, parseCsv } from '@/test/support/report-factories';
 
 const THREE_RECORDS = [createDailyRecord(1, 2), createDailyRecord(2, 6), createDailyRecord(3, 10)];
 
@@ -36,6 +36,16 @@ describe('the date range', () => {
     expect(rows.map((row) => row.Date)).toEqual(Array(10).fill('2026-09-02'));
   });
 
+  it('starts custom dates at the period on screen', async () => {
+    const { user } = await renderStudentReport();
+    jest.setSystemTime(new Date(2026, 9, 1, 12));
+    await pressButton(user, /^Date range/);
+    await pressControl(user, 'radio', 'This school year');
+    await pressButton(user, /^Date range/);
+    await pressControl(user, 'radio', 'Custom dates');
+    expect(screen.getByText('First day: Aug 1, 2026')).toBeOnTheScreen();
+  });
+
   it('offers no export when it holds no session', async () => {
     const { user } = await renderStudentReport();
     await selectDates(user, '2026-10-01', '2026-10-31');
@@ -63,6 +73,17 @@ describe('700 sessions', () => {
   });
 });
 
+it('reads each stored value once', async () => {
+  const { user, services } = await renderReports({ records: THREE_RECORDS });
+  const getItem = jest.spyOn(services.keyValueStore, 'getItem');
+  await pressButton(user, 'Progress of Sam');
+  expect(getItem.mock.calls.flat()).toEqual([
+    'progress:student',
+    'summaries:student:0',
+    'history:student:0',
+  ]);
+});
+
 it('charts the SNR reached under adaptive noise', async () => {
   const trial = { adaptiveNoise: true, noiseLevel: 50 };
   await renderStudentReport({ records: [createDailyRecord(1, 8, { trial })] });
@@ -77,4 +98,57 @@ it('keeps unreadable sessions in the total and says so', async () => {
   expect(
     screen.getByRole('alert', { name: /^The trials of 3 sessions could not be read/ }),
   ).toBeOnTheScreen();
+});
+
+describe('unreadable goals', () => {
+  async function renderWithUnreadableGoals() {
+    const app = await renderReports({ goals: [createGoal()] });
+    app.services.keyValueStore.failingReadKeys.add('progress:student');
+    await pressButton(app.user, 'Progress of Sam');
+    return app;
+  }
+
+  it('leave the results on screen', async () => {
+    await renderWithUnreadableGoals();
+    expect(screen.getByLabelText('Percent correct: 80% (8 of 10)')).toBeOnTheScreen();
+  });
+
+  it('are stated in the PDF', async () => {
+    const { user, services } = await renderWithUnreadableGoals();
+    await pressButton(user, 'Send progress report');
+    await pressButton(user, 'Share');
+    expect(services.printer.printedHtml[0]).toContain('The goals could not be read');
+  });
+
+  it('are read again on request', async () => {
+    const { user, services } = await renderWithUnreadableGoals();
+    await openTab(user, 'Goals');
+    services.keyValueStore.failingReadKeys.clear();
+    await pressButton(user, 'Try again');
+    expect(screen.getByRole('button', { name: /^Edit goal/ })).toBeOnTheScreen();
+  });
+});
+
+describe('after a visit to a session', () => {
+  async function renderLatestSession() {
+    const app = await renderStudentReport({ records: THREE_RECORDS });
+    await openTab(app.user, 'Sessions');
+    await pressButton(app.user, /^Sep 3, 2026/);
+    return app;
+  }
+
+  it('reads no trials again', async () => {
+    const { user, services } = await renderLatestSession();
+    const getItem = jest.spyOn(services.keyValueStore, 'getItem');
+    await pressButton(user, 'Back');
+    expect(getItem).not.toHaveBeenCalledWith('history:student:0');
+  });
+
+  it('leaves its trials out once it is deleted', async () => {
+    const { user } = await renderLatestSession();
+    await pressButton(user, 'Delete session');
+    await pressButton(user, 'Delete');
+    await openTab(user, 'Overview');
+    expect(screen.getByLabelText('In quiet: 40% (8 of 20)')).toBeOnTheScreen();
+  });
 });

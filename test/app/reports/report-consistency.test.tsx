@@ -51,6 +51,11 @@ async function assertOutputsAgree(resultsBySession) {
   expect(stripTags(pdfDraft.attachments[0].text)).toContain(
     `Percent correct ${totalScore.percent} ${totalScore.counts} `,
   );
+  expect(pdfDraft.body).toContain(
+    totalScore.percent === '—'
+      ? 'no scored trials'
+      : `${totalScore.percent} accuracy (${totalScore.counts})`,
+  );
   expect(listCsvResults(csvDraft)).toEqual(resultsBySession.flat());
 }
 

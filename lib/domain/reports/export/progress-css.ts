@@ -2,15 +2,13 @@ import { colors } from '@/constants/colors';
 import { PAGE_MARGIN_POINTS } from '@/constants/print';
 
 /** Uses the system's fonts, since the print view loads nothing from the network or the bundle. */
-export const PROGRESS_CSS = `
+const STATIC_CSS = `
 @page {
   size: letter;
   margin: ${PAGE_MARGIN_POINTS}pt;
-  @bottom-right {
-    content: 'Page ' counter(page) ' of ' counter(pages);
-    font: 8pt Arial, sans-serif;
-    color: ${colors.mutedText};
-  }
+  font: 8pt Arial, sans-serif;
+  color: ${colors.mutedText};
+  @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); }
 }
 * { box-sizing: border-box; margin: 0; }
 body {
@@ -42,3 +40,13 @@ thead th { color: ${colors.mutedText}; }
 .axis { font-size: 11px; fill: ${colors.mutedText}; }
 .level { font-weight: bold; text-anchor: middle; }
 `;
+
+/** Escapes every code point, so that `text` can close neither the string nor the style element. */
+function createCssString(text: string): string {
+  return `'${Array.from(text, (character) => `\\${character.codePointAt(0)?.toString(16)}`).join('')}'`;
+}
+
+/** `footerText` identifies a printed page that is separated from the first. */
+export function createProgressCss(footerText: string): string {
+  return `${STATIC_CSS}@page { @bottom-left { content: ${createCssString(footerText)}; } }`;
+}

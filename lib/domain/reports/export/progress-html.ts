@@ -1,6 +1,7 @@
 import { CATEGORIES } from '../../catalog/categories';
 import { PASS_MIN_PERCENT, PASS_MIN_SCORED_COUNT } from '../../progress/level-advance';
-import { formatCounts, formatPercent } from '../../scoring/result-counts';
+import { formatCounts, formatPercent, formatScore } from '../../scoring/result-counts';
+import { formatCount } from '../../text/format-count';
 import type { Breakdown } from '../accuracy-breakdowns';
 import { createAccuracyBar, createErrorBars } from '../bars';
 import { type Chart, MARKER_KEY } from '../chart';
@@ -11,45 +12,43 @@ import type { CategoryReport, ProgressReport } from '../progress-report';
 import {
   createProgressParagraph,
   describePlacementSessions,
-  describeTotals,
   SNR_CHART_NOTE,
 } from '../progress-text';
 import { renderChart } from './chart-html';
 import { html, type Html } from './html';
-import { PROGRESS_CSS } from './progress-css';
+import { createProgressCss } from './progress-css';
 import { renderBars, renderGoalsTable, renderSessionsTable } from './tables-html';
 
 const METHOD_NOTES = [
   'Percent correct is correct ÷ (correct + incorrect). Skipped trials are left out, and totals pool trials rather than average sessions.',
   'Unassisted counts the trials with no highlight and no text on screen; a trial with a replay is not counted as correct.',
   `A level is passed at ${PASS_MIN_PERCENT}% or more in one session of at least ${PASS_MIN_SCORED_COUNT} scored trials, with or without supports.`,
-  'A goal’s baseline is its first session that counted, which can be before this period.',
+  'A goal’s baseline is the last session that met its conditions before its start date or, without one, the first since. It can be before this period.',
   'SNR (signal-to-noise ratio) is nominal: it compares the two recordings and is not measured in the room.',
   'Fennlo is practice and record keeping. These results are not a diagnosis, a norm or an age equivalent.',
 ];
 
 /** Returns the self-contained document that is printed as the PDF. */
 export function createProgressHtml(report: ProgressReport, studentLabel: string): string {
-  const { goals, snrChart, errorPatterns } = report;
+  const { goals, snrChart } = report;
+  const dates = formatDateRange(report.range);
   const page = html`<!doctype html>
     <html lang="en">
       <head>
         <meta charset="utf-8" />
         <title>Progress report: ${studentLabel}</title>
-        ${{ markup: `<style>${PROGRESS_CSS}</style>` }}
+        ${{ markup: `<style>${createProgressCss(`${studentLabel} · ${dates}`)}</style>` }}
       </head>
       <body>
         <header>
           <p>Fennlo progress report · Following spoken directions</p>
           <h1>${studentLabel}</h1>
-          <p>${formatDateRange(report.range)}</p>
+          <p>${dates}</p>
         </header>
         ${renderFigures(report)}
         ${renderSection('Summary', html`<p>${createProgressParagraph(report, studentLabel)}</p>`)}
-        ${goals.length > 0 && renderSection('Goals', renderGoalsTable(goals))}
-        ${report.categories.map(renderCategory)}
-        ${errorPatterns.missCount > 0 && renderErrorPatterns(errorPatterns)}
-        ${report.breakdowns.map(renderBreakdown)}
+        ${goals && goals.length > 0 && renderSection('Goals', renderGoalsTable(goals))}
+        ${report.categories.map(renderCategory)} ${report.breakdowns.map(renderBreakdown)}
         ${snrChart.points.length > 0 && renderSnrChart(snrChart)}
         <section class="long">
           <h2>Sessions</h2>
@@ -86,19 +85,27 @@ function renderFigures(report: ProgressReport): Html {
   </div>`;
 }
 
-function renderCategory({ categoryId, totals, chart, levels }: CategoryReport): Html {
+function renderCategory({
+  categoryId,
+  totals,
+  chart,
+  levels,
+  errorPatterns,
+}: CategoryReport): Html {
   const { title } = CATEGORIES[categoryId];
-  const content = html`<p>${describeTotals(totals)}</p>
+  const score = `${formatScore(totals.counts)} in ${formatCount(totals.sessionCount, 'session')}`;
+  const content = html`<p>${score}. ${formatUnassisted(totals)}.</p>
     ${chart.points.length > 0 && html`<p class="note">${chart.title}. ${MARKER_KEY}</p>`}
     ${renderChart(chart)}`;
   // A section stays on one page, so the levels follow it and can continue on the next.
   const levelBars = renderBars(levels.map(createAccuracyBar), `${title} by level`);
-  return html`${renderSection(title, content)}${levelBars}`;
+  return html`${renderSection(title, content)}${levelBars}${renderErrorPatterns(title, errorPatterns)}`;
 }
 
-function renderErrorPatterns(patterns: ErrorPatterns): Html {
+function renderErrorPatterns(categoryTitle: string, patterns: ErrorPatterns): Html | null {
+  if (patterns.missCount === 0) return null;
   return renderSection(
-    'Error patterns',
+    `${categoryTitle}: error patterns`,
     html`<p>${describeErrorPatterns(patterns)}</p>
       ${renderBars(createErrorBars(patterns))}
       <p class="note">${listErrorNotes(patterns).join(' ')}</p>`,

@@ -5,9 +5,8 @@ import { formatScore } from '../../scoring/result-counts';
 import { formatDate } from '../../text/format-date';
 import type { Bar } from '../bars';
 import { formatSessionConditions, formatSessionTitle } from '../format-conditions';
-import { describeExclusions, formatGoal, formatGoalStatus } from '../format-goal';
-import type { GoalResult } from '../goal-progress';
-import type { GoalReport } from '../progress-report';
+import { describeGoalSessions, formatGoal, formatGoalStatus } from '../format-goal';
+import type { GoalProgress, GoalResult } from '../goal-progress';
 import { html, type Html } from './html';
 
 function renderTable(columns: string[], rows: Html[]): Html {
@@ -54,16 +53,16 @@ export function renderBars(bars: Bar[], heading?: string): Html {
   </table>`;
 }
 
-export function renderGoalsTable(goals: GoalReport[]): Html {
+export function renderGoalsTable(goals: GoalProgress[]): Html {
   const rows = goals.map(
-    ({ goal, progress }) =>
+    (progress) =>
       html`<tr>
         <th scope="row">
-          ${formatGoal(goal)}
-          <p class="note">${describeExclusions(goal, progress)}</p>
+          ${formatGoal(progress.goal)}
+          <p class="note">${describeGoalSessions(progress)}</p>
         </th>
         ${[progress.baseline, progress.current].map(renderGoalResult)}
-        <td class="nowrap ${progress.metAt && 'met'}">${formatGoalStatus(goal, progress)}</td>
+        <td class="nowrap ${progress.metAt && 'met'}">${formatGoalStatus(progress)}</td>
       </tr>`,
   );
   return renderTable(['Goal', 'Baseline', 'Current', 'Status'], rows);
@@ -84,7 +83,9 @@ export function renderSessionsTable(summaries: SessionSummary[]): Html {
         <td class="nowrap">${formatDate(summary.startedAt)}</td>
         <td class="nowrap">${formatSessionTitle(summary)}</td>
         <td>${formatSessionConditions(summary)}</td>
-        <td class="nowrap">${formatScore(summary.counts)}</td>
+        <td class="nowrap">
+          ${summary.mode === 'placement' ? 'Not counted' : formatScore(summary.counts)}
+        </td>
       </tr>`,
   );
   return renderTable(['Date', 'Level', 'Conditions', 'Correct'], rows);

@@ -9,7 +9,7 @@ import type { Trial } from '../../records/trial';
 import { countResults, getScoredCount, type ResultCounts } from '../../scoring/result-counts';
 import { countUnassistedResults } from '../../scoring/supports';
 import { getLocalDate } from '../date-range';
-import { ERROR_KIND_LABELS, formatAttributes } from '../error-patterns';
+import { ERROR_KIND_LABELS, formatAttributes, UNCLASSIFIED_LABEL } from '../error-patterns';
 import { PLACEMENT_LABEL, UNREADABLE_LABEL } from '../format-conditions';
 import { RESULT_LABELS } from '../format-trial';
 
@@ -35,7 +35,7 @@ const TRIAL_COLUMNS: Record<string, (trial: Trial, record: SessionRecord) => Cel
   Result: ({ result }) => RESULT_LABELS[result],
   Score: (trial, { plan }) => getScoreCell(countResults([trial]), plan.mode),
   'Unassisted score': (trial, { plan }) => getScoreCell(countUnassistedResults([trial]), plan.mode),
-  'Error type': ({ errorClassification: error }) => error && ERROR_KIND_LABELS[error.kind],
+  'Error type': getErrorTypeCell,
   'Differed in': ({ errorClassification: error }) => error && formatAttributes(error.attributes),
   Concepts: ({ concepts }) => concepts.join('; '),
   'Scored by': ({ scoredBy }) => scoredBy,
@@ -59,6 +59,11 @@ const UNREADABLE_CELLS = Object.keys(TRIAL_COLUMNS).map((column) =>
 
 function formatBoolean(value: boolean): string {
   return value ? 'Yes' : 'No';
+}
+
+function getErrorTypeCell({ result, errorClassification }: Trial): Cell {
+  if (result !== 'incorrect') return null;
+  return errorClassification ? ERROR_KIND_LABELS[errorClassification.kind] : UNCLASSIFIED_LABEL;
 }
 
 /** 1, 0 or empty, so that a spreadsheet's AVERAGE of the column equals the report's total. */

@@ -7,7 +7,7 @@ import {
 } from '@/lib/domain/reports/export/report-export';
 import { createSessionReport } from '@/lib/domain/reports/session-report';
 import { createSessionRecord, createTrial } from '@/test/support/factories';
-import { createDailyRecord, createReport } from '@/test/support/report-factories';
+import { createDailyRecord, createReport, stripTags } from '@/test/support/report-factories';
 
 const report = createReport([createDailyRecord(1, 8), createDailyRecord(2, 9)]);
 
@@ -19,6 +19,17 @@ it('keeps a name with markup as text in the PDF', () => {
   const { content } = createProgressExport(report, '<b>Zoë</b>', 'pdf');
   expect(content).toContain('&lt;b&gt;Zoë&lt;/b&gt;');
   expect(content).not.toContain('<b>');
+});
+
+it('escapes the name in the PDF’s page footer', () => {
+  const { content } = createProgressExport(report, "'</", 'pdf');
+  expect(content).toContain("@bottom-left { content: '\\27\\3c\\2f\\20");
+});
+
+it('gives a placement session no score in the PDF’s session table', () => {
+  const placementReport = createReport([createDailyRecord(1, 2, { plan: { mode: 'placement' } })]);
+  const { content } = createProgressExport(placementReport, 'Sam', 'pdf');
+  expect(stripTags(content)).toContain('Starting point: Basic level 1 No supports Not counted');
 });
 
 it('keeps a stored concept with markup as text in the PDF', () => {

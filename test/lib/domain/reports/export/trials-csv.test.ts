@@ -73,6 +73,14 @@ it('leaves the score of a skipped trial empty', () => {
   expect(parseCsv(createCsv({ trials })).map((row) => row.Score)).toEqual(['1', '0', '']);
 });
 
+it('labels a miss without a classification', () => {
+  const trials = createTrials({ correct: 1, incorrect: 1 }, { errorClassification: null });
+  expect(parseCsv(createCsv({ trials })).map((row) => row['Error type'])).toEqual([
+    '',
+    'Unclassified',
+  ]);
+});
+
 it('labels a placement trial and keeps it out of the score columns', () => {
   expect(parseCsv(createCsv({ plan: { mode: 'placement' } }))).toMatchObject([
     { 'Session type': 'Starting point', Result: 'Correct', Score: '', 'Unassisted score': '' },
