@@ -51,6 +51,7 @@ describe("sends neither a student's name nor notes", () => {
     ['the message of an error', createStudentError()],
     ['the cause of an error', new Error('Write failed.', { cause: createStudentError() })],
     ['a property of an error', Object.assign(new Error('Write failed.'), { student: STUDENT })],
+    ['the name of an error', Object.assign(new Error('Write failed.'), STUDENT)],
     ['a thrown string', `${STUDENT.name}: ${STUDENT.notes}`],
     ['a thrown record', STUDENT],
     ['an error inside a thrown object', { error: createStudentError() }],
@@ -62,6 +63,23 @@ describe("sends neither a student's name nor notes", () => {
 
   it('from an unhandled error', async () => {
     await globalHandler(createStudentError(), true);
+
+    expect(await readRequestBody()).not.toMatch(STUDENT_TEXT);
+  });
+
+  it('from a render error whose stack the SDK builds from its message', async () => {
+    const error = Object.assign(new Error('Marisol@/school.js:1:2'), {
+      stack: undefined,
+      componentStack: '\n    at App (index.bundle:1:2)',
+    });
+    await globalHandler(error, true);
+
+    expect(await readRequestBody()).not.toMatch(STUDENT_TEXT);
+  });
+
+  it('from a stack that holds an earlier, longer message', async () => {
+    const { stack } = new Error('Write failed.\nMarisol missed 3/4');
+    crashReporter.reportError(Object.assign(new Error('Write failed.'), { stack }));
 
     expect(await readRequestBody()).not.toMatch(STUDENT_TEXT);
   });
