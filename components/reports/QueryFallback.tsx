@@ -11,7 +11,7 @@ export function QueryFallback({ status, onRetry }: Props): ReactElement {
   if (status === 'loading') return <LoadingView />;
   return (
     <MessageView
-      pose="encouraging"
+      pose="listening"
       title="These records could not be read"
       message="Nothing was changed. If it keeps happening, restore a backup in Settings."
     >

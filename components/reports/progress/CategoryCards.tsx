@@ -14,19 +14,21 @@ import { PagedChart } from '../chart/PagedChart';
 import { ErrorPatternsCard } from '../ErrorPatternsCard';
 import { ScoreSummary } from '../ScoreSummary';
 
-type Props = { category: CategoryReport };
+type Props = { category: CategoryReport; showsScore: boolean };
 
-export function CategoryCards({ category }: Props): ReactElement {
+export function CategoryCards({ category, showsScore }: Props): ReactElement {
   const { categoryId, totals, chart, levels, errorPatterns } = category;
   const { title } = CATEGORIES[categoryId];
   const highestLevelFirst = levels.map(createAccuracyBar).reverse();
   return (
     <>
       <Card title={title}>
-        <ScoreSummary
-          label={`Percent correct in ${formatCount(totals.sessionCount, 'session')}`}
-          result={totals}
-        />
+        {showsScore && (
+          <ScoreSummary
+            label={`Percent correct in ${formatCount(totals.sessionCount, 'session')}`}
+            result={totals}
+          />
+        )}
         {chart.points.length > 0 && (
           <>
             <PagedChart chart={chart} subject={`${title} sessions`} />

@@ -35,7 +35,12 @@ export function OverviewCards({ studentName, report }: Props): ReactElement {
         <Caption text={notes.join(' ')} />
       </Card>
       {report.categories.map((category) => (
-        <CategoryCards key={category.categoryId} category={category} />
+        <CategoryCards
+          key={category.categoryId}
+          category={category}
+          // The score of a single category would repeat the total.
+          showsScore={report.categories.length > 1}
+        />
       ))}
       {report.breakdowns.map((breakdown) => (
         <BreakdownCard key={breakdown.title} breakdown={breakdown} />

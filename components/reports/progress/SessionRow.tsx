@@ -32,7 +32,7 @@ export function SessionRow({ summary, isUnreadable, onOpen }: Props): ReactEleme
       aria-label={`${date}: ${title}, ${formatScore(summary.counts)}`}
       accessibilityHint={conditions}
       onPress={() => onOpen(summary.sessionId)}
-      style={commonStyles.card}
+      style={[commonStyles.card, styles.card]}
     >
       <View style={commonStyles.row}>
         <AppText variant="label" style={commonStyles.fill}>
@@ -58,6 +58,7 @@ export function SessionRow({ summary, isUnreadable, onOpen }: Props): ReactEleme
 }
 
 const styles = StyleSheet.create({
+  card: { gap: 0, paddingTop: spacing.sm, paddingBottom: spacing.md },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -44,6 +44,11 @@ function getUnmeasuredReason(supports: Support[]): string {
   return causes.length > 0 ? `every scored trial had ${causes.join(' or ')}` : 'no scored trials';
 }
 
+/** Returns "with highlights, replays" or "with no supports". */
+export function formatSupportsClause({ supports }: SessionSummary): string {
+  return `with ${formatSupports(supports).toLowerCase()}`;
+}
+
 /** Returns "Temporal level 8" or "Starting point: Temporal level 8". */
 export function formatSessionTitle({ mode, categoryId, level }: SessionSummary): string {
   const title = formatLevel(categoryId, level);

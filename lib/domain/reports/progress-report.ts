@@ -13,6 +13,7 @@ import {
 import { type Chart, createAccuracyChart, createSnrChart } from './chart';
 import { createRangeFilter, type DateRange, getDayEndMs, getSessionsRange } from './date-range';
 import { type ErrorPatterns, findErrorPatterns } from './error-patterns';
+import { formatSupportsClause } from './format-conditions';
 import { evaluateGoal, getGoalStartDate, type GoalProgress } from './goal-progress';
 import { CATEGORY_IDS, type CategoryId } from '../catalog/categories';
 import { isLevelPassed } from '../progress/level-advance';
@@ -147,17 +148,15 @@ function createLevelRow(levelSummaries: SessionSummary[]): LevelRow {
   const [{ level }] = levelSummaries;
   const { sessionCount, counts, supports } = poolSummaries(levelSummaries);
   const pass = minBy(levelSummaries.filter(isLevelPassed), 'supports.length');
-  const facts = [
-    formatCount(sessionCount, 'session'),
-    formatSupports(supports),
-    pass &&
-      `Passed ${formatDate(pass.startedAt)} with ${formatSupports(pass.supports).toLowerCase()}`,
+  const lines = [
+    `${formatCount(sessionCount, 'session')} · ${formatSupports(supports)}`,
+    pass && `Passed ${formatDate(pass.startedAt)} ${formatSupportsClause(pass)}`,
   ];
   return {
     level,
     pass,
     label: `Level ${level}`,
-    description: compact(facts).join(' · '),
+    description: compact(lines).join('\n'),
     counts,
   };
 }

@@ -5,7 +5,7 @@ import lowerFirst from 'lodash/lowerFirst';
 import { MARKER_KEY } from './chart';
 import { formatDateRange } from './date-range';
 import { listPatternSentences } from './error-patterns';
-import { formatNumberRange, formatUnassisted } from './format-conditions';
+import { formatNumberRange, formatSupportsClause, formatUnassisted } from './format-conditions';
 import { formatGoal, formatGoalResult, formatGoalStatus } from './format-goal';
 import type { GoalProgress } from './goal-progress';
 import type { CategoryReport, ProgressReport, Totals } from './progress-report';
@@ -28,10 +28,7 @@ export function createProgressParagraph(report: ProgressReport, studentLabel: st
           `${period}, ${studentLabel} followed spoken directions with ${formatPercent(totals.counts)} accuracy (${formatCounts(totals.counts)}) in ${sessions}.`,
           describeSupports(totals),
           `${formatUnassisted(totals)}.`,
-          ...report.categories.flatMap((category) => [
-            describeCategory(category),
-            ...listPatternSentences(category.errorPatterns),
-          ]),
+          ...report.categories.map(describeCategory),
         ];
   const goalSentences = report.goals?.map(describeGoal) ?? ['The goals could not be read.'];
   return compact([...resultSentences, ...goalSentences, describeUnreadableSessions(report)]).join(
@@ -39,14 +36,17 @@ export function createProgressParagraph(report: ProgressReport, studentLabel: st
   );
 }
 
-function describeCategory({ categoryId, levels, totals }: CategoryReport): string {
+function describeCategory({ categoryId, levels, totals, errorPatterns }: CategoryReport): string {
   const levelRange = formatNumberRange(levels[0].level, levels[levels.length - 1].level);
   const noun = levels.length === 1 ? 'level' : 'levels';
   const pass = findLast(levels, 'pass')?.pass;
   const passClause = pass
-    ? `, and the highest level passed was ${pass.level} (${formatSupports(pass.supports).toLowerCase()})`
+    ? `, and the highest level passed was ${pass.level} ${formatSupportsClause(pass)}`
     : '';
-  return `At ${CATEGORIES[categoryId].title} ${noun} ${levelRange}, accuracy was ${formatScore(totals.counts)}${passClause}.`;
+  return [
+    `At ${CATEGORIES[categoryId].title} ${noun} ${levelRange}, accuracy was ${formatScore(totals.counts)}${passClause}.`,
+    ...listPatternSentences(errorPatterns).map((sentence) => `In this category, ${sentence}`),
+  ].join(' ');
 }
 
 function describeGoal(progress: GoalProgress): string {

@@ -84,6 +84,12 @@ it('reads each stored value once', async () => {
   ]);
 });
 
+it('gives each of several categories its own score', async () => {
+  const temporalRecord = createDailyRecord(4, 3, { plan: { categoryId: 'temporal' } });
+  await renderStudentReport({ records: [...THREE_RECORDS, temporalRecord] });
+  expect(screen.getByLabelText('Percent correct in 1 session: 30% (3 of 10)')).toBeOnTheScreen();
+});
+
 it('charts the SNR reached under adaptive noise', async () => {
   const trial = { adaptiveNoise: true, noiseLevel: 50 };
   await renderStudentReport({ records: [createDailyRecord(1, 8, { trial })] });

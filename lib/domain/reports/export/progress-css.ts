@@ -32,7 +32,7 @@ tr { break-inside: avoid; border-bottom: 0.5pt solid ${colors.divider}; }
 th, td { padding: 2.5pt 8pt 2.5pt 0; text-align: left; }
 thead th { color: ${colors.mutedText}; }
 .bars th { white-space: nowrap; }
-.bars .note { width: 100%; }
+.bars .note { width: 100%; white-space: pre-line; }
 .bars td:last-child { min-width: 148pt; }
 .nowrap { white-space: nowrap; }
 .bar { display: block; width: 90pt; height: 8px; }
