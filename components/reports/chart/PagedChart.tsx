@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { commonStyles } from '@/components/common/common-styles';
@@ -29,7 +29,7 @@ export function PagedChart({ chart, subject }: Props): ReactElement {
   return (
     <View>
       <ChartPlot chart={{ ...chart, points }} height={PLOT_HEIGHT} />
-      <View style={commonStyles.row}>
+      <View style={styles.pager}>
         {isPaged && (
           <IconButton
             icon="chevron-back"
@@ -59,3 +59,7 @@ export function PagedChart({ chart, subject }: Props): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  pager: { flexDirection: 'row', alignItems: 'center' },
+});

@@ -27,7 +27,7 @@ export function GoalCard({ progress, onEdit }: Props): ReactElement {
   const statusColor = metAt ? 'success' : 'text';
   return (
     <Card>
-      <View style={commonStyles.row}>
+      <View style={styles.header}>
         <View style={commonStyles.fill}>
           <AppText role="heading" variant="heading">
             {formatLevel(goal.categoryId, goal.level)}
@@ -66,5 +66,6 @@ export function GoalCard({ progress, onEdit }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -spacing.lg },
   row: { flexDirection: 'row', gap: spacing.sm },
 });
