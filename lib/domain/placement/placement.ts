@@ -57,9 +57,9 @@ export function selectNextExerciseId(pool: PlacementPool, trials: PlacementTrial
   return bestCandidate?.exerciseIds[0] ?? null;
 }
 
-/** Returns the highest level at which 80% correct is expected, or level 1. */
-export function suggestLevel(pool: PlacementPool, trials: PlacementTrial[]): number {
-  if (!trials.some(isScored)) return 1;
+/** Returns the highest level at which 80% correct is expected, or level 1. Null with no scored trial. */
+export function suggestLevel(pool: PlacementPool, trials: PlacementTrial[]): number | null {
+  if (!trials.some(isScored)) return null;
   const posterior = getPosterior(pool, trials);
   const highestEntry = findLast(
     pool.levels,

@@ -16,8 +16,6 @@ import {
 import { selectExerciseIds } from '@/lib/domain/plans/exercise-pool';
 import type { SessionPlan } from '@/lib/domain/records/session';
 
-export { PLACEMENT_MAX_TRIAL_COUNT } from '@/lib/domain/placement/placement';
-
 type PlacementPrecision = { exercisesPerLevel: number; stopDeviation: number };
 
 /** `exercisesPerLevel` bounds the download. Placement moves on when a level's are used up. */
@@ -73,6 +71,7 @@ export function getNextPlacementExerciseId(
   return selectNextExerciseId(getPlacementPool(plan), trials);
 }
 
-export function getSuggestedLevel(plan: PlacementPlan, trials: PlacementTrial[]): number {
-  return suggestLevel(getPlacementPool(plan), trials);
+/** With no scored trial, the student stays at the level that Session Setup held. */
+export function getSuggestedLevel(plan: SessionPlan, trials: PlacementTrial[]): number {
+  return suggestLevel(getPlacementPool(plan), trials) ?? plan.level;
 }

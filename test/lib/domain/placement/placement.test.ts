@@ -95,16 +95,12 @@ describe('suggestLevel', () => {
   });
 
   it('suggests level 1 when every answer is a miss', () => {
-    expect(
-      suggestLevel(
-        POOL,
-        runPlacement(POOL, () => 'incorrect'),
-      ),
-    ).toBe(1);
+    const trials = runPlacement(POOL, () => 'incorrect');
+    expect(suggestLevel(POOL, trials)).toBe(1);
   });
 
-  it('suggests level 1 when no trial was scored', () => {
-    expect(suggestLevel(POOL, createTrials({ skipped: 3 }))).toBe(1);
+  it('suggests no level when no trial was scored', () => {
+    expect(suggestLevel(POOL, createTrials({ skipped: 3 }))).toBeNull();
   });
 
   it('suggests the top level when every answer is correct', () => {
