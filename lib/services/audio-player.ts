@@ -4,7 +4,7 @@ import type { FileLocation } from './file-store';
 export type PlaybackOutcome = 'finished' | 'interrupted' | 'failed';
 
 export type Playback = {
-  /** Stops and releases the player. No listener is called afterwards. Safe to call twice. */
+  /** Stops the sound for good. No listener is called afterwards. Safe to call twice. */
   stop(): void;
 };
 
@@ -15,7 +15,7 @@ export type SpeechRequest = {
   durationMs: number;
   /** Called once, when the clip becomes audible, with the playback position at that moment. */
   onStart(positionMs: number): void;
-  /** Called once, after the player is released. */
+  /** Called once, after the sound has stopped. */
   onEnd(outcome: PlaybackOutcome): void;
 };
 
@@ -23,7 +23,7 @@ export type NoiseRequest = {
   location: FileLocation;
   /** From 0 to 1. */
   gain: number;
-  /** Called once, after the player is released, if the loop stops by itself. */
+  /** Called once, if the loop stops by itself. */
   onEnd(outcome: Exclude<PlaybackOutcome, 'finished'>): void;
 };
 

@@ -1,6 +1,7 @@
 import { type AudioSource, type AudioStatus, createAudioPlayer } from 'expo-audio';
 
 import type { NoisePlayback, PlaybackOutcome } from '../audio-player';
+import { disposePlayer } from './dispose-player';
 
 export const START_TIMEOUT_MS = 5000;
 export const FINISH_TIMEOUT_MARGIN_MS = 2000;
@@ -22,14 +23,14 @@ type PlaybackOptions = {
 };
 
 /**
- * Plays `source` on its own player, which is released as soon as it stops for any reason. The system
- * would resume a merely paused player in the middle of a sentence.
+ * Plays `source` on its own player, which is disposed of as soon as it stops for any reason. The
+ * system would resume a merely paused player in the middle of a sentence.
  */
 export function startPlayback(options: PlaybackOptions): NoisePlayback {
   const { source, durationMs, onStart, onEnd } = options;
   const isLoop = durationMs === null;
   let gain = options.gain ?? 1;
-  let phase: 'loading' | 'loaded' | 'playing' | 'released' = 'loading';
+  let phase: 'loading' | 'loaded' | 'playing' | 'stopped' = 'loading';
 
   // An error is reported only once, so the source is loaded after the listener is added.
   const player = createAudioPlayer(null, {
@@ -44,7 +45,7 @@ export function startPlayback(options: PlaybackOptions): NoisePlayback {
   );
 
   function playSource(resolvedSource: AudioSource): void {
-    if (phase === 'released') return;
+    if (phase === 'stopped') return;
     player.replace(resolvedSource);
     player.loop = isLoop;
     player.volume = gain;
@@ -76,26 +77,24 @@ export function startPlayback(options: PlaybackOptions): NoisePlayback {
   }
 
   function endPlayback(outcome: PlaybackOutcome): void {
-    if (phase === 'released') return;
-    releasePlayer();
+    if (phase === 'stopped') return;
+    stopPlayback();
     onEnd?.(outcome);
   }
 
-  function releasePlayer(): void {
-    if (phase === 'released') return;
-    phase = 'released';
+  function stopPlayback(): void {
+    if (phase === 'stopped') return;
+    phase = 'stopped';
     clearTimeout(timer);
     subscription.remove();
-    // Android releases a player asynchronously, so it is silenced first.
-    player.pause();
-    player.release();
+    disposePlayer(player);
   }
 
   function setGain(nextGain: number): void {
     gain = nextGain;
-    if (phase !== 'released') player.volume = gain;
+    if (phase !== 'stopped') player.volume = gain;
   }
 
   source.then(playSource).catch(() => endPlayback('failed'));
-  return { stop: releasePlayer, setGain };
+  return { stop: stopPlayback, setGain };
 }

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 export const LOAD_TIME_MS = 20;
 export const SOURCE_DURATION_MS = 1000;
+export const SESSION_DEACTIVATION_DELAY_MS = 100;
 
 const IOS_DEFAULT_MODE = { playsInSilentMode: false, interruptionMode: 'mixWithOthers' };
 const ANDROID_DEFAULT_MODE = { playsInSilentMode: true, interruptionMode: 'doNotMix' };
@@ -16,6 +17,7 @@ function createPhone() {
     isFocusRefused: false,
     isSourceCorrupt: false,
     isOtherAppPlaying: true,
+    sessionDeactivationCount: 0,
   };
 }
 
@@ -42,9 +44,13 @@ export function pauseFromSystem({ emitsStatus = true } = {}) {
   }
 }
 
-/** On iOS, only releasing a player prevents this. */
+/** On iOS, `pause()` does not prevent this. */
 export function resumeFromSystem() {
   for (const player of listOpenPlayers()) player.paused = false;
+}
+
+function deactivateUnusedSession() {
+  if (listOpenPlayers().length === 0) phone.sessionDeactivationCount += 1;
 }
 
 class MockPlayer {
@@ -77,9 +83,11 @@ class MockPlayer {
   replace(source) {
     this.throwIfReleased();
     this.source = source;
+    this.isLoaded = false;
+    if (!source) return;
     if (phone.isSourceCorrupt) return this.emitStatus({ error: 'Cannot Open' });
     setTimeout(() => {
-      this.isLoaded = true;
+      this.isLoaded = this.source !== null;
       this.emitStatus();
       this.scheduleUpdate();
     }, LOAD_TIME_MS);
@@ -102,6 +110,7 @@ class MockPlayer {
     this.isReleased = true;
     const isFocusTransient = phone.mode.interruptionMode !== 'doNotMixPersistent';
     if (isFocusTransient && listOpenPlayers().length === 0) phone.isOtherAppPlaying = true;
+    if (Platform.OS === 'ios') setTimeout(deactivateUnusedSession, SESSION_DEACTIVATION_DELAY_MS);
   }
 
   emitStatus(overrides = {}) {
@@ -120,7 +129,7 @@ class MockPlayer {
   private scheduleUpdate() {
     const { updateInterval = 500 } = this.options;
     setTimeout(() => {
-      if (this.isReleased) return;
+      if (this.isReleased || !this.source) return;
       if (!this.paused) this.advancePosition(updateInterval);
       this.scheduleUpdate();
     }, updateInterval);

@@ -1,4 +1,5 @@
 import { createDeviceAudioPlayer } from '@/lib/services/device/audio-player';
+import { IDLE_PLAYER_TIMEOUT_MS } from '@/lib/services/device/dispose-player';
 import { FINISH_TIMEOUT_MARGIN_MS, START_TIMEOUT_MS } from '@/lib/services/device/playback';
 import {
   listAudiblePlayers,
@@ -8,6 +9,7 @@ import {
   phone,
   resetPhone,
   resumeFromSystem,
+  SESSION_DEACTIVATION_DELAY_MS,
   SOURCE_DURATION_MS,
 } from '@/test/support/expo-mocks/expo-audio';
 import { createFakeFileStore } from '@/test/support/fake-file-store';
@@ -67,9 +69,25 @@ describe('speech', () => {
     expect(onEnd.mock.calls).toEqual([['finished']]);
   });
 
-  it('releases its player at the end of the clip', async () => {
+  it('keeps the audio session active between directions', async () => {
+    playSpeech();
+    await jest.advanceTimersByTimeAsync(END_MS + SESSION_DEACTIVATION_DELAY_MS);
+
+    expect(phone.sessionDeactivationCount).toBe(0);
+  });
+
+  it('has released its player when the next clip ends', async () => {
     playSpeech();
     await jest.advanceTimersByTimeAsync(END_MS);
+    playSpeech();
+    await jest.advanceTimersByTimeAsync(END_MS);
+
+    expect(phone.players[0].isReleased).toBe(true);
+  });
+
+  it('releases its player when no clip follows', async () => {
+    playSpeech();
+    await jest.advanceTimersByTimeAsync(END_MS + IDLE_PLAYER_TIMEOUT_MS);
 
     expect(listOpenPlayers()).toEqual([]);
   });
@@ -219,10 +237,17 @@ describe('noise', () => {
 });
 
 describe('sound effect', () => {
-  it('releases its player at the end', async () => {
+  it('plays its asset', async () => {
     createDeviceAudioPlayer(createFakeFileStore()).playSoundEffect(7);
-    await jest.advanceTimersByTimeAsync(END_MS);
+    await jest.advanceTimersByTimeAsync(MIDPOINT_MS);
 
-    expect(phone.players).toMatchObject([{ source: 7, isReleased: true }]);
+    expect(listAudiblePlayers()).toMatchObject([{ source: 7 }]);
+  });
+
+  it('releases its player without a call to stop', async () => {
+    createDeviceAudioPlayer(createFakeFileStore()).playSoundEffect(7);
+    await jest.advanceTimersByTimeAsync(END_MS + IDLE_PLAYER_TIMEOUT_MS);
+
+    expect(listOpenPlayers()).toEqual([]);
   });
 });
