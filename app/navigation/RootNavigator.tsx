@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { DoubleTapGuard } from '@/components/common/DoubleTapGuard';
 import { colors } from '@/constants/colors';
 
 import type { StackParams } from './routes';
@@ -24,8 +25,16 @@ const NAVIGATION_THEME: Theme = {
 export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>
-      {/* iOS 26 goes back on a swipe from anywhere, which would capture a drag in a game. */}
-      <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
+      <Stack.Navigator
+        // iOS 26 goes back on a swipe from anywhere, which would capture a drag in a game.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+        layout={({ state, children }) => (
+          <>
+            {children}
+            <DoubleTapGuard key={state.routes[state.index].key} />
+          </>
+        )}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="StudentEdit" component={StudentEditScreen} />
         <Stack.Screen name="SessionSetup" component={SessionSetupScreen} />

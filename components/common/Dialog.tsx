@@ -7,13 +7,14 @@ import { spacing } from '@/constants/spacing';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 type Props = {
   title: string;
   message?: string;
   /** Buttons, the main one first. They stay visible while the content scrolls. */
   actions: ReactNode;
-  /** Called for Android's back button. */
+  /** Called for Android's back button and VoiceOver's escape gesture. */
   onDismiss: () => void;
   /** Pass false when `children` is a list that scrolls by itself. */
   isScrollable?: boolean;
@@ -39,7 +40,10 @@ export function Dialog({
       aria-label={title}
       onRequestClose={onDismiss}
     >
-      <View style={[styles.scrim, { paddingVertical: verticalPadding }]}>
+      <View
+        onAccessibilityEscape={onDismiss}
+        style={[styles.scrim, { paddingVertical: verticalPadding }]}
+      >
         <Card title={title} style={styles.card}>
           {isScrollable ? (
             <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
@@ -51,6 +55,7 @@ export function Dialog({
           )}
           <View style={styles.actions}>{actions}</View>
         </Card>
+        <DoubleTapGuard key={title} />
       </View>
     </Modal>
   );
