@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import { type ReactElement, useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
@@ -29,6 +30,8 @@ export function StudentEditScreen({
   const storedValues = getStudentFormValues(student);
   const [values, setValues] = useState(storedValues);
   const [formStatus, setFormStatus] = useState<'editing' | 'rejected' | 'saved'>('editing');
+  // iOS does not scroll a multiline field clear of the keyboard.
+  const [isNotesFocused, setIsNotesFocused] = useState(false);
 
   const { profile, errors } = validateStudentForm(values, {
     currentYear: new Date().getFullYear(),
@@ -42,6 +45,8 @@ export function StudentEditScreen({
   }, [formStatus, navigation]);
 
   function saveStudent(): void {
+    // On a small phone the keyboard leaves room for one field, which would hide the other errors.
+    Keyboard.dismiss();
     setFormStatus(profile ? 'saved' : 'rejected');
     if (!profile) return;
     if (student) void dispatch(editStudent(student.id, profile));
@@ -52,6 +57,7 @@ export function StudentEditScreen({
     <Screen
       title={student ? 'Edit student' : 'New student'}
       onBack={navigation.goBack}
+      isAnchoredToEnd={isNotesFocused}
       footer={<Button label="Save" isBusy={formStatus === 'saved'} onPress={saveStudent} />}
     >
       <Card>
@@ -77,6 +83,8 @@ export function StudentEditScreen({
           label="Notes"
           description={`Optional, up to ${MAX_NOTES_LENGTH} characters. Never shown in a report.`}
           multiline
+          onFocus={() => setIsNotesFocused(true)}
+          onBlur={() => setIsNotesFocused(false)}
           value={values.notes}
           error={visibleErrors.notes}
           onChangeText={(notes) => setValues({ ...values, notes })}

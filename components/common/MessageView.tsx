@@ -1,13 +1,13 @@
-import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/spacing';
 
 import { AppText } from './AppText';
-import { Mascot } from './Mascot';
+import { Mascot, type MascotPose } from './Mascot';
 
 type Props = {
-  pose?: ComponentProps<typeof Mascot>['pose'];
+  pose?: MascotPose;
   title: string;
   message: string;
   /** Buttons that lead on from this state. */

@@ -7,6 +7,7 @@ import { radii, spacing } from '@/constants/spacing';
 import { AppText } from './AppText';
 import { commonStyles } from './common-styles';
 import { Icon, type IconName } from './Icon';
+import { useAnnouncement } from './use-announcement';
 
 const TONES = {
   info: { icon: 'information-circle', color: 'text', tint: 'noticeTint' },
@@ -23,13 +24,14 @@ type Props = {
 
 export function Notice({ tone = 'info', message, children }: Props): ReactElement {
   const { icon, color, tint } = TONES[tone];
+  const isError = tone === 'error';
+  useAnnouncement(isError ? message : undefined);
   return (
     <View style={[styles.notice, { backgroundColor: colors[tint] }]}>
       <View style={styles.messageRow}>
         <Icon name={icon} color={color} size={20} />
         <AppText
-          role={tone === 'error' ? 'alert' : undefined}
-          aria-live="polite"
+          role={isError ? 'alert' : undefined}
           variant="caption"
           color={color}
           style={commonStyles.fill}

@@ -25,6 +25,8 @@ export function Stepper({
   step = 1,
   onChange,
 }: Props): ReactElement {
+  // A screen reader speaks the new value of the button that was pressed.
+  const accessibilityValue = { text: String(value) };
   return (
     <View style={commonStyles.row}>
       <FieldLabel label={label} description={description} style={commonStyles.fill} />
@@ -33,16 +35,18 @@ export function Stepper({
           icon="remove"
           label={`Decrease ${label}`}
           variant="secondary"
+          accessibilityValue={accessibilityValue}
           disabled={value <= min}
           onPress={() => onChange(Math.max(value - step, min))}
         />
-        <AppText aria-live="polite" variant="heading" isCentered style={styles.value}>
+        <AppText variant="heading" isCentered style={styles.value}>
           {value}
         </AppText>
         <IconButton
           icon="add"
           label={`Increase ${label}`}
           variant="secondary"
+          accessibilityValue={accessibilityValue}
           disabled={value >= max}
           onPress={() => onChange(Math.min(value + step, max))}
         />

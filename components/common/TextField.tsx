@@ -8,6 +8,7 @@ import { typography } from '@/constants/typography';
 import { AppText } from './AppText';
 import { commonStyles } from './common-styles';
 import { FieldLabel } from './FieldLabel';
+import { useAnnouncement } from './use-announcement';
 
 type Props = TextInputProps & {
   label: string;
@@ -23,11 +24,13 @@ export function TextField({
   error,
   ...inputProps
 }: Props): ReactElement {
+  useAnnouncement(error);
   return (
     <View style={commonStyles.field}>
       {!isLabelHidden && <FieldLabel label={label} description={description} />}
       <TextInput
         aria-label={label}
+        accessibilityHint={error ?? description}
         placeholderTextColor={colors.mutedText}
         {...inputProps}
         style={[
@@ -37,7 +40,7 @@ export function TextField({
         ]}
       />
       {error !== undefined && (
-        <AppText role="alert" aria-live="assertive" variant="caption" color="error">
+        <AppText role="alert" variant="caption" color="error">
           {error}
         </AppText>
       )}
@@ -58,6 +61,7 @@ const styles = StyleSheet.create({
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
   },
-  multilineInput: { minHeight: 96, textAlignVertical: 'top' },
+  // Longer text scrolls inside the field, which then still fits above the keyboard of a small phone.
+  multilineInput: { minHeight: 96, maxHeight: 140, textAlignVertical: 'top' },
   invalidInput: { borderWidth: 2, borderColor: colors.error },
 });

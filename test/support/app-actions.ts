@@ -17,7 +17,8 @@ export function openTab(user, name: string) {
 }
 
 export async function moveSlider(label: string, value: number) {
-  await fireEvent(screen.getByLabelText(label), 'valueChange', value);
+  const slider = screen.getByTestId(`slider-${label}`, { includeHiddenElements: true });
+  await fireEvent(slider, 'valueChange', value);
   await advanceTime();
 }
 

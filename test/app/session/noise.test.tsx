@@ -58,7 +58,7 @@ test('pauses for the summary', async () => {
 test('disables the slider with the reason, and reports it, when the loop fails', async () => {
   const { services } = await renderSession({ settings });
   await act(() => services.audioPlayer.noises[0].end('failed'));
-  expect(screen.getByLabelText('Noise level')).toHaveProp('disabled', true);
+  expect(screen.getByLabelText('Noise level')).toBeDisabled();
   expect(screen.getByText('Noise could not play')).toBeOnTheScreen();
   expect(services.crashReporter.failedAudioKeys).toEqual(['noise-classroom']);
 });

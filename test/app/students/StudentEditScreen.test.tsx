@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Keyboard, ScrollView } from 'react-native';
 
 import { pressButton } from '@/test/support/app-actions';
 import { createStudent } from '@/test/support/factories';
@@ -10,6 +11,8 @@ async function renderEditor() {
   await pressButton(app.user, 'Edit');
   return app;
 }
+
+beforeEach(() => jest.clearAllMocks());
 
 test('keeps an edited name after a restart', async () => {
   const { user, services } = await renderEditor();
@@ -29,6 +32,35 @@ test('removes an error once the field is corrected', async () => {
   await user.type(screen.getByLabelText('Name'), 'S');
 
   expect(screen.queryByText('Name required')).toBeNull();
+});
+
+test('announces an error to a screen reader', async () => {
+  const { user } = await renderEditor();
+  await user.clear(screen.getByLabelText('Name'));
+
+  await pressButton(user, 'Save');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Name required');
+});
+
+test('closes the keyboard so that it hides no error', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  const { user } = await renderEditor();
+  await user.paste(screen.getByLabelText('Birth year'), '19');
+
+  await pressButton(user, 'Save');
+
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
+
+test('scrolls Notes into view when the keyboard shrinks the form', async () => {
+  await renderEditor();
+  await fireEvent(screen.getByLabelText('Notes'), 'focus');
+  const scrollView = screen.container.queryAll(({ type }) => type === 'RCTScrollView').at(-1);
+
+  await fireEvent(scrollView, 'layout');
+
+  expect(ScrollView.prototype.scrollToEnd).toHaveBeenCalled();
 });
 
 test('goes back without a question when nothing changed', async () => {
