@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/common/Button';
@@ -21,6 +22,7 @@ type Props = { setup: SessionSetup; progress: ProgressByStudentId; onStarted: ()
 /** Plans the session, downloads the audio that it lacks, and starts it. */
 export function StartSessionButton({ setup, progress, onStarted }: Props): ReactElement {
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const [isStarting, setIsStarting] = useState(false);
   const [download, setDownload] = useState<PendingDownload | null>(null);
 
@@ -42,6 +44,8 @@ export function StartSessionButton({ setup, progress, onStarted }: Props): React
     setIsStarting(true);
     const activeSession = dispatch(planSession(setup, progress));
     const audioKeys = await dispatch(findMissingAudio(listSessionAudioKeys(activeSession)));
+    // The operator can go back while the files are being checked.
+    if (!navigation.isFocused()) return;
     if (audioKeys.length === 0) startSession(activeSession);
     else setDownload({ activeSession, audioKeys });
   }

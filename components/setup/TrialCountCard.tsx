@@ -11,8 +11,7 @@ import { type SessionSetup, TRIAL_COUNT_RANGE } from '@/lib/domain/plans/session
 import { getShareWarning, getTrialShares } from '@/lib/domain/plans/trial-shares';
 import { PASS_MIN_SCORED_COUNT } from '@/lib/domain/progress/level-advance';
 import { TRIAL_COUNT_SCOPES, type TrialCountScope } from '@/lib/domain/records/settings';
-import { useAppDispatch } from '@/lib/hooks/use-store';
-import { updateSettings } from '@/lib/store/settings/settings-thunks';
+import { useSettings } from '@/lib/hooks/use-settings';
 
 const SCOPE_LABELS: Record<TrialCountScope, string> = {
   total: 'Whole group',
@@ -22,13 +21,13 @@ const SCOPE_LABELS: Record<TrialCountScope, string> = {
 type Props = { setup: SessionSetup; onChange: (setup: SessionSetup) => void };
 
 export function TrialCountCard({ setup, onChange }: Props): ReactElement | null {
-  const dispatch = useAppDispatch();
+  const [, changeSettings] = useSettings();
   const practicingCount = Object.keys(getTrialShares(setup)).length;
   if (practicingCount === 0) return null;
 
   function changeScope(trialCountScope: TrialCountScope, trialCount: number): void {
     onChange({ ...setup, trialCountScope, trialCount });
-    void dispatch(updateSettings({ trialCountScope }));
+    changeSettings({ trialCountScope });
   }
 
   const isGroup = practicingCount > 1;

@@ -4,13 +4,14 @@ import times from 'lodash/times';
 import {
   moveSlider,
   openSetup,
+  openTab,
   pressButton,
   pressControl,
   startSessionFor,
 } from '@/test/support/app-actions';
 import { createSessionRecord, createStudent, createTrials } from '@/test/support/factories';
 import { createFakeServices } from '@/test/support/fake-services';
-import { relaunchApp, renderApp } from '@/test/support/render-app';
+import { advanceTime, relaunchApp, renderApp } from '@/test/support/render-app';
 
 const GROUP_NAMES = ['Ana', 'Ben', 'Sam'];
 
@@ -126,4 +127,23 @@ test('runs with spoken directions off after a failed download', async () => {
   await pressButton(user, 'Run with spoken directions off');
 
   expect(screen.getByText(/^Touch the/)).toBeOnTheScreen();
+});
+
+test('starts no session when the operator goes back while the downloads are being checked', async () => {
+  const { user, services } = await renderApp({
+    students: [createStudent({ name: 'Sam' })],
+    settings: { spokenDirections: false },
+  });
+  await openTab(user, 'Settings');
+  await pressControl(user, 'radio', 'Classroom');
+  await openTab(user, 'Students');
+  const fileCheck = Promise.withResolvers();
+  jest.spyOn(services.fileStore, 'hasFile').mockReturnValue(fileCheck.promise);
+  await startSessionFor(user, ['Sam']);
+
+  await pressButton(user, 'Back');
+  fileCheck.resolve(true);
+  await advanceTime();
+
+  expect(services.keyValueStore.values.has('active-session')).toBe(false);
 });
