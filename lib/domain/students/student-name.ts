@@ -7,9 +7,12 @@ export function getInitials(name: string): string {
   return outerWords.map(([firstCharacter = '']) => firstCharacter.toUpperCase()).join('');
 }
 
+/** Zero-width spaces and direction marks, which come with pasted text. Joiners are part of a spelling. */
+const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/g;
+
 /** Trims `text`, collapses inner whitespace and composes accents, so that equal names are equal strings. */
 export function normalizeName(text: string): string {
-  return text.normalize('NFC').trim().replace(/\s+/g, ' ');
+  return text.replace(INVISIBLE_CHARACTERS, '').normalize('NFC').trim().replace(/\s+/g, ' ');
 }
 
 function getSearchKey(text: string): string {

@@ -18,6 +18,10 @@ test('rejects a name of only spaces', () => {
   });
 });
 
+test('rejects a name of only invisible characters', () => {
+  expect(validateForm({ name: '\u200B \u200E' }).errors).toEqual({ name: 'Name required' });
+});
+
 test('normalizes the spaces and accents of a name', () => {
   expect(validateForm({ name: ' Zoe\u0308   Li ' }).profile.name).toBe('Zoë Li');
 });
