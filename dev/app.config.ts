@@ -6,7 +6,8 @@ import rootConfig from '../app.json';
 const config: ExpoConfig = {
   ...(rootConfig.expo as ExpoConfig),
   platforms: ['ios', 'android', 'web'],
-  icon: '../assets/images/icon.png',
+  // A symbolic link, since Expo Go requests the icon by a URL path, which cannot contain "..".
+  icon: './icon.png',
   android: undefined,
   plugins: [],
 };

@@ -1,4 +1,4 @@
-import Constants from 'expo-constants';
+import { Asset } from 'expo-asset';
 import { Platform } from 'react-native';
 
 import { createDeviceServices } from '@/lib/services/device/device-services';
@@ -14,10 +14,15 @@ import {
 const API_PORT = 8000;
 const IS_BROWSER = Platform.OS === 'web';
 
-/** `npm run dev` serves the API from the same computer as Metro. */
+/**
+ * `npm run dev` serves the API from the same computer as Metro. An asset's URL names that computer in
+ * Expo Go and in a development build, whereas only Expo Go has `Constants.expoConfig.hostUri`.
+ */
 function getLocalApiUrl(): string {
-  const metroHost = IS_BROWSER ? window.location.host : Constants.expoConfig?.hostUri;
-  return `http://${new URL(`http://${metroHost}`).hostname}:${API_PORT}`;
+  const metroUrl = IS_BROWSER
+    ? window.location.href
+    : Asset.fromModule(require('@/assets/images/icon.png')).uri;
+  return `http://${new URL(metroUrl).hostname}:${API_PORT}`;
 }
 
 function parseFakeContentMode(value: string): FakeContentMode {
