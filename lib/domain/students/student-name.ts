@@ -1,10 +1,12 @@
 import deburr from 'lodash/deburr';
 
-/** Returns the first character of the first and of the last word, such as "SL" for "Sam de Leon". */
+/** Returns the first letter or digit of the first and of the last word: "SL" for "Sam de Leon". */
 export function getInitials(name: string): string {
-  const words = name.trim().split(/\s+/);
-  const outerWords = words.length > 1 ? [words[0], words[words.length - 1]] : words;
-  return outerWords.map(([firstCharacter = '']) => firstCharacter.toUpperCase()).join('');
+  const initials = name.split(/\s+/).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
+  const outerInitials = initials.length > 1 ? [initials[0], initials.at(-1)] : initials;
+  const [firstCharacter = ''] = name;
+  // A name can be only a symbol, such as an emoji.
+  return outerInitials.join('').toUpperCase() || firstCharacter;
 }
 
 /** Zero-width spaces and direction marks, which come with pasted text. Joiners are part of a spelling. */

@@ -4,6 +4,9 @@ test.each([
   ['Sam', 'S'],
   ['sam de leon', 'SL'],
   ['𠮷田', '𠮷'],
+  ['Sam (AM)', 'SA'],
+  ['Élise #2 -', 'É2'],
+  ['🦊', '🦊'],
 ])('abbreviates "%s" as "%s"', (name, expectedInitials) => {
   expect(getInitials(name)).toBe(expectedInitials);
 });
