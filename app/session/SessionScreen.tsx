@@ -20,5 +20,5 @@ export function SessionScreen({ navigation }: StackScreenProps<'Session'>): Reac
     if (!isOpen) navigation.popTo('Tabs');
   }, [isOpen, navigation]);
 
-  return state && <SessionView latestState={state} />;
+  return state && <SessionView state={state} />;
 }

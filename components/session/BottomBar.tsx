@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DoubleTapGuard } from '@/components/common/DoubleTapGuard';
 import { MAX_CONTENT_WIDTH, spacing } from '@/constants/spacing';
 import { getCoverKind, type SessionState } from '@/lib/domain/session/session-state';
 import { useSessionEvents } from '@/lib/hooks/session/use-session-events';
@@ -15,12 +16,11 @@ type Props = { state: SessionState; answerControl: ReactNode };
 export function BottomBar({ state, answerControl }: Props): ReactElement {
   const sendEvent = useSessionEvents();
   const coverKind = getCoverKind(state);
+  const showsResponseControls = coverKind === null || coverKind === 'waiting';
 
   return (
     <View style={styles.bar}>
-      {(coverKind === null || coverKind === 'waiting') && (
-        <ResponseControls state={state} answerControl={answerControl} />
-      )}
+      {showsResponseControls && <ResponseControls state={state} answerControl={answerControl} />}
       {coverKind === 'handover' && (
         <>
           <ToolButton
@@ -59,6 +59,8 @@ export function BottomBar({ state, answerControl }: Props): ReactElement {
           />
         </>
       )}
+      {/* With a live voice, ✓ and ✗ appear enabled where Ready was. */}
+      <DoubleTapGuard key={String(showsResponseControls)} />
     </View>
   );
 }

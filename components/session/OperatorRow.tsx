@@ -22,7 +22,7 @@ export function OperatorRow({ state }: Props): ReactElement {
         disabledReason={getNoiseDisabledReason(state)}
         onChange={(noiseLevel) => sendEvent(sessionEvents.noiseSliderMoved(noiseLevel))}
       />
-      {state.activeSession.session.spokenDirections && (
+      {state.isSpeechEnabled && (
         <ToolButton
           icon="chatbox-ellipses"
           label="Text"

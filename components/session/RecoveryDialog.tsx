@@ -3,7 +3,9 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { Dialog } from '@/components/common/Dialog';
-import { isGroupSession, listTrials, type StoredSession } from '@/lib/domain/session/session-state';
+import { DownloadDialog } from '@/components/content/DownloadDialog';
+import { isNoiseAudioKey } from '@/lib/domain/noise/noise-level';
+import { isGroupSession, listTrials } from '@/lib/domain/session/session-state';
 import { formatCount } from '@/lib/domain/text/format-count';
 import { formatDateTime } from '@/lib/domain/text/format-date';
 import { useSessionEvents } from '@/lib/hooks/session/use-session-events';
@@ -11,22 +13,28 @@ import { useSessionExit } from '@/lib/hooks/session/use-session-exit';
 import { useStudentName } from '@/lib/hooks/session/use-student-name';
 import { useAppDispatch } from '@/lib/hooks/use-store';
 import { sessionEvents } from '@/lib/store/session/session-slice';
-import { openSession } from '@/lib/store/session/session-thunks';
+import { openSession, type UnfinishedSession } from '@/lib/store/session/session-thunks';
 
 import { DiscardDialog } from './DiscardDialog';
 
-type Props = {
-  storedSession: StoredSession;
+type RecoveryStep = 'choosing' | 'downloading' | 'saving' | 'confirmingDiscard';
+
+type Props = UnfinishedSession & {
   onResume: () => void;
   /** Called once the session is saved or discarded. */
   onClosed: () => void;
 };
 
-export function RecoveryDialog({ storedSession, onResume, onClosed }: Props): ReactElement {
+export function RecoveryDialog({
+  storedSession,
+  missingAudioKeys,
+  onResume,
+  onClosed,
+}: Props): ReactElement {
   const dispatch = useAppDispatch();
   const sendEvent = useSessionEvents();
   const { saveAndClose, discardAndClose } = useSessionExit();
-  const [step, setStep] = useState<'choosing' | 'saving' | 'confirmingDiscard'>('choosing');
+  const [step, setStep] = useState<RecoveryStep>('choosing');
   const { session, plans } = storedSession.activeSession;
   const firstStudentName = useStudentName(plans[0].studentId);
   const participants = isGroupSession(storedSession)
@@ -35,9 +43,15 @@ export function RecoveryDialog({ storedSession, onResume, onClosed }: Props): Re
   const trialCount = listTrials(storedSession).length;
   const isSaving = step === 'saving';
 
-  function handleResume(): void {
-    dispatch(openSession(storedSession));
+  function resumeSession({ isSpeechMissing = false } = {}): void {
+    dispatch(openSession(storedSession, { isSpeechMissing }));
     onResume();
+  }
+
+  function handleResume(): void {
+    // A session may have started without its noise loop, so only missing speech needs a download.
+    if (missingAudioKeys.every(isNoiseAudioKey)) resumeSession();
+    else setStep('downloading');
   }
 
   async function handleSave(): Promise<void> {
@@ -54,6 +68,17 @@ export function RecoveryDialog({ storedSession, onResume, onClosed }: Props): Re
   function handleDiscard(): void {
     void discardAndClose();
     onClosed();
+  }
+
+  if (step === 'downloading') {
+    return (
+      <DownloadDialog
+        audioKeys={missingAudioKeys}
+        onComplete={() => resumeSession()}
+        onRunWithoutAudio={resumeSession}
+        onCancel={() => setStep('choosing')}
+      />
+    );
   }
 
   if (step === 'confirmingDiscard') {

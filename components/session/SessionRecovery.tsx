@@ -34,8 +34,6 @@ export function SessionRecovery({ onResume }: Props): ReactElement | null {
   }
 
   return (
-    query.data && (
-      <RecoveryDialog storedSession={query.data} onResume={onResume} onClosed={markResolved} />
-    )
+    query.data && <RecoveryDialog {...query.data} onResume={onResume} onClosed={markResolved} />
   );
 }

@@ -1,8 +1,8 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 
+import { DoubleTapGuard } from '@/components/common/DoubleTapGuard';
 import { isSummaryShown, type SessionState } from '@/lib/domain/session/session-state';
 import { useSessionEffects } from '@/lib/hooks/session/use-session-effects';
-import { useTrialFeedback } from '@/lib/hooks/session/use-trial-feedback';
 
 import { RewardView } from './RewardView';
 import { RosterDialog } from './RosterDialog';
@@ -10,20 +10,23 @@ import { StopDialog } from './StopDialog';
 import { SummaryView } from './summary/SummaryView';
 import { TrialView } from './TrialView';
 
-type Props = { latestState: SessionState };
+type Props = { state: SessionState };
 
-export function SessionView({ latestState }: Props): ReactElement {
-  useSessionEffects(latestState);
-  // Rendering feedback or a new scene can outlast a frame, and must delay neither an outline nor speech.
-  const state = useDeferredValue(latestState);
-  useTrialFeedback(state);
-  const showsSummary = isSummaryShown(state);
+function getViewName(state: SessionState): 'trial' | 'game' | 'summary' {
+  if (isSummaryShown(state)) return 'summary';
+  return state.phase === 'game' ? 'game' : 'trial';
+}
+
+export function SessionView({ state }: Props): ReactElement {
+  useSessionEffects(state);
+  const viewName = getViewName(state);
 
   return (
     <>
-      {!showsSummary && state.phase !== 'game' && <TrialView state={state} />}
-      {!showsSummary && state.phase === 'game' && <RewardView state={state} />}
-      {showsSummary && <SummaryView state={state} />}
+      {viewName === 'trial' && <TrialView latestState={state} />}
+      {viewName === 'game' && <RewardView state={state} />}
+      {viewName === 'summary' && <SummaryView state={state} />}
+      <DoubleTapGuard key={viewName} />
       {state.dialog === 'stop' && <StopDialog state={state} />}
       {state.dialog === 'roster' && <RosterDialog state={state} />}
     </>

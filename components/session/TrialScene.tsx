@@ -13,7 +13,13 @@ export function TrialScene({ exerciseId, isAnswerMarked }: Props): ReactElement 
   const sendEvent = useSessionEvents();
   const taps = useAppSelector((state) => selectSession(state)?.turn.taps);
   const cue = useAppSelector((state) => selectSession(state)?.turn.highlightCue);
+  const isCurrent = useAppSelector((state) => selectSession(state)?.turn.exerciseId === exerciseId);
   const { exercise, scene } = getTrialContent(exerciseId);
+
+  // Item ids repeat across scenes, so a queued touch on the previous scene would score this trial.
+  function handleItemPress(itemId: string): void {
+    if (isCurrent) sendEvent(sessionEvents.itemTapped(itemId));
+  }
 
   return (
     <SceneView
@@ -22,7 +28,7 @@ export function TrialScene({ exerciseId, isAnswerMarked }: Props): ReactElement 
       showsOrder={exercise.orderMatters}
       highlight={cue ? { key: `${cue.wordIndex}`, itemIds: cue.itemIds } : null}
       revealedItemIds={isAnswerMarked ? exercise.expectedTaps : []}
-      onItemPress={(itemId) => sendEvent(sessionEvents.itemTapped(itemId))}
+      onItemPress={handleItemPress}
     />
   );
 }

@@ -1,5 +1,5 @@
-import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useDeferredValue, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { colors } from '@/constants/colors';
@@ -12,9 +12,13 @@ import { OperatorRow } from './OperatorRow';
 import { SceneFrame } from './SceneFrame';
 import { SessionHeader } from './SessionHeader';
 
-type Props = { state: SessionState };
+type Props = { latestState: SessionState };
 
-export function TrialView({ state }: Props): ReactElement {
+export function TrialView({ latestState }: Props): ReactElement {
+  // Rendering feedback or a new scene can outlast a frame, and must delay neither an outline nor speech.
+  const state = useDeferredValue(latestState);
+  const isStale =
+    state.phase !== latestState.phase || state.turn.exerciseId !== latestState.turn.exerciseId;
   const [answerDisplay, setAnswerDisplay] = useState<AnswerDisplay>('hidden');
   const isAnswering = state.phase === 'answering';
   if (!isAnswering && answerDisplay !== 'hidden') setAnswerDisplay('hidden');
@@ -30,6 +34,8 @@ export function TrialView({ state }: Props): ReactElement {
           <AnswerButton value={answerDisplay} disabled={!isAnswering} onChange={setAnswerDisplay} />
         }
       />
+      {/* Absorbs touches, since each press restarts a deferred render and rapid taps would starve it. */}
+      {isStale && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </SafeAreaView>
   );
 }

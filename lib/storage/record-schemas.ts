@@ -122,6 +122,7 @@ export const trialSchema = z.object({
   replays: count,
   highlighted: z.boolean(),
   textShown: z.boolean(),
+  readAloud: z.literal(true).optional(),
   noiseLevel,
   adaptiveNoise: z.boolean(),
   responseDelaySeconds: count,

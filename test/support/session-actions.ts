@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import maxBy from 'lodash/maxBy';
 import { AppState } from 'react-native';
 
+import { DISCARD_HOLD_MS } from '@/components/session/DiscardDialog';
 import { getExercise } from '@/data/catalog';
 import { FAKE_CLIP_DURATION_MS } from '@/dev/stand-ins/fake-content-source';
 import type { CategoryId } from '@/lib/domain/catalog/categories';
@@ -105,8 +106,14 @@ export async function openPartialSummary({ user }: RenderedApp) {
   await pressButton(user, 'Review and save');
 }
 
+export async function confirmDiscard({ user }: RenderedApp) {
+  const button = screen.getByRole('button', { name: 'Hold to discard' });
+  await user.longPress(button, { duration: DISCARD_HOLD_MS });
+  await advanceTime();
+}
+
 /** Calls each listener that is still subscribed to the preset's mock of AppState. */
-export async function setAppState(status: 'active' | 'background') {
+export async function setAppState(status: 'active' | 'inactive' | 'background') {
   const { calls, results } = jest.mocked(AppState.addEventListener).mock;
   const activeCalls = calls.filter(
     (_, index) => results[index].value.remove.mock.calls.length === 0,

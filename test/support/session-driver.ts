@@ -40,6 +40,7 @@ export async function createSessionDriver(
   let store = createAppStore(services);
 
   const driver = {
+    getStore: () => store,
     getState: () => selectSession(store.getState()),
     getContent: () => getTrialContent(driver.getState().turn.exerciseId),
     getTrials: (studentId = studentIds[0]) => getTrials(driver.getState(), studentId),
@@ -70,8 +71,8 @@ export async function createSessionDriver(
       // Storage has one serial queue, so this read waits for the pending writes.
       await store.dispatch(readUnfinishedSession());
       store = createAppStore(services);
-      const storedSession = await store.dispatch(readUnfinishedSession());
-      store.dispatch(sessionEvents.sessionOpened({ storedSession, isNoiseMissing: false }));
+      const { storedSession } = await store.dispatch(readUnfinishedSession());
+      store.dispatch(sessionEvents.sessionOpened({ storedSession }));
     },
   };
 

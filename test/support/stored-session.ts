@@ -15,7 +15,7 @@ export function parseStoredSession(values: Map<string, string>): StoredSession {
 
 /** Returns the exercise of the next unscored trial, with the labels of a right and a wrong answer. */
 export function getAnswerKey(storedSession: StoredSession) {
-  const { exerciseId } = createSessionState(storedSession, false).turn;
+  const { exerciseId } = createSessionState(storedSession).turn;
   const { exercise, scene } = getTrialContent(exerciseId);
   const correctLabels = exercise.expectedTaps.map(
     (itemId) => scene.items.find((item) => item.id === itemId).label,

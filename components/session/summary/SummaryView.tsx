@@ -5,7 +5,6 @@ import { commonStyles } from '@/components/common/common-styles';
 import { Screen } from '@/components/common/Screen';
 import { listTrials, type SessionState } from '@/lib/domain/session/session-state';
 import { useSessionEvents } from '@/lib/hooks/session/use-session-events';
-import { createStudentRecord } from '@/lib/store/session/session-records';
 import { sessionEvents } from '@/lib/store/session/session-slice';
 
 import { StudentResultCard } from './StudentResultCard';
@@ -28,9 +27,7 @@ export function SummaryView({ state }: Props): ReactElement {
       <FlatList
         data={state.activeSession.plans}
         keyExtractor={(plan) => plan.studentId}
-        renderItem={({ item: plan }) => (
-          <StudentResultCard plan={plan} record={createStudentRecord(state, plan)} />
-        )}
+        renderItem={({ item: plan }) => <StudentResultCard state={state} plan={plan} />}
         initialNumToRender={4}
         windowSize={7}
         contentContainerStyle={commonStyles.scrollContent}

@@ -45,6 +45,8 @@ export type Trial = {
   replays: number;
   highlighted: boolean;
   textShown: boolean;
+  /** Set when spoken directions were on, but the operator read this one because its clip could not play. */
+  readAloud?: true;
   noiseLevel: number;
   /** True when adaptive noise, not the slider, set `noiseLevel`. */
   adaptiveNoise: boolean;

@@ -24,6 +24,7 @@ export function formatTaps({ tappedLabels }: Trial): string {
 /** Returns "Highlights · 1 replay · Noise 30", or an empty string for a plain trial. */
 export function formatTrialConditions(trial: Trial): string {
   return compact([
+    trial.readAloud && 'Live voice',
     trial.highlighted && 'Highlights',
     trial.textShown && 'Text shown',
     trial.replays > 0 && formatCount(trial.replays, 'replay'),

@@ -15,7 +15,7 @@ const SUPPORT_LABELS: Record<Support, string> = {
 /** Returns each support that at least one of `trials` used. */
 export function listSupports(trials: Trial[], spokenDirections: boolean): Support[] {
   const isUsed: Record<Support, boolean> = {
-    liveVoice: !spokenDirections,
+    liveVoice: !spokenDirections || trials.some((trial) => trial.readAloud),
     textShown: trials.some((trial) => trial.textShown),
     highlights: trials.some((trial) => trial.highlighted),
     replays: trials.some((trial) => trial.replays > 0),

@@ -15,6 +15,9 @@ export type SessionPhase =
   | 'game'
   | 'finished';
 
+/** The audio that a session runs without. */
+export type MissingAudio = { isSpeechMissing?: boolean; isNoiseMissing?: boolean };
+
 export type CoverKind = 'handover' | 'waiting' | 'audioFailed' | 'interrupted';
 
 export type TrialNoise = Pick<Trial, 'noiseLevel' | 'adaptiveNoise'>;
@@ -28,7 +31,7 @@ export type Turn = TurnAssignment &
     isLiveVoice: boolean;
     /** The cue of the word being spoken. */
     highlightCue: HighlightCue | null;
-    /** The noise when the direction last ended. Null while no end is known. */
+    /** The noise when the direction ended. Null before that, and with a live voice. */
     directionNoise: TrialNoise | null;
     remainingDelaySeconds: number;
     /** Taps made since the direction last started, and before they counted. */
@@ -42,6 +45,8 @@ export type SessionState = StoredSession & {
   /** True from Ready until the turn passes to another student. */
   isStudentReady: boolean;
   isTextEnabled: boolean;
+  /** False with spoken directions off, and when the session was resumed without its clips. */
+  isSpeechEnabled: boolean;
   noiseFailure: 'missing' | 'failed' | null;
   dialog: 'stop' | 'roster' | null;
   isInBackground: boolean;

@@ -24,14 +24,16 @@ export function formatAnswer({ exercise, scene }: TrialContent): string {
   return getItemLabels(scene, exercise.expectedTaps).join(separator);
 }
 
-/** Returns `trial` with `score`, and with the error classification that follows from it. */
+/** Returns `trial` with `score` and its error classification, which is null without `content`. */
 export function applyScore(
   trial: Omit<Trial, keyof TrialScore | 'errorClassification'>,
   score: TrialScore,
-  { exercise, scene }: TrialContent,
+  content: TrialContent | null,
 ): Trial {
-  const isIncorrect = score.result === 'incorrect';
-  const errorClassification = isIncorrect ? classifyError(trial.taps, exercise, scene) : null;
+  const errorClassification =
+    content && score.result === 'incorrect'
+      ? classifyError(trial.taps, content.exercise, content.scene)
+      : null;
   return { ...trial, ...score, errorClassification };
 }
 
@@ -43,7 +45,8 @@ export function createTrialRecord(
   metadata: TrialMetadata,
 ): Trial {
   const { session } = state.activeSession;
-  const { studentId, taps, replays, highlighted, textShown, directionNoise } = state.turn;
+  const { studentId, taps, replays, highlighted, textShown, isLiveVoice, directionNoise } =
+    state.turn;
   const { exercise, scene } = content;
   const unscoredTrial = {
     ...metadata,
@@ -59,8 +62,9 @@ export function createTrialRecord(
     replays,
     highlighted,
     textShown,
+    ...(isLiveVoice && session.spokenDirections && { readAloud: true as const }),
     // The app cannot tell when a live voice ends, so it imposes no delay after one.
-    responseDelaySeconds: state.turn.isLiveVoice ? 0 : session.responseDelaySeconds,
+    responseDelaySeconds: isLiveVoice ? 0 : session.responseDelaySeconds,
   };
   return applyScore(unscoredTrial, score, content);
 }

@@ -4,7 +4,7 @@ import { getExercise } from '@/data/catalog';
 import { isSessionPaused, type SessionState } from '@/lib/domain/session/session-state';
 import type { PlaybackOutcome } from '@/lib/services/audio-player';
 import { getClipLocation } from '@/lib/store/content/clip-location';
-import { selectCachedClip } from '@/lib/store/content/content-slice';
+import { selectCacheIndex } from '@/lib/store/content/content-slice';
 import { sessionEvents } from '@/lib/store/session/session-slice';
 
 import { useServices } from '../use-services';
@@ -17,12 +17,14 @@ export function useDirectionSpeech(state: SessionState): void {
   const { audioPlayer, crashReporter } = useServices();
   const sendEvent = useSessionEvents();
   const showToast = useToast();
-  const { audioKey, highlightCues } = getExercise(state.turn.exerciseId);
-  const clip = useAppSelector((rootState) => selectCachedClip(rootState, audioKey));
+  const cacheIndex = useAppSelector(selectCacheIndex);
   const isSpeaking =
     state.phase === 'listening' && !state.turn.isLiveVoice && !isSessionPaused(state);
 
   const startSpeech = useEffectEvent(() => {
+    const { audioKey, highlightCues } = getExercise(state.turn.exerciseId);
+    const clip = cacheIndex[audioKey];
+
     function handleEnd(outcome: PlaybackOutcome): void {
       if (outcome === 'finished') return sendEvent(sessionEvents.directionEnded());
       if (outcome === 'interrupted') return sendEvent(sessionEvents.audioInterrupted(Date.now()));

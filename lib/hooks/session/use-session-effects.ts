@@ -1,5 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import type { SessionState } from '@/lib/domain/session/session-state';
@@ -9,6 +9,7 @@ import { useBackgroundNoise } from './use-background-noise';
 import { useDirectionSpeech } from './use-direction-speech';
 import { usePhaseTimers } from './use-phase-timers';
 import { useSessionEvents } from './use-session-events';
+import { useTrialFeedback } from './use-trial-feedback';
 
 function useAppStateEvents(): void {
   const sendEvent = useSessionEvents();
@@ -35,4 +36,6 @@ export function useSessionEffects(state: SessionState): void {
   useBackgroundNoise(state);
   useDirectionSpeech(state);
   usePhaseTimers(state);
+  // Creating a sound's player must not delay the outline of the tap that caused it.
+  useTrialFeedback(useDeferredValue(state));
 }

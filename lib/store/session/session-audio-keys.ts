@@ -1,6 +1,6 @@
 import uniq from 'lodash/uniq';
 
-import { getExercise } from '@/data/catalog';
+import { findExercise } from '@/data/catalog';
 import { getNoiseAudioKey } from '@/lib/domain/noise/noise-level';
 import type { ActiveSession } from '@/lib/domain/records/session';
 
@@ -8,7 +8,7 @@ import type { ActiveSession } from '@/lib/domain/records/session';
 export function listSessionAudioKeys({ session, plans }: ActiveSession): string[] {
   const spokenPlans = session.spokenDirections ? plans : [];
   const speechKeys = spokenPlans.flatMap((plan) =>
-    plan.exerciseIds.map((exerciseId) => getExercise(exerciseId).audioKey),
+    plan.exerciseIds.flatMap((exerciseId) => findExercise(exerciseId)?.audioKey ?? []),
   );
   const canPlayNoise = plans.some((plan) => plan.mode === 'practice');
   return uniq(canPlayNoise ? [...speechKeys, getNoiseAudioKey(session.noiseType)] : speechKeys);

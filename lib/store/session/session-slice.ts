@@ -6,13 +6,14 @@ import type { TrialResult } from '@/lib/domain/records/trial';
 import { getRewardCount } from '@/lib/domain/session/rewards';
 import {
   getTrials,
+  type MissingAudio,
   type SessionState,
   type StoredSession,
 } from '@/lib/domain/session/session-state';
 import { applyScore } from '@/lib/domain/session/trial-record';
 
 import { handleWhileOpen } from './session-case-reducer';
-import { getTrialContent } from './session-catalog';
+import { findUnchangedContent } from './session-catalog';
 import {
   createSessionState,
   recordShownText,
@@ -24,16 +25,22 @@ import { trialEventReducers, UNSCORED_PHASES } from './trial-events';
 /** Backgrounding also pauses the players, which can report that just before the app state changes. */
 const BACKGROUNDING_WINDOW_MS = 500;
 
-type SessionOpening = { storedSession: StoredSession; isNoiseMissing: boolean };
+type SessionOpening = MissingAudio & { storedSession: StoredSession };
 type ResultCorrection = { studentId: string; trialIndex: number; result: TrialResult };
 type PlacementChoice = { studentId: string; level: number };
+
+/** A correction can make a finished placement uncertain. Back on the summary then continues it. */
+function reopenIfUnfinished(state: SessionState): void {
+  startNextTurn(state);
+  state.isReviewing = state.phase !== 'finished';
+}
 
 export const sessionSlice = createSlice({
   name: 'session',
   initialState: null as SessionState | null,
   reducers: {
     sessionOpened: (_state, { payload }: PayloadAction<SessionOpening>) =>
-      createSessionState(payload.storedSession, payload.isNoiseMissing),
+      createSessionState(payload.storedSession, payload),
 
     ...trialEventReducers,
 
@@ -55,6 +62,8 @@ export const sessionSlice = createSlice({
     }),
     noiseFailed: handleWhileOpen((state) => {
       state.noiseFailure = 'failed';
+      // A loop that never starts times out after the direction has ended.
+      state.turn.directionNoise = null;
     }),
 
     studentLeft: handleWhileOpen((state, { payload: studentId }: PayloadAction<string>) => {
@@ -65,7 +74,9 @@ export const sessionSlice = createSlice({
     studentReturned: handleWhileOpen((state, { payload: studentId }: PayloadAction<string>) => {
       const { activeSession, phase } = state;
       activeSession.removedStudentIds = without(activeSession.removedStudentIds, studentId);
-      if (phase === 'finished') startNextTurn(state);
+      if (phase !== 'finished') return;
+      state.isReviewing = false;
+      startNextTurn(state);
     }),
 
     appBackgrounded: handleWhileOpen((state, { payload: nowMs }: PayloadAction<number>) => {
@@ -86,6 +97,7 @@ export const sessionSlice = createSlice({
     }),
     resumePressed: handleWhileOpen((state) => {
       state.interruptedAtMs = null;
+      recordShownText(state);
     }),
 
     dialogOpened: handleWhileOpen((state, action: PayloadAction<'stop' | 'roster'>) => {
@@ -108,8 +120,9 @@ export const sessionSlice = createSlice({
       const trials = getTrials(state, studentId);
       const trial = trials[trialIndex];
       if (trial.result === result) return;
-      const content = getTrialContent(trial.exerciseId);
+      const content = findUnchangedContent(trial);
       trials[trialIndex] = applyScore(trial, { result, scoredBy: 'manual' }, content);
+      if (state.phase === 'finished') reopenIfUnfinished(state);
     }),
     placementLevelChosen: handleWhileOpen((state, { payload }: PayloadAction<PlacementChoice>) => {
       state.placementLevels[payload.studentId] = payload.level;

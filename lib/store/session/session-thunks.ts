@@ -6,17 +6,24 @@ import { selectCachedClip } from '../content/content-slice';
 import { findMissingAudio } from '../content/content-thunks';
 import { discardActiveSession, saveSessionRecords } from '../records/records-thunks';
 import type { AppThunk } from '../store';
+import { listSessionAudioKeys } from './session-audio-keys';
+import { omitRemovedExercises } from './session-catalog';
 import { listStudentRecords } from './session-records';
 import { selectSession, sessionEvents } from './session-slice';
 
 export type SessionEvent = ReturnType<(typeof sessionEvents)[keyof typeof sessionEvents]>;
 
+export type UnfinishedSession = { storedSession: StoredSession; missingAudioKeys: string[] };
+
 /** Call after `findMissingAudio`, which loads the audio cache's index. */
-export function openSession(storedSession: StoredSession): AppThunk {
+export function openSession(
+  storedSession: StoredSession,
+  { isSpeechMissing = false } = {},
+): AppThunk {
   return (dispatch, getState) => {
     const noiseAudioKey = getNoiseAudioKey(storedSession.activeSession.session.noiseType);
     const isNoiseMissing = selectCachedClip(getState(), noiseAudioKey) === undefined;
-    dispatch(sessionEvents.sessionOpened({ storedSession, isNoiseMissing }));
+    dispatch(sessionEvents.sessionOpened({ storedSession, isSpeechMissing, isNoiseMissing }));
   };
 }
 
@@ -46,14 +53,15 @@ export function applySessionEvent(event: SessionEvent): AppThunk {
 }
 
 /** Also loads the audio cache's index, so that the session can be opened at once. */
-export function readUnfinishedSession(): AppThunk<Promise<StoredSession | null>> {
+export function readUnfinishedSession(): AppThunk<Promise<UnfinishedSession | null>> {
   return async (dispatch, _getState, { storage }) => {
     const storedSession = await storage.readActiveSession();
-    if (storedSession) {
-      const { noiseType } = storedSession.activeSession.session;
-      await dispatch(findMissingAudio([getNoiseAudioKey(noiseType)]));
-    }
-    return storedSession;
+    if (!storedSession) return null;
+    const audioKeys = listSessionAudioKeys(storedSession.activeSession);
+    return {
+      storedSession: omitRemovedExercises(storedSession),
+      missingAudioKeys: await dispatch(findMissingAudio(audioKeys)),
+    };
   };
 }
 

@@ -5,8 +5,10 @@ import { isRewardDue } from '@/lib/domain/session/rewards';
 import {
   getTrials,
   isGroupSession,
+  isInterrupted,
   isTextShown,
   listTrials,
+  type MissingAudio,
   type SessionState,
   type StoredSession,
   type Turn,
@@ -21,7 +23,11 @@ import { findNextTurn } from '@/lib/domain/session/turn-order';
 
 import { getNextExerciseId, getTrialContent } from './session-catalog';
 
-function createTurn(storedSession: StoredSession, { studentId, exerciseId }: TurnAssignment): Turn {
+function createTurn(
+  storedSession: StoredSession,
+  { studentId, exerciseId }: TurnAssignment,
+  isSpeechEnabled: boolean,
+): Turn {
   const { session, supportUsage } = storedSession.activeSession;
   const usage = supportUsage?.[studentId];
   const isResumedTrial = usage?.trialIndex === getTrials(storedSession, studentId).length;
@@ -30,9 +36,9 @@ function createTurn(storedSession: StoredSession, { studentId, exerciseId }: Tur
     exerciseId,
     taps: [],
     replays: isResumedTrial ? usage.replays : 0,
-    textShown: !session.spokenDirections || (isResumedTrial && usage.textShown),
+    textShown: !isSpeechEnabled || (isResumedTrial && usage.textShown),
     highlighted: false,
-    isLiveVoice: !session.spokenDirections,
+    isLiveVoice: !isSpeechEnabled,
     highlightCue: null,
     directionNoise: null,
     remainingDelaySeconds: session.responseDelaySeconds,
@@ -42,9 +48,10 @@ function createTurn(storedSession: StoredSession, { studentId, exerciseId }: Tur
 
 export function createSessionState(
   storedSession: StoredSession,
-  isNoiseMissing: boolean,
+  { isSpeechMissing, isNoiseMissing }: MissingAudio = {},
 ): SessionState {
-  const { plans } = storedSession.activeSession;
+  const { session, plans } = storedSession.activeSession;
+  const isSpeechEnabled = session.spokenDirections && !isSpeechMissing;
   const lastPlan = plans[plans.length - 1];
   // Before the first trial, the rotation starts as if the last student had just answered.
   const previousTurn = sortBy(listTrials(storedSession), 'answeredAt').at(-1) ?? {
@@ -54,9 +61,10 @@ export function createSessionState(
   const state: SessionState = {
     ...storedSession,
     phase: 'handover',
-    turn: createTurn(storedSession, previousTurn),
+    turn: createTurn(storedSession, previousTurn, isSpeechEnabled),
     isStudentReady: false,
     isTextEnabled: false,
+    isSpeechEnabled,
     noiseFailure: isNoiseMissing ? 'missing' : null,
     dialog: null,
     isInBackground: false,
@@ -76,12 +84,12 @@ export function startGameOrNextTurn(state: SessionState): void {
 
 export function startNextTurn(state: SessionState): void {
   const nextTurn = findNextTurn(state, state.turn.studentId, getNextExerciseId);
+  if (nextTurn?.studentId !== state.turn.studentId) state.isStudentReady = false;
   if (!nextTurn) {
     state.phase = 'finished';
     return;
   }
-  if (nextTurn.studentId !== state.turn.studentId) state.isStudentReady = false;
-  state.turn = createTurn(state, nextTurn);
+  state.turn = createTurn(state, nextTurn, state.isSpeechEnabled);
   if (isGroupSession(state) && !state.isStudentReady) state.phase = 'handover';
   else startDirection(state);
 }
@@ -90,6 +98,7 @@ export function startDirection(state: SessionState): void {
   const { turn } = state;
   turn.taps = [];
   turn.highlightCue = null;
+  turn.directionNoise = null;
   turn.earlyTapCount = 0;
   turn.remainingDelaySeconds = state.activeSession.session.responseDelaySeconds;
   state.phase = turn.isLiveVoice ? 'answering' : 'listening';
@@ -107,7 +116,7 @@ export function awaitResponse(state: SessionState): void {
 }
 
 export function recordShownText(state: SessionState): void {
-  const isSceneVisible = state.phase === 'listening' || state.phase === 'answering';
+  const isSceneVisible = ['listening', 'answering'].includes(state.phase) && !isInterrupted(state);
   if (state.turn.textShown || !isSceneVisible || !isTextShown(state)) return;
   state.turn.textShown = true;
   recordSupportUsage(state);

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, pressControl } from '@/test/support/app-actions';
+import { moveSlider, pressButton, pressControl } from '@/test/support/app-actions';
 import { advanceTime } from '@/test/support/render-app';
 import { renderSession, skipTrials } from '@/test/support/session-actions';
 
@@ -23,6 +23,18 @@ test.each([
   await pressControl(user, 'switch', 'Ana');
   await pressButton(user, 'Continue');
   expect(screen.getByRole('heading', { name: 'Ben' })).toBeOnTheScreen();
+});
+
+test('continues from the summary with a student who returns after the others finished', async () => {
+  const app = await renderSession({ names, configure: () => moveSlider('Trials', 6) });
+  await pressButton(app.user, 'Group');
+  await pressControl(app.user, 'switch', 'Ana');
+  await pressButton(app.user, 'Continue');
+  await skipTrials(app, 3);
+
+  await pressButton(app.user, 'Continue with Ana');
+
+  expect(screen.getByText('1 of 3')).toBeOnTheScreen();
 });
 
 test('alternates the games for each student', async () => {

@@ -55,14 +55,17 @@ describe('backgrounding', () => {
     expect(screen.getByText('Yes!')).toBeOnTheScreen();
   });
 
-  test('pauses the timer of a game', async () => {
-    const app = await renderSession({ settings: { rewardInterval: 3 } });
-    await skipTrials(app, 3);
-    await advanceTime(1000);
-    await setAppState('background');
-    await advanceTime(21_000);
-    expect(screen.getByRole('img', { name: 'Basketball game' })).toBeOnTheScreen();
-  });
+  test.each(['background', 'inactive'] as const)(
+    'pauses the timer of a game while %s',
+    async (status) => {
+      const app = await renderSession({ settings: { rewardInterval: 3 } });
+      await skipTrials(app, 3);
+      await advanceTime(1000);
+      await setAppState(status);
+      await advanceTime(21_000);
+      expect(screen.getByRole('img', { name: 'Basketball game' })).toBeOnTheScreen();
+    },
+  );
 });
 
 describe('a call or unplugged headphones', () => {

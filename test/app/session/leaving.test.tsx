@@ -5,6 +5,7 @@ import { pressButton } from '@/test/support/app-actions';
 import { relaunchApp } from '@/test/support/render-app';
 import {
   answerTrials,
+  confirmDiscard,
   getActiveTrials,
   getCurrentAnswerKey,
   hearDirection,
@@ -109,7 +110,7 @@ describe('after a kill', () => {
   test('Save first shows the suggestion of a placement', async () => {
     const app = await relaunchPartialSession({
       async configure(user) {
-        await pressButton(user, 'Level 1');
+        await pressButton(user, /^Level 1,/);
         await pressButton(user, 'Find my level');
       },
     });
@@ -118,10 +119,10 @@ describe('after a kill', () => {
   });
 
   test('Discard is not asked again at the next launch', async () => {
-    const { user, services } = await relaunchPartialSession();
-    await pressButton(user, 'Discard');
-    await pressButton(user, 'Discard session');
-    await relaunchApp(services);
+    const app = await relaunchPartialSession();
+    await pressButton(app.user, 'Discard');
+    await confirmDiscard(app);
+    await relaunchApp(app.services);
     expect(screen.queryByText('Unfinished session')).not.toBeOnTheScreen();
   });
 

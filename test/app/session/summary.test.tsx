@@ -1,8 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton, pressControl } from '@/test/support/app-actions';
 import {
   answerTrials,
+  confirmDiscard,
+  getActiveTrials,
   openPartialSummary,
   readSavedRecords,
   renderSession,
@@ -46,7 +48,7 @@ test('says that a student with no trial gets no record', async () => {
 
 test('saves a changed result as scored manually', async () => {
   const app = await renderSummary();
-  await pressButton(app.user, 'Review 1 trial');
+  await pressButton(app.user, /^Review 1 trial/);
   await pressControl(app.user, 'radio', 'Trial 1: Incorrect');
   expect(screen.getByText('0% (0 of 1)')).toBeOnTheScreen();
 
@@ -74,17 +76,33 @@ test('saves on a second try after a failure', async () => {
 });
 
 test('leaves no trial, report or progress after a confirmed Discard', async () => {
-  const { user, services } = await renderSummary();
-  await pressButton(user, 'Discard');
-  await pressButton(user, 'Discard session');
-  const keys = [...services.keyValueStore.values.keys()];
+  const app = await renderSummary();
+  await pressButton(app.user, 'Discard');
+  await confirmDiscard(app);
+  const keys = [...app.services.keyValueStore.values.keys()];
   expect(keys.filter((key) => /^(active|history|summaries|progress)/.test(key))).toEqual([]);
+});
+
+test('keeps the trials when a child taps Discard and its confirmation', async () => {
+  const app = await renderSummary();
+  await pressButton(app.user, 'Discard');
+  await pressButton(app.user, 'Hold to discard');
+  expect(getActiveTrials(app)).toHaveLength(1);
+});
+
+test('lets a screen reader confirm Discard without holding', async () => {
+  const { user } = await renderSummary();
+  await pressButton(user, 'Discard');
+  await fireEvent(screen.getByRole('button', { name: 'Hold to discard' }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'activate' },
+  });
+  expect(await screen.findByRole('heading', { name: 'Students' })).toBeOnTheScreen();
 });
 
 test('saves the starting level that the operator chose after a placement', async () => {
   const app = await renderSummary({
     async configure(user) {
-      await pressButton(user, 'Level 1');
+      await pressButton(user, /^Level 1,/);
       await pressButton(user, 'Find my level');
     },
   });

@@ -39,7 +39,8 @@ const TRIAL_COLUMNS: Record<string, (trial: Trial, record: SessionRecord) => Cel
   'Differed in': ({ errorClassification: error }) => error && formatAttributes(error.attributes),
   Concepts: ({ concepts }) => concepts.join('; '),
   'Scored by': ({ scoredBy }) => scoredBy,
-  'Live voice': (_, { session }) => formatBoolean(!session.spokenDirections),
+  'Live voice': ({ readAloud }, { session }) =>
+    formatBoolean(readAloud ?? !session.spokenDirections),
   Highlights: ({ highlighted }) => formatBoolean(highlighted),
   'Text shown': ({ textShown }) => formatBoolean(textShown),
   Replays: ({ replays }) => replays,

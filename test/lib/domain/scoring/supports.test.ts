@@ -21,6 +21,12 @@ test('lists a support that one trial used', () => {
   expect(listSupports([createTrial(), createTrial({ replays: 2 })], true)).toEqual(['replays']);
 });
 
+test('lists live voice when one direction was read aloud', () => {
+  expect(listSupports([createTrial(), createTrial({ readAloud: true })], true)).toEqual([
+    'liveVoice',
+  ]);
+});
+
 test('lists live voice when spoken directions were off', () => {
   expect(listSupports([createTrial()], false)).toEqual(['liveVoice']);
 });

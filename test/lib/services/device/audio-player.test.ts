@@ -251,3 +251,17 @@ describe('sound effect', () => {
     expect(listOpenPlayers()).toEqual([]);
   });
 });
+
+it('has released every player after the directions and sounds of 500 trials', async () => {
+  const audioPlayer = createDeviceAudioPlayer(createFakeFileStore());
+  for (let trialIndex = 0; trialIndex < 500; trialIndex += 1) {
+    playSpeech();
+    audioPlayer.playSoundEffect(1);
+    await jest.advanceTimersByTimeAsync(0);
+    jest.advanceTimersByTime(END_MS);
+  }
+  jest.advanceTimersByTime(IDLE_PLAYER_TIMEOUT_MS);
+
+  expect(phone.players.filter((player) => player.isReleased)).toHaveLength(1000);
+  expect(listOpenPlayers()).toEqual([]);
+});

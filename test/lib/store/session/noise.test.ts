@@ -30,6 +30,21 @@ test('records level 0 once the loop has failed', async () => {
   expect(driver.getTrials()).toMatchObject([{ noiseLevel: 0, adaptiveNoise: false }]);
 });
 
+test('records level 0 when the loop reports its failure after the direction', async () => {
+  const driver = await createSessionDriver({ noiseLevel: 40 });
+  driver.sendEvents(events.directionEnded(), events.noiseFailed());
+  driver.playTrials(1);
+  expect(listNoiseLevels(driver.getTrials())).toEqual([0]);
+});
+
+test('records the level at the answer when a failed replay is read aloud', async () => {
+  const driver = await createSessionDriver({ noiseLevel: 40 });
+  driver.sendEvents(events.directionEnded(), events.noiseSliderMoved(0), events.replayPressed());
+  driver.sendEvents(events.directionFailed(), events.liveVoiceChosen());
+  driver.playTrials(1);
+  expect(listNoiseLevels(driver.getTrials())).toEqual([0]);
+});
+
 test('silences the noise for only the placement student of a mixed group', async () => {
   const driver = await createSessionDriver({ noiseLevel: 40 }, [
     { studentId: 'ana', mode: 'placement' },
@@ -47,6 +62,16 @@ describe('adaptive noise', () => {
     driver.playTrials(3, 'incorrect');
     expect(listNoiseLevels(driver.getTrials('ana'))).toEqual([10, 11]);
     expect(listNoiseLevels(driver.getTrials('ben'))).toEqual([50, 32]);
+  });
+
+  test('follows a corrected result without changing a recorded level', async () => {
+    const driver = await createSessionDriver({ adaptiveNoise: true }, [{ startSnrDb: 20 }]);
+    driver.playTrials(1);
+    driver.sendEvents(
+      events.resultCorrected({ studentId: 'student', trialIndex: 0, result: 'incorrect' }),
+    );
+    driver.playTrials(1);
+    expect(listNoiseLevels(driver.getTrials())).toEqual([10, 6]);
   });
 
   test('continues at the same level after a kill', async () => {

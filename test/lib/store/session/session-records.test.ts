@@ -88,6 +88,21 @@ describe('placement', () => {
     expect(plan.exerciseIds).toEqual(trials.map((trial) => trial.exerciseId));
   });
 
+  test('keeps the student’s level when no trial was scored', async () => {
+    const driver = await createSessionDriver({}, [{ mode: 'placement', level: 9 }]);
+    driver.sendEvents(events.trialSkipped());
+    expect(listStudentRecords(driver.getState())).toMatchObject([{ plan: { level: 9 } }]);
+  });
+
+  test('can continue when a correction makes a finished placement uncertain', async () => {
+    const driver = await finishPlacement();
+    const trialIndex = driver.getTrials().length - 1;
+    driver.sendEvents(
+      events.resultCorrected({ studentId: 'student', trialIndex, result: 'skipped' }),
+    );
+    expect(driver.getState()).toMatchObject({ phase: 'listening', isReviewing: true });
+  });
+
   test('resumes at the same exercise after a kill', async () => {
     const driver = await createSessionDriver({}, [{ mode: 'placement' }]);
     driver.playTrials(3);

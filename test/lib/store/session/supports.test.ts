@@ -48,6 +48,28 @@ test('records the text as shown in only the trial that was read aloud', async ()
   expect(driver.getTrials()).toMatchObject([{ textShown: true }, { textShown: false }]);
 });
 
+test('records live voice in only the trial that was read aloud', async () => {
+  const driver = await createSessionDriver();
+  driver.sendEvents(events.directionFailed(), events.liveVoiceChosen());
+  driver.playTrials(2);
+  expect(driver.getTrials().map((trial) => trial.readAloud)).toEqual([true, undefined]);
+});
+
+test.each([
+  [true, 'turned on', [events.textToggled()]],
+  [false, 'turned on and off', [events.textToggled(), events.textToggled()]],
+])(
+  'records textShown %s for text %s behind the Paused cover',
+  async (textShown, _action, toggles) => {
+    const trial = await recordTrial({}, [
+      events.audioInterrupted(0),
+      ...toggles,
+      events.resumePressed(),
+    ]);
+    expect(trial).toMatchObject({ textShown });
+  },
+);
+
 test('records the text in each trial for which it stays on', async () => {
   const driver = await createSessionDriver();
   driver.sendEvents(events.textToggled());

@@ -58,6 +58,13 @@ describe('rotation', () => {
     expect(driver.getState()).toMatchObject({ phase: 'handover', turn: { studentId: 'ana' } });
   });
 
+  test('waits for Ready when the last student returns to a finished session', async () => {
+    const driver = await createSessionDriver({}, [{ studentId: 'ana' }, { studentId: 'ben' }]);
+    driver.sendEvents(events.readyPressed(), events.studentLeft('ben'), events.studentLeft('ana'));
+    driver.sendEvents(events.studentReturned('ana'));
+    expect(driver.getState().phase).toBe('handover');
+  });
+
   test('finishes when every student has left', async () => {
     const driver = await createSessionDriver({}, GROUP);
     driver.sendEvents(...GROUP.map(({ studentId }) => events.studentLeft(studentId)));

@@ -93,3 +93,8 @@ it('writes a marked row for a session whose trials are unreadable', () => {
     { Date: '2026-09-01', Result: 'Trials could not be read' },
   ]);
 });
+
+it('marks only the trial that was read aloud as live voice', () => {
+  const trials = [createTrial(), createTrial({ readAloud: true })];
+  expect(parseCsv(createCsv({ trials })).map((row) => row['Live voice'])).toEqual(['No', 'Yes']);
+});
