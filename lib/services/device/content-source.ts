@@ -17,7 +17,7 @@ function checkResponse({ status, headers, config }: AxiosResponse): void {
 
 export function createHttpContentSource(apiUrl: string): ContentSource {
   const client = create({ baseURL: apiUrl, allowAbsoluteUrls: false, validateStatus: null });
-  let latest: { etag: string | undefined; manifest: Manifest } | undefined;
+  let lastResponse: { etag: string | undefined; manifest: Manifest } | undefined;
 
   async function sendRequest(url: string, config: AxiosRequestConfig): Promise<AxiosResponse> {
     try {
@@ -29,17 +29,19 @@ export function createHttpContentSource(apiUrl: string): ContentSource {
 
   return {
     async getManifest(signal) {
-      const headers = { 'If-None-Match': latest?.etag };
+      const headers = { 'If-None-Match': lastResponse?.etag };
       const response = await sendRequest('/content/manifest', { signal, headers });
-      if (latest && response.status === HttpStatusCode.NotModified) return latest.manifest;
+      if (lastResponse && response.status === HttpStatusCode.NotModified)
+        return lastResponse.manifest;
 
       checkResponse(response);
-      latest = { etag: response.headers.etag, manifest: parseManifest(response.data) };
-      return latest.manifest;
+      lastResponse = { etag: response.headers.etag, manifest: parseManifest(response.data) };
+      return lastResponse.manifest;
     },
-    async getAudio(clip, signal, onProgress) {
+    async getAudio(clip, signal, onProgress, cacheBuster) {
       const response = await sendRequest(clip.url, {
         signal,
+        params: { cacheBuster },
         responseType: 'arraybuffer',
         onDownloadProgress: ({ loaded }) => onProgress(loaded),
       });

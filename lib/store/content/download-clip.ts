@@ -9,11 +9,10 @@ import { sendWithTimeout } from './request-timeout';
 
 export type DownloadServices = Pick<Services, 'contentSource' | 'createId' | 'fileStore'>;
 
+type RetryCounts = Partial<Record<DownloadErrorCode, number>>;
+
 /** Any other failure is not retried. */
-const RETRY_LIMITS: Partial<Record<DownloadErrorCode, number>> = {
-  timeout: 2,
-  checksumMismatch: 1,
-};
+const RETRY_LIMITS: RetryCounts = { timeout: 2, checksumMismatch: 1 };
 
 function createCacheEntry(clip: Clip): AudioCacheEntry {
   const { audioKey, bytes, sha256, durationMs, wordStartsMs } = clip;
@@ -51,11 +50,13 @@ async function storeContent(
   }
 }
 
-async function runWithRetries(runAttempt: () => Promise<void>): Promise<void> {
-  const retryCounts: Partial<Record<DownloadErrorCode, number>> = {};
+async function runWithRetries(
+  runAttempt: (retryCounts: RetryCounts) => Promise<void>,
+): Promise<void> {
+  const retryCounts: RetryCounts = {};
   while (true) {
     try {
-      return await runAttempt();
+      return await runAttempt(retryCounts);
     } catch (error) {
       if (!(error instanceof DownloadError)) throw error;
       const retryCount = retryCounts[error.code] ?? 0;
@@ -76,9 +77,12 @@ export async function downloadClip(
   // A concurrent or killed download can have stored the file without indexing it.
   if (await hasVerifiedFile(services.fileStore, entry)) return entry;
 
-  await runWithRetries(async () => {
+  await runWithRetries(async (retryCounts) => {
+    // The URL is immutable, so the phone's HTTP cache or a proxy would repeat a corrupt response.
+    const cacheBuster = retryCounts.checksumMismatch ? services.createId() : undefined;
     const content = await sendWithTimeout(
-      (requestSignal) => services.contentSource.getAudio(clip, requestSignal, onProgress),
+      (requestSignal) =>
+        services.contentSource.getAudio(clip, requestSignal, onProgress, cacheBuster),
       signal,
     );
     await storeContent(services, entry, content);

@@ -1,13 +1,15 @@
 import clamp from 'lodash/clamp';
+import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
 import times from 'lodash/times';
 
+import { isNoiseAudioKey } from '@/lib/domain/noise/noise-level';
 import type { AudioCacheEntry } from '@/lib/domain/records/audio-cache-entry';
 import type { Clip } from '@/lib/services/content-source';
 
 import { downloadClip, type DownloadServices } from './download-clip';
 
-export const DEFAULT_CONCURRENCY = 8;
+const DEFAULT_CONCURRENCY = 8;
 
 export type DownloadProgress = {
   clipCount: number;
@@ -24,8 +26,8 @@ export type DownloadOptions = {
 };
 
 /**
- * Downloads `clips` in order, several at a time. The first failure aborts the other requests. The
- * promise settles only after the last call to `onClipStored`.
+ * Downloads the speech of `clips`, then the loops, which a session can run without. The first failure
+ * aborts the other requests. The promise settles only after the last call to `onClipStored`.
  */
 export async function downloadClips(
   services: DownloadServices,
@@ -33,7 +35,7 @@ export async function downloadClips(
   { signal: cancelSignal, onProgress, concurrency = DEFAULT_CONCURRENCY }: DownloadOptions,
   onClipStored: (entry: AudioCacheEntry) => void,
 ): Promise<void> {
-  const queue = [...clips];
+  const [loops, speechClips] = partition(clips, (clip) => isNoiseAudioKey(clip.audioKey));
   const failureController = new AbortController();
   const signal = AbortSignal.any([cancelSignal, failureController.signal]);
   const progress: DownloadProgress = {
@@ -58,14 +60,16 @@ export async function downloadClips(
     reportProgress(clip.bytes);
   }
 
-  async function runWorker(): Promise<void> {
+  async function runWorker(queue: Clip[]): Promise<void> {
     for (let clip = queue.shift(); clip && !signal.aborted; clip = queue.shift()) {
       await downloadWithProgress(clip).catch((error: unknown) => failureController.abort(error));
     }
   }
 
   onProgress({ ...progress });
-  await Promise.all(times(concurrency, runWorker));
+  await Promise.all(times(concurrency, () => runWorker(speechClips)));
+  // Loops are large. On a slow link they would all time out if they shared the bandwidth.
+  await runWorker(loops);
   // The abort reason is the first failure, or the cancellation.
   signal.throwIfAborted();
 }

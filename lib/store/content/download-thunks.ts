@@ -1,6 +1,3 @@
-import sortBy from 'lodash/sortBy';
-
-import { isNoiseAudioKey } from '@/lib/domain/noise/noise-level';
 import type { AudioCacheEntry } from '@/lib/domain/records/audio-cache-entry';
 import type { Clip } from '@/lib/services/content-source';
 import { DownloadError } from '@/lib/services/download-error';
@@ -24,10 +21,8 @@ function cacheClips(clips: Clip[], options: DownloadOptions): AppThunk<Promise<v
   return async (dispatch, _getState, services) => {
     const batch: AudioCacheEntry[] = [];
     const flushBatch = (): Promise<void> => dispatch(addCacheEntries(batch.splice(0)));
-    // Loops go last, since they are the largest files and a session can run without them.
-    const orderedClips = sortBy(clips, (clip) => isNoiseAudioKey(clip.audioKey));
     try {
-      await downloadClips(services, orderedClips, options, (entry) => {
+      await downloadClips(services, clips, options, (entry) => {
         batch.push(entry);
         if (batch.length === INDEX_BATCH_SIZE) void flushBatch();
       });

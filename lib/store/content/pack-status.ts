@@ -26,11 +26,12 @@ export function getPackStatus(
   const cached = sumClips(Object.values(cacheIndex));
   const pending = sumClips(manifest ? listPendingClips(cacheIndex, manifest) : []);
 
-  function getState(): PackState {
+  function getPackState(): PackState {
     if (cached.clipCount === 0) return 'empty';
-    if (!downloadedAudio) return 'partial';
-    return pending.clipCount > 0 ? 'outdated' : 'complete';
+    if (pending.clipCount > 0) return downloadedAudio ? 'outdated' : 'partial';
+    const hasPublishedClips = manifest !== null && manifest.clips.length > 0;
+    return downloadedAudio || hasPublishedClips ? 'complete' : 'partial';
   }
 
-  return { state: getState(), cached, pending };
+  return { state: getPackState(), cached, pending };
 }

@@ -41,6 +41,12 @@ PARAMETERS = [
         "description": "The clip's sha256.",
         "schema": {"type": "string", "pattern": SHA256_PATTERN},
     },
+    {
+        "name": "cacheBuster",
+        "in": "query",
+        "description": "Ignored. A unique value bypasses a cache that holds a corrupt copy.",
+        "schema": {"type": "string"},
+    },
 ]
 
 blueprint = Blueprint("audio", __name__, description="Speech clips and noise loops.")

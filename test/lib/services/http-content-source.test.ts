@@ -100,6 +100,13 @@ describe('getAudio', () => {
     expect(getLastRequest().url).toBe(`/api${CLIP.url}`);
   });
 
+  it("adds a cache buster to the clip's query", async () => {
+    setResponse(200, 'audio/mp4', getClipContent(CLIP));
+    await source.getAudio(CLIP, signal, () => {}, 'id-1');
+
+    expect(getLastRequest().url).toBe(`/api${CLIP.url}&cacheBuster=id-1`);
+  });
+
   it('reports the bytes of an unfinished response', async () => {
     handleRequest.mockImplementation((_request, response) => response.write('12345'));
 

@@ -14,6 +14,22 @@ function stallRequest(_clip, signal: AbortSignal) {
   return waitForAbort(signal);
 }
 
+/** Returns a `getAudio` whose requests share a link on which one clip alone takes `transferSeconds`. */
+function createSharedLink(transferSeconds: number) {
+  let requestCount = 0;
+  return async (clip, signal: AbortSignal) => {
+    requestCount += 1;
+    let remainingSeconds = transferSeconds;
+    while (remainingSeconds > 0 && !signal.aborted) {
+      await new Promise((resolve) => setTimeout(resolve, 1000));
+      remainingSeconds -= 1 / requestCount;
+    }
+    requestCount -= 1;
+    signal.throwIfAborted();
+    return getClipContent(clip);
+  };
+}
+
 /** Runs the timers until `download` settles. Returns its error's code, or null after a success. */
 async function getErrorCode(download: Promise<void>) {
   const errorCode = download.then(
@@ -60,6 +76,13 @@ describe('a slow server', () => {
     expect(byteCounts).toEqual([0, 2, 5, 5, 5, 5, 5]);
   });
 
+  it('delivers loops that would time out if they shared the bandwidth', async () => {
+    const { source, downloadAll } = await setUpDownloader(['noise-white', 'noise-traffic']);
+    source.getAudio.mockImplementation(createSharedLink(20));
+
+    expect(await getErrorCode(downloadAll())).toBeNull();
+  });
+
   it('gets one attempt at the manifest', async () => {
     const { source, downloadAll } = await setUpDownloader(['a']);
     source.getManifest.mockImplementationOnce(waitForAbort);
@@ -97,6 +120,17 @@ describe.each(['unreachable', 'httpError'] as const)('a request that fails as %s
     expect(selectSettings(store.getState()).downloadedAudio).toBe(false);
   });
 
+  it('does not abort the speech when it is for the loop', async () => {
+    const { source, downloadAll, listCachedKeys } = await setUpDownloader(['a', 'noise-white']);
+    source.getAudio
+      .mockImplementationOnce(createSharedLink(1))
+      .mockRejectedValueOnce(new DownloadError(code, 'The request failed.'));
+
+    await getErrorCode(downloadAll());
+
+    expect(listCachedKeys()).toEqual(['a']);
+  });
+
   it('stops the download without waiting for the other requests', async () => {
     const { source, downloadAll } = await setUpDownloader(['a', 'b']);
     source.getAudio
@@ -111,6 +145,15 @@ describe('a checksum mismatch', () => {
   it('is repaired by a retry', async () => {
     const { source, downloadAll } = await setUpDownloader(['a']);
     source.getAudio.mockResolvedValueOnce(CORRUPT_CONTENT);
+
+    expect(await getErrorCode(downloadAll())).toBeNull();
+  });
+
+  it('is repaired when an HTTP cache holds the corrupt response', async () => {
+    const { source, downloadAll } = await setUpDownloader(['a']);
+    source.getAudio.mockImplementation(async (clip, _signal, _onProgress, cacheBuster) =>
+      cacheBuster ? getClipContent(clip) : CORRUPT_CONTENT,
+    );
 
     expect(await getErrorCode(downloadAll())).toBeNull();
   });
