@@ -8,7 +8,7 @@ import { ProgressExportButton } from '@/components/reports/export/ProgressExport
 import { GoalList } from '@/components/reports/goals/GoalList';
 import { DateRangeField } from '@/components/reports/progress/DateRangeField';
 import { OverviewCards } from '@/components/reports/progress/OverviewCards';
-import { type Section, SectionTabs } from '@/components/reports/progress/SectionTabs';
+import { type SectionName, SectionTabs } from '@/components/reports/progress/SectionTabs';
 import { SessionList } from '@/components/reports/progress/SessionList';
 import { QueryFallback } from '@/components/reports/QueryFallback';
 import { getDefaultSelection, getLocalDate } from '@/lib/domain/reports/date-range';
@@ -25,7 +25,7 @@ export function StudentReportScreen({
   const { studentId } = route.params;
   const student = useAppSelector((state) => selectStudentsById(state)[studentId]);
   const { name } = student;
-  const [section, setSection] = useState<Section>('Overview');
+  const [section, setSection] = useState<SectionName>('Overview');
   const [selection, setSelection] = useState(() =>
     getDefaultSelection(student, getLocalDate(new Date())),
   );

@@ -34,7 +34,7 @@ class RenderErrorCatcher extends Component<CatcherProps, CatcherState> {
   }
 }
 
-/** Reports a render error, and offers to mount `children` afresh. */
+/** Reports a render error, and offers to remount `children`. */
 export function ErrorBoundary({ children }: Props): ReactElement {
   const { crashReporter } = useServices();
   return (

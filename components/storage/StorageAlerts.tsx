@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useAppSelector } from '@/lib/hooks/use-store';
 import { selectStorageFaults } from '@/lib/store/storage/storage-slice';
 
-import { DamagedRecordsAlert } from './DamagedRecordsAlert';
+import { CorruptRecordsAlert } from './CorruptRecordsAlert';
 import { UnsavedWritesAlert } from './UnsavedWritesAlert';
 
 /** A banner, since a fault can occur in mid-trial or while iOS already presents a modal. */
@@ -15,7 +15,7 @@ export function StorageAlerts(): ReactElement | null {
   if (hasUnsavedWrites) return <UnsavedWritesAlert />;
   if (difference(unreadableKeyNames, dismissedKeyNames).length === 0) return null;
   return (
-    <DamagedRecordsAlert
+    <CorruptRecordsAlert
       keyNames={unreadableKeyNames}
       onDismiss={() => setDismissedKeyNames(unreadableKeyNames)}
     />

@@ -11,7 +11,7 @@ import type { Exercise } from '@/lib/domain/catalog/exercise';
 
 type Props = { exercise: Exercise; showsAnswer: boolean };
 
-/** While the answer is hidden, a tap toggles an item, so that a reviewer can answer first. */
+/** While the answer is hidden, a tap toggles an item, so that the exercise can be tried. */
 export function ExerciseCard({ exercise, showsAnswer }: Props): ReactElement {
   const [tappedItemIds, setTappedItemIds] = useState<string[]>([]);
   const scene = getScene(exercise);

@@ -8,19 +8,19 @@ export type BackupTaskState<Result> =
   | { status: 'completed'; result: Result };
 
 type BackupTask<Result> = {
-  /** Null before `start` and after `reset`. */
+  /** Null before `startTask` and after `resetTask`. */
   state: BackupTaskState<Result> | null;
-  start(runTask: (monitor: TaskMonitor) => Promise<Result>): void;
+  startTask(runTask: (monitor: TaskMonitor) => Promise<Result>): void;
   /** Cancels a running task too. */
-  reset(): void;
+  resetTask(): void;
 };
 
-/** Follows one step of a backup or a restore. */
+/** Tracks the state of one step of a backup or a restore. */
 export function useBackupTask<Result>(): BackupTask<Result> {
   const [state, setState] = useState<BackupTaskState<Result> | null>(null);
   const controllerRef = useRef<AbortController | null>(null);
 
-  function start(runTask: (monitor: TaskMonitor) => Promise<Result>): void {
+  function startTask(runTask: (monitor: TaskMonitor) => Promise<Result>): void {
     controllerRef.current?.abort();
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
@@ -36,10 +36,10 @@ export function useBackupTask<Result>(): BackupTask<Result> {
     );
   }
 
-  function reset(): void {
+  function resetTask(): void {
     controllerRef.current?.abort();
     setState(null);
   }
 
-  return { state, start, reset };
+  return { state, startTask, resetTask };
 }

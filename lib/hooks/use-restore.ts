@@ -23,7 +23,7 @@ export function useRestore(): Restore {
   const dispatch = useAppDispatch();
   const { documentPicker } = useServices();
   const showToast = useToast();
-  const task = useBackupTask<RestorePreview>();
+  const { state: taskState, startTask, resetTask } = useBackupTask<RestorePreview>();
   const [file, setFile] = useState<PickedFile | null>(null);
   const [isPicking, setIsPicking] = useState(false);
   const [isConfirmed, setIsConfirmed] = useState(false);
@@ -40,22 +40,22 @@ export function useRestore(): Restore {
     setIsPicking(false);
     setIsConfirmed(false);
     setFile(pickedFile);
-    if (pickedFile) task.start((monitor) => dispatch(previewRestore(pickedFile, monitor)));
+    if (pickedFile) startTask((monitor) => dispatch(previewRestore(pickedFile, monitor)));
   }
 
   function confirmRestore(preview: RestorePreview): void {
     if (!file) return;
     setIsConfirmed(true);
-    task.start(async (monitor) => {
+    startTask(async (monitor) => {
       await dispatch(restoreBackup(file, preview, monitor));
       return preview;
     });
   }
 
   function closeRestore(): void {
-    task.reset();
+    resetTask();
     setFile(null);
   }
 
-  return { state: task.state, isPicking, isConfirmed, pickFile, confirmRestore, closeRestore };
+  return { state: taskState, isPicking, isConfirmed, pickFile, confirmRestore, closeRestore };
 }

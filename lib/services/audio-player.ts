@@ -4,7 +4,7 @@ import type { FileLocation } from './file-store';
 export type PlaybackOutcome = 'finished' | 'interrupted' | 'failed';
 
 export type Playback = {
-  /** Stops the sound for good. No listener is called afterwards. Safe to call twice. */
+  /** Stops the sound permanently. No listener is called afterwards. Safe to call twice. */
   stop(): void;
 };
 

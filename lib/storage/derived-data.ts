@@ -75,7 +75,7 @@ export async function writeDerivedData(
   return sortedRows;
 }
 
-/** A session on a damaged page keeps its previous row, so that reports can name it as unreadable. */
+/** A session on a corrupt page keeps its previous row, so that reports can name it as unreadable. */
 export async function rebuildDerivedData(
   store: ValueStore,
   studentId: string,
@@ -86,7 +86,7 @@ export async function rebuildDerivedData(
   const usages: ExerciseUsage[] = [];
   for (const pageIndex of await listHistoryPageIndexes(store, studentId)) {
     const page = await readHistoryPage(store, studentId, pageIndex);
-    if (page.isDamaged) {
+    if (page.isCorrupt) {
       rows.push(...previousRows.filter((row) => row.historyPageIndex === pageIndex));
     }
     rows.push(...summarizeHistoryPage(page));

@@ -11,7 +11,7 @@ export type HistoryPage = {
   pageIndex: number;
   records: SessionRecord[];
   /** True when the stored page holds, or may hold, records that are missing from `records`. */
-  isDamaged: boolean;
+  isCorrupt: boolean;
 };
 
 function listValidRecords(json: unknown): SessionRecord[] {
@@ -26,7 +26,7 @@ export async function readHistoryPage(
 ): Promise<HistoryPage> {
   const result = await store.readValue(getHistoryKey(studentId, pageIndex));
   const records = result.status === 'invalid' ? listValidRecords(result.json) : result.value;
-  return { pageIndex, records: records ?? [], isDamaged: isUnreadable(result) };
+  return { pageIndex, records: records ?? [], isCorrupt: isUnreadable(result) };
 }
 
 export async function listHistoryPageIndexes(
@@ -36,7 +36,7 @@ export async function listHistoryPageIndexes(
   return listPageIndexes(await store.listKeyNames(), 'history', studentId);
 }
 
-/** Returns the pages that change when `records` follow `lastPage`. A damaged page is not extended. */
+/** Returns the pages that change when `records` follow `lastPage`. A corrupt page is not extended. */
 function paginateRecords(lastPage: HistoryPage, records: SessionRecord[]): HistoryPage[] {
   const changedPages = new Set<HistoryPage>();
   let page = { ...lastPage, records: [...lastPage.records] };
@@ -44,8 +44,8 @@ function paginateRecords(lastPage: HistoryPage, records: SessionRecord[]): Histo
   for (const record of records) {
     const recordLength = JSON.stringify([record]).length;
     const isFull = page.records.length > 0 && pageLength + recordLength > MAX_PAGE_LENGTH;
-    if (isFull || page.isDamaged) {
-      page = { pageIndex: page.pageIndex + 1, records: [], isDamaged: false };
+    if (isFull || page.isCorrupt) {
+      page = { pageIndex: page.pageIndex + 1, records: [], isCorrupt: false };
       pageLength = 0;
     }
     page.records.push(record);

@@ -40,12 +40,12 @@ export async function readLaunchRecords(store: ValueStore): Promise<LaunchRecord
   const studentIndex = await readStudentIndex(store);
   const studentIds = Object.keys(studentIndex);
   const currentIds = studentIds.filter((id) => studentIndex[id] === 'current');
-  const intactStudents = await readStudents(store, currentIds);
+  const validStudents = await readStudents(store, currentIds);
 
-  const intactIds = intactStudents.map((student) => student.id);
-  const otherIds = difference(studentIds, intactIds);
-  for (const id of otherIds) await repairStudent(store, id, studentIndex[id]);
-  const students = [...intactStudents, ...(await readStudents(store, otherIds))];
+  const validIds = validStudents.map((student) => student.id);
+  const idsToRepair = difference(studentIds, validIds);
+  for (const id of idsToRepair) await repairStudent(store, id, studentIndex[id]);
+  const students = [...validStudents, ...(await readStudents(store, idsToRepair))];
 
   const { value: activeSession } = await store.peekValue(ACTIVE_SESSION_KEY);
   if (activeSession === null) await removeActiveKeys(store);

@@ -13,7 +13,7 @@ import {
 import { readAudioCache, writeAudioCache } from './audio-cache';
 import { previewRestore, restoreBackup } from './backup/restore-backup';
 import { writeBackup } from './backup/write-backup';
-import { removeDamagedRecords } from './damaged-records';
+import { removeCorruptRecords } from './corrupt-records';
 import { readLaunchRecords } from './launch-records';
 import { migrateSchema } from './migrations';
 import { deleteSessionRecord, readHistory, readSummaries } from './session-records';
@@ -66,7 +66,7 @@ export function createRecordStorage(
     migrateSchema: bindToQueue(() => migrateSchema(keyValueStore)),
     readLaunchRecords: bindToQueue(readLaunchRecords),
     retryWrites: bindToQueue(store.flushWrites),
-    removeDamagedRecords: bindToQueue(removeDamagedRecords),
+    removeCorruptRecords: bindToQueue(removeCorruptRecords),
 
     updateSettings: bindToQueue(updateSettings),
     readAudioCache: bindToQueue(readAudioCache),

@@ -88,7 +88,7 @@ export async function appendSessionRecords(
   await writeDerivedData(store, studentId, rows, usedIds);
 }
 
-/** Returns false when the student has no such session. Rejects when its page is damaged. */
+/** Returns false when the student has no such session. Rejects when its page is corrupt. */
 async function replaceSessionRecord(
   store: ValueStore,
   studentId: string,

@@ -20,7 +20,7 @@ export function addIndefiniteArticle(noun: Noun): string {
   return `${/^[aeiou]/.test(noun) ? 'an' : 'a'} ${noun}`;
 }
 
-export function formatCount({ noun, count }: NounCount): string {
+export function formatNounCount({ noun, count }: NounCount): string {
   return `${NUMBER_WORDS[count]} ${count === 1 ? noun : pluralizeNoun(noun)}`;
 }
 
@@ -42,7 +42,7 @@ export function describePicture(picture: Picture): string {
     picture.noun === 'group' ? 'picture' : picture.noun,
     picture.action && `that is ${picture.action}`,
     picture.spatialRelation && `${picture.spatialRelation} the ${picture.referenceNoun}`,
-    picture.contents && `with ${formatList(picture.contents.map(formatCount))}`,
+    picture.contents && `with ${formatList(picture.contents.map(formatNounCount))}`,
   ]).join(' ');
 }
 

@@ -23,7 +23,7 @@ export function getLevel(name: string) {
 }
 
 /** Returns the names of the levels with a block that a guess passes. */
-export function listPassedLevels(isGuessCorrect: (exercise: Exercise) => boolean) {
+export function listLevelsPassedByGuess(isGuessCorrect: (exercise: Exercise) => boolean) {
   return LEVELS.filter(({ blocks }) =>
     blocks.some((block) => block.filter(isGuessCorrect).length >= PASSING_SCORE),
   ).map(({ name }) => name);

@@ -10,9 +10,9 @@ import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 
 const SECTIONS = ['Overview', 'Goals', 'Sessions'] as const;
 
-export type Section = (typeof SECTIONS)[number];
+export type SectionName = (typeof SECTIONS)[number];
 
-type Props = { value: Section; onChange: (section: Section) => void };
+type Props = { value: SectionName; onChange: (section: SectionName) => void };
 
 export function SectionTabs({ value, onChange }: Props): ReactElement {
   return (

@@ -24,12 +24,12 @@ const TEXTS: TaskTexts = {
 
 export function BackupButton(): ReactElement {
   const dispatch = useAppDispatch();
-  const task = useBackupTask<BackupFile>();
+  const { state: taskState, startTask, resetTask } = useBackupTask<BackupFile>();
   const [shareStatus, setShareStatus] = useState<ShareStatus>('idle');
 
   function startBackup(): void {
     setShareStatus('idle');
-    task.start((monitor) => dispatch(createBackupFile(monitor)));
+    startTask((monitor) => dispatch(createBackupFile(monitor)));
   }
 
   // The dialog stays open under the share sheet, which iOS cannot present during a dismissal.
@@ -43,7 +43,7 @@ export function BackupButton(): ReactElement {
 
   function recordBackup(file: BackupFile): void {
     void dispatch(updateSettings({ lastBackupAt: file.createdAt }));
-    task.reset();
+    resetTask();
   }
 
   const getReadyContent = (file: BackupFile): DialogContent => ({
@@ -80,7 +80,7 @@ export function BackupButton(): ReactElement {
           isBusy={shareStatus === 'open'}
           onPress={() => shareFile(file)}
         />
-        <Button label="Cancel" variant="secondary" onPress={task.reset} />
+        <Button label="Cancel" variant="secondary" onPress={resetTask} />
       </>
     ),
   });
@@ -100,12 +100,12 @@ export function BackupButton(): ReactElement {
   return (
     <>
       <Button label="Back up now" icon="share-outline" onPress={startBackup} />
-      {task.state && (
+      {taskState && (
         <TaskDialog
-          state={task.state}
+          state={taskState}
           texts={TEXTS}
           getResultContent={shareStatus === 'closed' ? getConfirmationContent : getReadyContent}
-          onClose={task.reset}
+          onClose={resetTask}
         />
       )}
     </>

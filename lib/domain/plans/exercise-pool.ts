@@ -5,7 +5,7 @@ import union from 'lodash/union';
 
 import { EXERCISE_BLOCK_SIZE } from '../catalog/exercise';
 
-/** Returns `usedIds` after one more trial of `exerciseId`. A level whose pool is used up starts afresh. */
+/** Returns `usedIds` after one more trial of `exerciseId`. An exhausted pool is reset. */
 export function markExerciseUsed(
   usedIds: string[],
   exerciseId: string,

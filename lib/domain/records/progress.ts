@@ -18,7 +18,7 @@ export type Goal = {
 export type PassedLevel = { categoryId: CategoryId; level: number; supports: Support[] };
 
 export type StudentProgress = {
-  /** The exercises seen since their level's pool was last used up. */
+  /** The exercises seen since their level's pool was last exhausted. */
   usedExerciseIds: string[];
   passedLevels: PassedLevel[];
   goals: Goal[];

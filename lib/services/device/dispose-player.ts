@@ -14,7 +14,7 @@ function releaseIdlePlayer(): void {
 }
 
 /**
- * Silences `player` for good. iOS deactivates the audio session 100 ms after its last player is
+ * Silences `player` permanently. iOS deactivates the audio session 100 ms after its last player is
  * released, which stops a clip that starts at that moment, so there the latest player is kept, empty.
  */
 export function disposePlayer(player: AudioPlayer): void {

@@ -7,7 +7,7 @@ import { isPlaceholderProfile } from '../student-records';
 import type { ValueStore } from '../value-store';
 import type { StudentBatch } from './read-backup';
 
-/** The part of a batch that this device lacks, or holds only as a damaged value or a placeholder. */
+/** The part of a batch that this device lacks, or holds only as a corrupt value or a placeholder. */
 export type Additions = { isNewStudent: boolean; goals: Goal[]; records: SessionRecord[] };
 
 type KnownIds = { hasProfile: boolean; goalIds: Set<string>; sessionIds: Set<string> };

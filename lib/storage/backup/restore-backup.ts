@@ -3,7 +3,7 @@ import sumBy from 'lodash/sumBy';
 import { EMPTY_PROGRESS } from '@/lib/domain/records/progress';
 import type { PickedFile } from '@/lib/services/document-picker';
 
-import { removeIfInvalid, replaceIfInvalid } from '../damaged-records';
+import { removeIfInvalid, replaceIfInvalid } from '../corrupt-records';
 import { appendSessionRecords } from '../session-records';
 import { readSettings, updateSettings } from '../settings-record';
 import { getProgressKey, listStudentIds, SETTINGS_KEY } from '../storage-keys';
@@ -24,7 +24,7 @@ export type RestorePreview = {
   sessionCount: number;
   trialCount: number;
   goalCount: number;
-  /** True on a device without students, or with damaged settings. */
+  /** True on a device without students, or with corrupt settings. */
   replacesSettings: boolean;
 };
 

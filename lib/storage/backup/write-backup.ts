@@ -82,8 +82,8 @@ async function appendSessions(context: BackupContext, studentId: string): Promis
   const { store, result } = context;
   const sessionIds = new Set<string>();
   for (const pageIndex of await listHistoryPageIndexes(store, studentId)) {
-    const { records, isDamaged } = await readHistoryPage(store, studentId, pageIndex);
-    if (isDamaged) reportUnreadableKey(context, getHistoryKey(studentId, pageIndex));
+    const { records, isCorrupt } = await readHistoryPage(store, studentId, pageIndex);
+    if (isCorrupt) reportUnreadableKey(context, getHistoryKey(studentId, pageIndex));
     const lines = records.map((record): BackupLine => ({ type: 'session', record }));
     await appendLines(context, lines);
     for (const record of records) sessionIds.add(record.session.id);

@@ -20,9 +20,9 @@ export function retryWrites(): AppThunk<Promise<void>> {
   return (_dispatch, _getState, { storage }) => storage.retryWrites();
 }
 
-export function removeDamagedRecords(): AppThunk<Promise<void>> {
+export function removeCorruptRecords(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { storage }) => {
-    await storage.removeDamagedRecords();
+    await storage.removeCorruptRecords();
     await dispatch(loadRecords());
   };
 }

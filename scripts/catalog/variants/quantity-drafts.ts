@@ -11,7 +11,7 @@ import {
   NOUNS,
 } from '@/lib/domain/catalog/vocabulary';
 
-import { formatCount, pluralizeNoun } from '../grammar';
+import { formatNounCount, pluralizeNoun } from '../grammar';
 import { COUNTABLE_NOUNS } from '../noun-groups';
 import { createQuadrantLayout, createShuffledLayout } from '../scenes/layouts';
 import type { Draft, Random } from '../types';
@@ -47,7 +47,7 @@ export function createNumberDraft(random: Random, count: number): Draft {
   const counts = [count, ...random.pickset(without(PLATE_COUNTS, count), 2)];
   const plates = foods.flatMap((food) => counts.map((foodCount) => createPlate(food, foodCount)));
   return {
-    text: `touch the plate with just ${formatCount({ noun: foods[0], count })}`,
+    text: `touch the plate with just ${formatNounCount({ noun: foods[0], count })}`,
     targets: [plates[0]],
     layout: createShuffledLayout(random, plates),
   };

@@ -67,7 +67,7 @@ describe('backing up', () => {
     expect(screen.getByText('No backup yet')).toBeOnTheScreen();
   });
 
-  it('names the damaged records that it leaves out', async () => {
+  it('names the corrupt records that it leaves out', async () => {
     await startBackup(({ keyValueStore }) => keyValueStore.values.set('history:sam:0', '{'));
     expect(screen.getByRole('heading', { name: 'Backup is incomplete' })).toBeOnTheScreen();
     expect(screen.getByRole('alert', { name: /Some sessions of Sam/ })).toBeOnTheScreen();

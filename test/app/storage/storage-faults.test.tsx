@@ -69,26 +69,26 @@ describe('a failed write of a trial', () => {
   });
 });
 
-describe('a damaged student', () => {
-  const renderDamagedStudent = () =>
+describe('a corrupt student', () => {
+  const renderCorruptStudent = () =>
     renderWithFault((storage) => storage.values.set('student:Sam', '{"cut off'));
 
   it('is reported beside the other students', async () => {
-    await renderDamagedStudent();
+    await renderCorruptStudent();
     expect(screen.getByRole('alert', { name: 'Some records are damaged' })).toBeOnTheScreen();
     expect(screen.getByRole('checkbox', { name: 'Zoe' })).toBeOnTheScreen();
   });
 
   it('stays in place when the operator dismisses the report', async () => {
-    const { services, user } = await renderDamagedStudent();
+    const { services, user } = await renderCorruptStudent();
     await pressButton(user, 'Details');
     await pressButton(user, 'Keep them for now');
     expect(screen.queryByText('Some records are damaged')).toBeNull();
     expect(services.keyValueStore.values.get('student:Sam')).toBe('{"cut off');
   });
 
-  it('is listed without a name after the operator removes the damage', async () => {
-    const { user } = await renderDamagedStudent();
+  it('is listed without a name after the operator removes the corrupt value', async () => {
+    const { user } = await renderCorruptStudent();
     await pressButton(user, 'Details');
     await pressButton(user, 'Remove damaged records');
     await pressButton(user, 'Remove');

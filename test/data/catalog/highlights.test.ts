@@ -5,7 +5,7 @@ import uniq from 'lodash/uniq';
 import { getScene } from '@/data/catalog';
 import {
   EXERCISES,
-  listPassedLevels,
+  listLevelsPassedByGuess,
   listViolations,
   splitWords,
 } from '@/test/support/catalog-levels';
@@ -14,7 +14,7 @@ import { isCorrectAnswer } from '@/test/support/solver/solve-direction';
 
 /** Returns the levels with a block that `chooseTaps` passes, given only each cue's item ids. */
 function listLevelsPassedByHighlights(chooseTaps: (highlights: string[][]) => string[]) {
-  return listPassedLevels((exercise) => {
+  return listLevelsPassedByGuess((exercise) => {
     const taps = chooseTaps(exercise.highlightCues.map(({ itemIds }) => itemIds));
     return isCorrectAnswer(exercise.text, getScene(exercise), taps);
   });

@@ -18,7 +18,7 @@ function listAnswerPositions(exercise: Exercise) {
   return getTargets(exercise).map(({ x, y }) => `${x},${y}`);
 }
 
-function getAnswerKey(exercise: Exercise) {
+function formatAnswerPositions(exercise: Exercise) {
   const positions = listAnswerPositions(exercise);
   return (exercise.orderMatters ? positions : positions.sort()).join(' ');
 }
@@ -30,7 +30,7 @@ function getFrequencyRange(values: string[]) {
 }
 
 describe.each(LEVELS)('in each block of $name', ({ blocks }) => {
-  const answers = blocks.map((block) => block.map(getAnswerKey));
+  const answers = blocks.map((block) => block.map(formatAnswerPositions));
 
   it('scores at most 5 for always tapping the same positions', () => {
     expect(Math.max(...answers.map(scoreBestConstantGuess))).toBeLessThanOrEqual(5);
@@ -61,5 +61,5 @@ describe.each(LEVELS.filter(({ name }) => name !== 'Q8'))('$name', ({ name, exer
 it.each([1, 2, 3])('uses each span of %d rows equally often in Q8', (rowCount) => {
   const exercises = groupBy(getLevel('Q8').exercises, 'expectedTaps.length')[rowCount];
 
-  expect(getFrequencyRange(exercises.map(getAnswerKey))).toBeLessThanOrEqual(1);
+  expect(getFrequencyRange(exercises.map(formatAnswerPositions))).toBeLessThanOrEqual(1);
 });

@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy';
 
 import { getScene } from '@/data/catalog';
 import type { Exercise } from '@/lib/domain/catalog/exercise';
-import { listPassedLevels } from '@/test/support/catalog-levels';
+import { listLevelsPassedByGuess } from '@/test/support/catalog-levels';
 
 describe.each([
   ['top to bottom', (items) => sortBy(items, 'y', 'x')],
@@ -18,7 +18,7 @@ describe.each([
   }
 
   it('gives no pass as the tap order', () => {
-    const passedLevels = listPassedLevels((exercise) => {
+    const passedLevels = listLevelsPassedByGuess((exercise) => {
       const { orderMatters, expectedTaps } = exercise;
       return orderMatters && isEqual(sortItemIds(exercise, expectedTaps), expectedTaps);
     });
@@ -27,7 +27,7 @@ describe.each([
   });
 
   it('gives no pass as the choice of a branch', () => {
-    const passedLevels = listPassedLevels((exercise) => {
+    const passedLevels = listLevelsPassedByGuess((exercise) => {
       const { expectedTaps, alternateTaps } = exercise;
       const [firstId] = sortItemIds(exercise, [...expectedTaps, ...alternateTaps.flat()]);
       return alternateTaps.length > 0 && expectedTaps.includes(firstId);

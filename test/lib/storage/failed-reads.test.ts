@@ -1,4 +1,4 @@
-/** In each test a read fails for a while, although the stored value is intact. */
+/** In each test a read fails temporarily, although the stored value is intact. */
 import { deleteSessionRecord, saveSessionRecords } from '@/lib/store/records/records-thunks';
 import { deleteStudent } from '@/lib/store/students/students-thunks';
 import { createStudent } from '@/test/support/factories';

@@ -70,7 +70,7 @@ describe('saving a session', () => {
     expect(usedExerciseIds).toEqual(['basic-1-01', 'basic-1-02']);
   });
 
-  it('starts a level afresh once its pool is used up', async () => {
+  it('resets the used exercises once the pool is exhausted', async () => {
     const app = await launchSeededStore({ students });
     const poolSize = getLevelExercises('basic', 1).length;
     await app.dispatch(saveSessionRecords(createGroupSession(['sam'], poolSize).records));

@@ -39,7 +39,7 @@ it("removes the student's id and name from every key and value", async () => {
   expect(dumpStorage(app.keyValueStore)).not.toMatch(/sam/i);
 });
 
-it("removes the student's damaged values too", async () => {
+it("removes the student's corrupt values too", async () => {
   const app = await launchSeededStore(seed);
   app.keyValueStore.values.set('history:sam:0', '{"cut off');
   await readCaseload(app);

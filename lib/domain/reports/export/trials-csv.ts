@@ -13,7 +13,7 @@ import { ERROR_KIND_LABELS, formatAttributes, UNCLASSIFIED_LABEL } from '../erro
 import { PLACEMENT_LABEL, UNREADABLE_LABEL } from '../format-conditions';
 import { RESULT_LABELS } from '../format-trial';
 
-type Cell = string | number | null;
+type CsvValue = string | number | null;
 
 /** Without it, Excel reads the file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -21,14 +21,14 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** Papa Parse's default pattern misses a formula that contains a line break. */
 const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 
-const SESSION_COLUMNS: Record<string, (summary: SessionSummary) => Cell> = {
+const SESSION_COLUMNS: Record<string, (summary: SessionSummary) => CsvValue> = {
   Date: ({ startedAt }) => getLocalDate(startedAt),
   'Start time': ({ startedAt }) => dayjs(startedAt).format('HH:mm:ss'),
   'Session type': ({ mode }) => (mode === 'placement' ? PLACEMENT_LABEL : 'Practice'),
   Category: ({ categoryId }) => CATEGORIES[categoryId].title,
 };
 
-const TRIAL_COLUMNS: Record<string, (trial: Trial, record: SessionRecord) => Cell> = {
+const TRIAL_COLUMNS: Record<string, (trial: Trial, record: SessionRecord) => CsvValue> = {
   Level: ({ level }) => level,
   Direction: ({ text }) => text,
   Tapped: ({ tappedLabels }) => tappedLabels.join('; '),
@@ -62,13 +62,13 @@ function formatBoolean(value: boolean): string {
   return value ? 'Yes' : 'No';
 }
 
-function getErrorTypeCell({ result, errorClassification }: Trial): Cell {
+function getErrorTypeCell({ result, errorClassification }: Trial): CsvValue {
   if (result !== 'incorrect') return null;
   return errorClassification ? ERROR_KIND_LABELS[errorClassification.kind] : UNCLASSIFIED_LABEL;
 }
 
 /** 1, 0 or empty, so that a spreadsheet's AVERAGE of the column equals the report's total. */
-function getScoreCell(counts: ResultCounts, mode: PlanMode): Cell {
+function getScoreCell(counts: ResultCounts, mode: PlanMode): CsvValue {
   return mode === 'placement' || getScoredCount(counts) === 0 ? null : counts.correct;
 }
 
@@ -80,7 +80,7 @@ export function createTrialsCsv(
   const recordsById = new Map(records.map((record) => [record.session.id, record]));
   const sessionColumns = Object.values(SESSION_COLUMNS);
   const trialColumns = Object.values(TRIAL_COLUMNS);
-  const rows = summaries.flatMap((summary): Cell[][] => {
+  const rows = summaries.flatMap((summary): CsvValue[][] => {
     const sessionCells = [studentLabel, ...sessionColumns.map((getCell) => getCell(summary))];
     const record = recordsById.get(summary.sessionId);
     if (!record) return [[...sessionCells, null, ...UNREADABLE_CELLS]];

@@ -14,10 +14,10 @@ import { createReleasedPointer, playBasketball, PLAYFIELDS } from '@/test/suppor
 const STRAIGHT_FLICK = createReleasedPointer({ x: 0, y: 150 });
 /** A ball thrown at this phase arrives as the hoop crosses the center. */
 const CENTERED_HOOP_PHASE = -0.8;
-const SWISH = { pointer: STRAIGHT_FLICK, hoopPhase: CENTERED_HOOP_PHASE };
+const SCORING_THROW = { pointer: STRAIGHT_FLICK, hoopPhase: CENTERED_HOOP_PHASE };
 
-/** A clumsy flick ignores the hoop, has any length, and deviates from straight up by 25° (SD). */
-function getClumsyScoreRate(playfield, score = 0) {
+/** A random flick ignores the hoop, has any length, and deviates from straight up by 25° (SD). */
+function getRandomFlickScoreRate(playfield, score = 0) {
   const chance = new Chance(7);
   const outcomes = times(150, () => {
     const angle = (chance.normal({ dev: 25 }) * Math.PI) / 180;
@@ -38,47 +38,47 @@ function getClumsyScoreRate(playfield, score = 0) {
 
 describe('a throw', () => {
   it('rises above the rim, falls and passes through the net', () => {
-    const { frames } = playBasketball(SWISH, 2000);
+    const { frames } = playBasketball(SCORING_THROW, 2000);
     const phases = uniq(frames.map((frame) => frame.balls[0].phase));
     expect(phases).toEqual(['held', 'rising', 'falling', 'inNet']);
   });
 
   it('scores once', () => {
-    expect(playBasketball(SWISH, 6000).state.score).toBe(1);
+    expect(playBasketball(SCORING_THROW, 6000).state.score).toBe(1);
   });
 
   it('can bounce off the rim and still score', () => {
     const pointer = createReleasedPointer({ x: 50, y: 150 });
-    const { events } = playBasketball({ ...SWISH, pointer }, 3000);
+    const { events } = playBasketball({ ...SCORING_THROW, pointer }, 3000);
     expect(uniq(events)).toEqual(['throw', 'bounce', 'score']);
   });
 
   it('costs no points when it misses', () => {
     const pointer = createReleasedPointer({ x: 300, y: 20 });
-    expect(playBasketball({ ...SWISH, pointer, score: 4 }, 3000).state.score).toBe(4);
+    expect(playBasketball({ ...SCORING_THROW, pointer, score: 4 }, 3000).state.score).toBe(4);
   });
 
   it('needs only a tap', () => {
     const pointer = createReleasedPointer({ x: 0, y: 0 });
-    expect(playBasketball({ ...SWISH, pointer }, 2000).state.score).toBe(1);
+    expect(playBasketball({ ...SCORING_THROW, pointer }, 2000).state.score).toBe(1);
   });
 
   it('scores 3 with a bonus ball', () => {
     const balls = [createBasketball(MAX_BASKETBALL_COUNT - 1, 0)];
-    expect(playBasketball({ ...SWISH, balls }, 2000).state.score).toBe(3);
+    expect(playBasketball({ ...SCORING_THROW, balls }, 2000).state.score).toBe(3);
   });
 });
 
-describe('a clumsy flick', () => {
+describe('a random flick', () => {
   it.each(Object.entries(PLAYFIELDS))(
     'scores at least 60%% of the time on a %s',
     (_name, playfield) => {
-      expect(getClumsyScoreRate(playfield)).toBeGreaterThanOrEqual(0.6);
+      expect(getRandomFlickScoreRate(playfield)).toBeGreaterThanOrEqual(0.6);
     },
   );
 
   it('scores less than half of the time after 20 points', () => {
-    expect(getClumsyScoreRate(PLAYFIELDS.smallPhone, 20)).toBeLessThan(0.5);
+    expect(getRandomFlickScoreRate(PLAYFIELDS.smallPhone, 20)).toBeLessThan(0.5);
   });
 });
 
@@ -90,17 +90,17 @@ describe('the held ball', () => {
   });
 
   it('is replaced after a throw', () => {
-    expect(playBasketball(SWISH, 700).state.balls[1].phase).toBe('held');
+    expect(playBasketball(SCORING_THROW, 700).state.balls[1].phase).toBe('held');
   });
 
   it('is thrown by a flick that came before it was served', () => {
-    const { state } = playBasketball(SWISH, 200);
+    const { state } = playBasketball(SCORING_THROW, 200);
     expect(playBasketball({ ...state, pointer: STRAIGHT_FLICK }, 500).events).toEqual(['throw']);
   });
 
   it('is not replaced in the last second of play', () => {
     const timeMs = PLAY_DURATION_MS - 1600;
-    const { state } = playBasketball({ ...SWISH, timeMs, elapsedMs: timeMs }, 1600);
+    const { state } = playBasketball({ ...SCORING_THROW, timeMs, elapsedMs: timeMs }, 1600);
     expect(state.balls).toHaveLength(1);
   });
 });

@@ -13,7 +13,7 @@ function isFalling(ball) {
 }
 
 /** Plays a whole game, tapping under the lowest falling ball. */
-function playAttentively(playfield) {
+function playOptimalGame(playfield) {
   let { state } = playCatch({}, 0);
   while (state.timeMs < PLAY_DURATION_MS) {
     const pointer = createReleasedPointer({ x: state.balls.find(isFalling)?.x ?? 0, y: 0 });
@@ -23,8 +23,8 @@ function playAttentively(playfield) {
 }
 
 describe.each(Object.entries(PLAYFIELDS))('on a %s', (_name, playfield) => {
-  it('lets an attentive child catch 15 plain balls and 3 bonus balls', () => {
-    expect(playAttentively(playfield).score).toBe(15 + 3 * 3);
+  it('lets optimal play catch 15 plain balls and 3 bonus balls', () => {
+    expect(playOptimalGame(playfield).score).toBe(15 + 3 * 3);
   });
 
   it('leaves no ball in the air at the ending, even at the lowest gravity', () => {
@@ -56,14 +56,14 @@ it('lets a missed ball land without an event', () => {
 });
 
 it('gives each caught ball its own position in the pile', () => {
-  const { balls } = playAttentively(PLAYFIELDS.smallPhone);
+  const { balls } = playOptimalGame(PLAYFIELDS.smallPhone);
   const positions = balls.map(({ x, y }) => `${Math.round(x)},${Math.round(y)}`);
   expect(uniq(positions)).toHaveLength(CATCH_BALL_COUNT);
 });
 
 it('carries the caught balls with the basket', () => {
   const pointer = createReleasedPointer({ x: -100, y: 0 });
-  const { state } = playCatch({ ...playAttentively(PLAYFIELDS.smallPhone), pointer }, 40);
+  const { state } = playCatch({ ...playOptimalGame(PLAYFIELDS.smallPhone), pointer }, 40);
   const offsets = state.balls.map((ball) => Math.abs(ball.x - state.basketX));
   expect(Math.max(...offsets)).toBeLessThan(BASKET_WIDTH / 2);
 });

@@ -46,7 +46,7 @@ test('shuffles within a block of ten', () => {
   expect(new Set(exerciseIds)).toEqual(new Set(poolIds.slice(0, 10)));
 });
 
-test('repeats no exercise until the pool is used up, across sessions', () => {
+test('repeats no exercise until the pool is exhausted, across sessions', () => {
   const playedCounts = fc.array(fc.integer({ min: 1, max: 50 }), { minLength: 1, maxLength: 8 });
   const property = fc.property(playedCounts, fc.boolean(), (counts, isRandomized) => {
     const playedIds = playSessions(counts, isRandomized ? createRandom() : null);
@@ -56,6 +56,6 @@ test('repeats no exercise until the pool is used up, across sessions', () => {
   fc.assert(property, { seed: 1 });
 });
 
-test("keeps another level's used ids when a pool is used up", () => {
+test("keeps another level's used ids when a pool is exhausted", () => {
   expect(markExerciseUsed(['other', 'a'], 'b', ['a', 'b'])).toEqual(['other']);
 });

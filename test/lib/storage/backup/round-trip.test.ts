@@ -16,10 +16,10 @@ import {
   restoreFromBackup,
 } from '@/test/support/storage-actions';
 
-const awkwardCharacter = fc.constantFrom('\n', '\r', '"', '\\', '\0', '\u2028', '\uFEFF', '\uD83E');
+const specialCharacter = fc.constantFrom('\n', '\r', '"', '\\', '\0', '\u2028', '\uFEFF', '\uD83E');
 const text = fc.string({
   minLength: 1,
-  unit: fc.oneof(awkwardCharacter, fc.string({ unit: 'binary', minLength: 1, maxLength: 1 })),
+  unit: fc.oneof(specialCharacter, fc.string({ unit: 'binary', minLength: 1, maxLength: 1 })),
 });
 const name = text.map(normalizeName).filter((normalizedName) => normalizedName !== '');
 const notes = text.map((typedText) => typedText.normalize('NFC').trim());

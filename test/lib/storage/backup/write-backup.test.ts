@@ -52,7 +52,7 @@ it('records in the file that it is incomplete', async () => {
   expect(preview.unreadableCount).toBe(1);
 });
 
-it('includes the sessions of a student whose profile is damaged', async () => {
+it('includes the sessions of a student whose profile is corrupt', async () => {
   app.keyValueStore.values.set('student:sam', '{"cut off');
   const preview = await previewBackup(await launchStore(), await createBackupText(app));
   expect(preview).toMatchObject({ studentNames: ['Unnamed student'], sessionCount: 2 });

@@ -6,7 +6,7 @@ import { Button } from '@/components/common/Button';
 import { Dialog } from '@/components/common/Dialog';
 import { useAppDispatch } from '@/lib/hooks/use-store';
 import { PLACEHOLDER_STUDENT_NAME } from '@/lib/storage/student-records';
-import { removeDamagedRecords } from '@/lib/store/storage/storage-thunks';
+import { removeCorruptRecords } from '@/lib/store/storage/storage-thunks';
 
 import { UnreadableRecordList } from './UnreadableRecordList';
 
@@ -19,13 +19,13 @@ const DETAILS_MESSAGE =
 const NOT_REMOVED_MESSAGE =
   'These were not removed, because this device would not open them and they may be intact. Restart the device, then open Fennlo again.';
 
-export function DamagedRecordsDialog({ keyNames, onClose }: Props): ReactElement {
+export function CorruptRecordsDialog({ keyNames, onClose }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const [step, setStep] = useState<Step>('details');
 
   async function removeRecords(): Promise<void> {
     setStep('removing');
-    await dispatch(removeDamagedRecords()).catch(noop);
+    await dispatch(removeCorruptRecords()).catch(noop);
     // The dialog is still mounted only if a record is still unreadable.
     setStep('notRemoved');
   }

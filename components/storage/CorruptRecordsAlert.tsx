@@ -1,16 +1,16 @@
 import { type ReactElement, useState } from 'react';
 
 import { AlertBanner } from './AlertBanner';
-import { DamagedRecordsDialog } from './DamagedRecordsDialog';
+import { CorruptRecordsDialog } from './CorruptRecordsDialog';
 
 type Props = { keyNames: string[]; onDismiss: () => void };
 
-export function DamagedRecordsAlert({ keyNames, onDismiss }: Props): ReactElement {
+export function CorruptRecordsAlert({ keyNames, onDismiss }: Props): ReactElement {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   return (
     <>
       <AlertBanner message="Some records are damaged" onShowDetails={() => setIsDialogOpen(true)} />
-      {isDialogOpen && <DamagedRecordsDialog keyNames={keyNames} onClose={onDismiss} />}
+      {isDialogOpen && <CorruptRecordsDialog keyNames={keyNames} onClose={onDismiss} />}
     </>
   );
 }

@@ -40,7 +40,7 @@ export async function replaceIfInvalid<Value>(
   await rebuildDerivedData(store, studentId);
 }
 
-async function removeDamagedValue(store: ValueStore, keyName: string): Promise<void> {
+async function removeCorruptValue(store: ValueStore, keyName: string): Promise<void> {
   const { kind, studentId, pageIndex } = parseKeyName(keyName);
   switch (kind) {
     case 'settings':
@@ -63,6 +63,6 @@ async function removeDamagedValue(store: ValueStore, keyName: string): Promise<v
 }
 
 /** Discards each invalid value that a read has found, and keeps everything that is readable. */
-export async function removeDamagedRecords(store: ValueStore): Promise<void> {
-  for (const keyName of store.listUnreadableKeyNames()) await removeDamagedValue(store, keyName);
+export async function removeCorruptRecords(store: ValueStore): Promise<void> {
+  for (const keyName of store.listUnreadableKeyNames()) await removeCorruptValue(store, keyName);
 }

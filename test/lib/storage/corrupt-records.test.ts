@@ -9,7 +9,7 @@ import {
 } from '@/lib/store/records/records-thunks';
 import { selectSettings } from '@/lib/store/settings/settings-slice';
 import { updateSettings } from '@/lib/store/settings/settings-thunks';
-import { removeDamagedRecords } from '@/lib/store/storage/storage-thunks';
+import { removeCorruptRecords } from '@/lib/store/storage/storage-thunks';
 import { selectStudents } from '@/lib/store/students/students-slice';
 import { createStudent } from '@/test/support/factories';
 import { createGoal } from '@/test/support/report-factories';
@@ -24,7 +24,7 @@ import {
   restoreFromBackup,
 } from '@/test/support/storage-actions';
 
-const DAMAGED_TEXT = '{"cut off';
+const CORRUPT_TEXT = '{"cut off';
 const records = createHistory('sam', 3);
 const sessionIds = records.map((record) => record.session.id);
 const seed = {
@@ -33,27 +33,27 @@ const seed = {
   records,
   goalsByStudentId: { sam: [createGoal()] },
 };
-const partlyDamagedPage = JSON.stringify([records[0], { ...records[1], trials: 7 }, records[2]]);
+const partlyCorruptPage = JSON.stringify([records[0], { ...records[1], trials: 7 }, records[2]]);
 
-async function launchWithDamage(keyName: string, text = DAMAGED_TEXT) {
+async function launchWithCorruptValue(keyName: string, text = CORRUPT_TEXT) {
   const { keyValueStore } = await launchSeededStore(seed);
   keyValueStore.values.set(keyName, text);
   return launchStore(keyValueStore);
 }
 
 describe.each(['student:sam', 'progress:sam', 'history:sam:0', 'settings'])(
-  'a damaged %s',
+  'a corrupt %s',
   (keyName) => {
     it('is reported and left in place by later writes', async () => {
-      const app = await launchWithDamage(keyName);
+      const app = await launchWithCorruptValue(keyName);
       await app.dispatch(updateSettings({ noiseLevel: 10 }));
       await app.dispatch(saveSessionRecords(createGroupSession(['sam']).records));
       expect(app.getFaults().unreadableKeyNames).toEqual([keyName]);
-      expect(app.keyValueStore.values.get(keyName)).toBe(DAMAGED_TEXT);
+      expect(app.keyValueStore.values.get(keyName)).toBe(CORRUPT_TEXT);
     });
 
     it('does not stop a new session from being saved', async () => {
-      const app = await launchWithDamage(keyName);
+      const app = await launchWithCorruptValue(keyName);
       const [record] = createGroupSession(['sam']).records;
       await app.dispatch(saveSessionRecords([record]));
       const { dispatch } = await launchStore(app.keyValueStore);
@@ -65,16 +65,16 @@ describe.each(['student:sam', 'progress:sam', 'history:sam:0', 'settings'])(
 
     it('gets its records back from a backup', async () => {
       const intactApp = await launchSeededStore(seed);
-      const app = await launchWithDamage(keyName);
+      const app = await launchWithCorruptValue(keyName);
       await restoreFromBackup(app, await createBackupText(intactApp));
       expect(await readCaseload(app)).toEqual(await readCaseload(intactApp));
       expect(selectSettings(app.getState())).toMatchObject(seed.settings);
     });
 
     it('is not reported again once the operator removes it', async () => {
-      const app = await launchWithDamage(keyName);
+      const app = await launchWithCorruptValue(keyName);
       await createBackupText(app);
-      await app.dispatch(removeDamagedRecords());
+      await app.dispatch(removeCorruptRecords());
       const relaunch = await launchStore(app.keyValueStore);
       await readCaseload(relaunch);
       expect(relaunch.getFaults().unreadableKeyNames).toEqual([]);
@@ -82,53 +82,53 @@ describe.each(['student:sam', 'progress:sam', 'history:sam:0', 'settings'])(
   },
 );
 
-it('lists the other students beside a damaged one', async () => {
-  const app = await launchWithDamage('student:sam');
+it('lists the other students beside a corrupt one', async () => {
+  const app = await launchWithCorruptValue('student:sam');
   expect(selectStudents(app.getState())).toMatchObject([{ name: 'Zoe' }]);
 });
 
-it('uses the default settings in place of damaged ones', async () => {
-  const app = await launchWithDamage('settings');
+it('uses the default settings in place of corrupt ones', async () => {
+  const app = await launchWithCorruptValue('settings');
   expect(selectSettings(app.getState())).toEqual(DEFAULT_SETTINGS);
 });
 
-it('rejects a read of damaged progress', async () => {
-  const app = await launchWithDamage('progress:sam');
+it('rejects a read of corrupt progress', async () => {
+  const app = await launchWithCorruptValue('progress:sam');
   await expect(app.dispatch(readProgress('sam'))).rejects.toThrow('progress:sam');
 });
 
-it('refuses to save goals over damaged progress', async () => {
-  const app = await launchWithDamage('progress:sam');
+it('refuses to save goals over corrupt progress', async () => {
+  const app = await launchWithCorruptValue('progress:sam');
   await expect(app.dispatch(saveGoals('sam', []))).rejects.toThrow('progress:sam');
 });
 
-it('opens the other sessions of a page with one damaged session', async () => {
-  const app = await launchWithDamage('history:sam:0', partlyDamagedPage);
+it('opens the other sessions of a page with one corrupt session', async () => {
+  const app = await launchWithCorruptValue('history:sam:0', partlyCorruptPage);
   const history = await app.dispatch(readHistory('sam', () => true));
   expect(history.summaries.map(({ sessionId }) => sessionId)).toEqual(sessionIds);
   expect(history.records).toEqual([records[0], records[2]]);
 });
 
-it('refuses to delete a session from a damaged page', async () => {
-  const app = await launchWithDamage('history:sam:0', partlyDamagedPage);
+it('refuses to delete a session from a corrupt page', async () => {
+  const app = await launchWithCorruptValue('history:sam:0', partlyCorruptPage);
   const deletion = app.dispatch(deleteSessionRecord('sam', sessionIds[0]));
   await expect(deletion).rejects.toThrow('history:sam:0');
 });
 
-it("keeps the summaries of a damaged page's sessions through a rebuild", async () => {
-  const { keyValueStore } = await launchWithDamage('history:sam:0');
+it("keeps the summaries of a corrupt page's sessions through a rebuild", async () => {
+  const { keyValueStore } = await launchWithCorruptValue('history:sam:0');
   keyValueStore.values.set('student-index', '{"sam":"stale"}');
   const app = await launchStore(keyValueStore);
   expect(await app.dispatch(readSummaries('sam'))).toHaveLength(3);
 });
 
-it.each(['summaries:sam:0', 'student-index'])('rebuilds a damaged %s', async (keyName) => {
-  const app = await launchWithDamage(keyName);
+it.each(['summaries:sam:0', 'student-index'])('rebuilds a corrupt %s', async (keyName) => {
+  const app = await launchWithCorruptValue(keyName);
   expect(await readCaseload(app)).toEqual(await readCaseload(await launchSeededStore(seed)));
 });
 
 it('recovers the summaries of a page whose read failed once during a rebuild', async () => {
-  const app = await launchWithDamage('summaries:sam:0');
+  const app = await launchWithCorruptValue('summaries:sam:0');
   app.keyValueStore.values.set('student-index', '{"sam":"stale"}');
   app.keyValueStore.failingReadKeys.add('history:sam:0');
   const relaunch = await launchStore(app.keyValueStore);
@@ -137,31 +137,31 @@ it('recovers the summaries of a page whose read failed once during a rebuild', a
   expect(await relaunch.dispatch(readSummaries('sam'))).toHaveLength(4);
 });
 
-it('stores a new session in place of a damaged unfinished one', async () => {
-  const app = await launchWithDamage('active-session');
+it('stores a new session in place of a corrupt unfinished one', async () => {
+  const app = await launchWithCorruptValue('active-session');
   await expect(app.storage.readActiveSession()).rejects.toThrow('active-session');
   await playSession(app, createGroupSession(['sam'], 2));
   expect((await app.storage.readActiveSession()).trialsByStudentId.sam).toHaveLength(2);
 });
 
-describe("one student's damaged trials in an unfinished group session", () => {
+describe("one student's corrupt trials in an unfinished group session", () => {
   const groupSession = createGroupSession(['sam', 'zoe']);
   const [{ trials: samTrials }, { trials: zoeTrials }] = groupSession.records;
 
-  async function launchWithDamagedTrials() {
+  async function launchWithCorruptTrials() {
     const app = await launchSeededStore(seed);
     await playSession(app, groupSession);
-    app.keyValueStore.values.set('active-trials:sam', DAMAGED_TEXT);
+    app.keyValueStore.values.set('active-trials:sam', CORRUPT_TEXT);
     return launchStore(app.keyValueStore);
   }
 
   it("leave a classmate's trials recoverable", async () => {
-    const { storage } = await launchWithDamagedTrials();
+    const { storage } = await launchWithCorruptTrials();
     expect((await storage.readActiveSession()).trialsByStudentId.zoe).toEqual(zoeTrials);
   });
 
   it('do not block the trials of the resumed session', async () => {
-    const { storage } = await launchWithDamagedTrials();
+    const { storage } = await launchWithCorruptTrials();
     await storage.readActiveSession();
     await storage.writeActiveTrials('sam', samTrials);
     expect((await storage.readActiveSession()).trialsByStudentId.sam).toEqual(samTrials);
@@ -169,23 +169,23 @@ describe("one student's damaged trials in an unfinished group session", () => {
 });
 
 it('does not reread a history with an invalid page at each launch', async () => {
-  const app = await launchWithDamage('history:sam:0');
+  const app = await launchWithCorruptValue('history:sam:0');
   await app.dispatch(saveSessionRecords(createGroupSession(['sam']).records));
   const getItem = jest.spyOn(app.keyValueStore, 'getItem');
   await launchStore(app.keyValueStore);
   expect(getItem).not.toHaveBeenCalledWith('history:sam:1');
 });
 
-it('reads a damaged audio cache index as empty', async () => {
-  const app = await launchWithDamage('audio-cache');
+it('reads a corrupt audio cache index as empty', async () => {
+  const app = await launchWithCorruptValue('audio-cache');
   expect(await app.storage.readAudioCache()).toEqual([]);
 });
 
-describe('removing damaged records', () => {
+describe('removing corrupt records', () => {
   it('keeps the readable sessions of a page', async () => {
-    const app = await launchWithDamage('history:sam:0', partlyDamagedPage);
+    const app = await launchWithCorruptValue('history:sam:0', partlyCorruptPage);
     await app.dispatch(readHistory('sam', () => true));
-    await app.dispatch(removeDamagedRecords());
+    await app.dispatch(removeCorruptRecords());
     const [sam] = await readCaseload(app);
     expect(sam.summaries.map((summary) => summary.sessionId)).toEqual([
       sessionIds[0],
@@ -193,9 +193,9 @@ describe('removing damaged records', () => {
     ]);
   });
 
-  it('keeps the sessions of a student whose profile is damaged', async () => {
-    const app = await launchWithDamage('student:sam');
-    await app.dispatch(removeDamagedRecords());
+  it('keeps the sessions of a student whose profile is corrupt', async () => {
+    const app = await launchWithCorruptValue('student:sam');
+    await app.dispatch(removeCorruptRecords());
     const [unnamed] = await readCaseload(app);
     expect(unnamed).toMatchObject({ student: { name: 'Unnamed student' }, records });
   });
@@ -204,7 +204,7 @@ describe('removing damaged records', () => {
     const app = await launchSeededStore(seed);
     app.keyValueStore.failingReadKeys.add('history:sam:0');
     await app.dispatch(readHistory('sam', () => true));
-    await app.dispatch(removeDamagedRecords());
+    await app.dispatch(removeCorruptRecords());
     app.keyValueStore.failingReadKeys.clear();
     expect((await readCaseload(app))[0].records).toEqual(records);
   });
