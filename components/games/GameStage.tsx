@@ -7,6 +7,7 @@ import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
 import { LEFT_TO_RIGHT } from '@/components/common/common-styles';
 import { GAME_DURATION_MS, PLAY_DURATION_MS } from '@/lib/domain/games/game-clock';
 import type { GameEvent, GameState } from '@/lib/domain/games/game-state';
+import { usePausableTimeout } from '@/lib/hooks/use-pausable-timeout';
 import { useSoundEffects } from '@/lib/hooks/use-sound-effects';
 
 import type { GameDefinition } from './game-definition';
@@ -16,7 +17,6 @@ import { GameEnding } from './GameEnding';
 import { GameHeader } from './GameHeader';
 import { PlayArea } from './PlayArea';
 import { useGameLoop } from './use-game-loop';
-import { usePausableTimeout } from './use-pausable-timeout';
 import { usePlayfield } from './use-playfield';
 
 const MAX_SEED = 1_000_000;

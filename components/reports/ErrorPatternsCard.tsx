@@ -3,11 +3,8 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { createErrorBars } from '@/lib/domain/reports/bars';
-import {
-  describeErrorPatterns,
-  type ErrorPatterns,
-  listErrorNotes,
-} from '@/lib/domain/reports/error-patterns';
+import type { ErrorPatterns } from '@/lib/domain/reports/error-patterns';
+import { describeErrorPatterns, listErrorNotes } from '@/lib/domain/reports/format-errors';
 
 import { BarList } from './BarList';
 import { Caption } from './Caption';

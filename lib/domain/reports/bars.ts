@@ -1,6 +1,7 @@
-import type { AccuracyRow } from './accuracy-breakdowns';
-import { ERROR_KIND_LABELS, type ErrorPatterns } from './error-patterns';
 import { formatCounts, formatPercent, getPercentCorrect } from '../scoring/result-counts';
+import type { AccuracyRow } from './accuracy-breakdowns';
+import type { ErrorPatterns } from './error-patterns';
+import { ERROR_KIND_LABELS } from './format-errors';
 
 /** A horizontal bar, with a `value` such as "80%" and the counts behind it as `detail`. */
 export type Bar = {

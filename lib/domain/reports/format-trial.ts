@@ -1,8 +1,8 @@
 import compact from 'lodash/compact';
 
-import { formatError } from './error-patterns';
 import type { Trial, TrialResult } from '../records/trial';
 import { formatCount } from '../text/format-count';
+import { formatError } from './format-errors';
 
 export const RESULT_LABELS: Record<TrialResult, string> = {
   correct: 'Correct',

@@ -2,9 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 
 import { openTab, pressButton } from '@/test/support/app-actions';
+import { createBackupText } from '@/test/support/backup-actions';
 import { createStudent } from '@/test/support/factories';
 import { renderApp } from '@/test/support/render-app';
-import { createBackupText, createHistory, launchSeededStore } from '@/test/support/storage-actions';
+import { launchSeededStore } from '@/test/support/storage-actions';
+import { createHistory } from '@/test/support/storage-factories';
 
 jest.mock('expo-keep-awake');
 

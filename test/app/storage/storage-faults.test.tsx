@@ -7,6 +7,7 @@ import { createFakeServices } from '@/test/support/fake-services';
 import { advanceTime, renderApp } from '@/test/support/render-app';
 import { seedStorage } from '@/test/support/seed-storage';
 import { getActiveTrials, renderSession } from '@/test/support/session-actions';
+import { CORRUPT_TEXT } from '@/test/support/storage-factories';
 
 async function renderWithFault(applyFault) {
   const services = createFakeServices();
@@ -71,7 +72,7 @@ describe('a failed write of a trial', () => {
 
 describe('a corrupt student', () => {
   const renderCorruptStudent = () =>
-    renderWithFault((storage) => storage.values.set('student:Sam', '{"cut off'));
+    renderWithFault((storage) => storage.values.set('student:Sam', CORRUPT_TEXT));
 
   it('is reported beside the other students', async () => {
     await renderCorruptStudent();
@@ -84,7 +85,7 @@ describe('a corrupt student', () => {
     await pressButton(user, 'Details');
     await pressButton(user, 'Keep them for now');
     expect(screen.queryByText('Some records are damaged')).toBeNull();
-    expect(services.keyValueStore.values.get('student:Sam')).toBe('{"cut off');
+    expect(services.keyValueStore.values.get('student:Sam')).toBe(CORRUPT_TEXT);
   });
 
   it('is listed without a name after the operator removes the corrupt value', async () => {

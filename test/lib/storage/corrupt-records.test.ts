@@ -11,20 +11,17 @@ import { selectSettings } from '@/lib/store/settings/settings-slice';
 import { updateSettings } from '@/lib/store/settings/settings-thunks';
 import { removeCorruptRecords } from '@/lib/store/storage/storage-thunks';
 import { selectStudents } from '@/lib/store/students/students-slice';
+import { createBackupText, restoreFromBackup } from '@/test/support/backup-actions';
 import { createStudent } from '@/test/support/factories';
 import { createGoal } from '@/test/support/report-factories';
 import {
-  createBackupText,
-  createGroupSession,
-  createHistory,
   launchSeededStore,
   launchStore,
   playSession,
   readCaseload,
-  restoreFromBackup,
 } from '@/test/support/storage-actions';
+import { CORRUPT_TEXT, createGroupSession, createHistory } from '@/test/support/storage-factories';
 
-const CORRUPT_TEXT = '{"cut off';
 const records = createHistory('sam', 3);
 const sessionIds = records.map((record) => record.session.id);
 const seed = {

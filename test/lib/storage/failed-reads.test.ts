@@ -1,19 +1,17 @@
 /** In each test a read fails temporarily, although the stored value is intact. */
 import { deleteSessionRecord, saveSessionRecords } from '@/lib/store/records/records-thunks';
 import { deleteStudent } from '@/lib/store/students/students-thunks';
+import { createBackupText, restoreFromBackup } from '@/test/support/backup-actions';
 import { createStudent } from '@/test/support/factories';
 import { createFakeKeyValueStore } from '@/test/support/fake-key-value-store';
 import {
-  createBackupText,
-  createGroupSession,
-  createHistory,
   dumpStorage,
   launchSeededStore,
   launchStore,
   playSession,
   readCaseload,
-  restoreFromBackup,
 } from '@/test/support/storage-actions';
+import { createGroupSession, createHistory } from '@/test/support/storage-factories';
 
 const seed = {
   students: [createStudent({ id: 'mia', name: 'Mia' }), createStudent({ id: 'sam', name: 'Sam' })],

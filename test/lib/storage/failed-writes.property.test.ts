@@ -8,12 +8,8 @@ import {
 import { retryWrites } from '@/lib/store/storage/storage-thunks';
 import { deleteStudent } from '@/lib/store/students/students-thunks';
 import { createStudent } from '@/test/support/factories';
-import {
-  createGroupSession,
-  launchSeededStore,
-  playSession,
-  type StoreApp,
-} from '@/test/support/storage-actions';
+import { launchSeededStore, playSession, type StoreApp } from '@/test/support/storage-actions';
+import { createGroupSession } from '@/test/support/storage-factories';
 
 const studentIds = ['mia', 'sam', 'zoe'];
 const seed = {

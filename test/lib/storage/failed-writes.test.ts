@@ -1,17 +1,17 @@
 import { saveSessionRecords } from '@/lib/store/records/records-thunks';
 import { updateSettings } from '@/lib/store/settings/settings-thunks';
 import { retryWrites } from '@/lib/store/storage/storage-thunks';
+import { createBackupText } from '@/test/support/backup-actions';
 import { createStudent } from '@/test/support/factories';
 import { createFakeKeyValueStore } from '@/test/support/fake-key-value-store';
 import {
-  createBackupText,
-  createGroupSession,
   launchSeededStore,
   launchStore,
   playSession,
   readCaseload,
   type StoreApp,
 } from '@/test/support/storage-actions';
+import { createGroupSession } from '@/test/support/storage-factories';
 
 describe('a Save on a full device', () => {
   const groupSession = createGroupSession(['sam'], 10);

@@ -4,12 +4,8 @@ import { createStudent } from '@/test/support/factories';
 import { createFakeIosKeyValueStore, createIosDisk } from '@/test/support/fake-ios-key-value-store';
 import { createGoal } from '@/test/support/report-factories';
 import { seedStorage } from '@/test/support/seed-storage';
-import {
-  createGroupSession,
-  launchStore,
-  playSession,
-  readCaseload,
-} from '@/test/support/storage-actions';
+import { launchStore, playSession, readCaseload } from '@/test/support/storage-actions';
+import { createGroupSession } from '@/test/support/storage-factories';
 
 const groupSession = createGroupSession(['sam']);
 const goals = [createGoal()];

@@ -10,22 +10,23 @@ import {
 } from '@/lib/store/records/records-thunks';
 import { selectSettings } from '@/lib/store/settings/settings-slice';
 import { deleteStudent, editStudent } from '@/lib/store/students/students-thunks';
+import { createBackupText, restoreFromBackup } from '@/test/support/backup-actions';
 import { createStudent } from '@/test/support/factories';
 import { createFakeKeyValueStore } from '@/test/support/fake-key-value-store';
 import { createGoal } from '@/test/support/report-factories';
 import {
-  createBackupText,
-  createGroupSession,
-  createHistory,
-  createPagedHistory,
   dumpStorage,
   launchSeededStore,
   launchStore,
   playSession,
   readCaseload,
-  restoreFromBackup,
   type StoreApp,
 } from '@/test/support/storage-actions';
+import {
+  createGroupSession,
+  createHistory,
+  createPagedHistory,
+} from '@/test/support/storage-factories';
 
 const seed = {
   students: [createStudent({ id: 'mia', name: 'Mia' }), createStudent({ id: 'sam', name: 'Sam' })],

@@ -6,7 +6,8 @@ import { createAppStore } from '@/lib/store/store';
 import { selectStudents } from '@/lib/store/students/students-slice';
 import { createStudent } from '@/test/support/factories';
 import { createFakeServices } from '@/test/support/fake-services';
-import { createHistory, launchSeededStore, launchStore } from '@/test/support/storage-actions';
+import { launchSeededStore, launchStore } from '@/test/support/storage-actions';
+import { createHistory } from '@/test/support/storage-factories';
 
 it('reads no history, summaries or progress', async () => {
   const students = [createStudent({ id: 'sam' })];

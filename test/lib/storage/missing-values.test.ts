@@ -2,16 +2,11 @@
 import { createBackupFile } from '@/lib/store/backup/backup-thunks';
 import { readSummaries, saveSessionRecords } from '@/lib/store/records/records-thunks';
 import { addStudent } from '@/lib/store/students/students-thunks';
+import { IDLE_MONITOR } from '@/test/support/backup-actions';
 import { createStudent } from '@/test/support/factories';
 import { createFakeKeyValueStore } from '@/test/support/fake-key-value-store';
-import {
-  createGroupSession,
-  createPagedHistory,
-  IDLE_MONITOR,
-  launchSeededStore,
-  launchStore,
-  readCaseload,
-} from '@/test/support/storage-actions';
+import { launchSeededStore, launchStore, readCaseload } from '@/test/support/storage-actions';
+import { createGroupSession, createPagedHistory } from '@/test/support/storage-factories';
 
 const seed = { students: [createStudent({ id: 'sam' })], records: createPagedHistory('sam', 2) };
 

@@ -11,15 +11,17 @@ import { selectStudentsById } from '@/lib/store/students/students-slice';
 import { createSessionRecord, createStudent, createTrials } from '@/test/support/factories';
 import { createGoal } from '@/test/support/report-factories';
 import {
-  createGroupSession,
-  createHistory,
-  createPagedHistory,
   dumpStorage,
   launchSeededStore,
   launchStore,
   playSession,
   readCaseload,
 } from '@/test/support/storage-actions';
+import {
+  createGroupSession,
+  createHistory,
+  createPagedHistory,
+} from '@/test/support/storage-factories';
 
 const students = [createStudent({ id: 'sam' })];
 

@@ -11,7 +11,8 @@ import {
   ANDROID_MAX_DATABASE_BYTES,
   createFakeKeyValueStore,
 } from '@/test/support/fake-key-value-store';
-import { createHistory, launchSeededStore, launchStore } from '@/test/support/storage-actions';
+import { launchSeededStore, launchStore } from '@/test/support/storage-actions';
+import { createHistory } from '@/test/support/storage-factories';
 
 const MAX_VALUE_BYTES = 1_000_000;
 

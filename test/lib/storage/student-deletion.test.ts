@@ -5,13 +5,13 @@ import { deleteStudent } from '@/lib/store/students/students-thunks';
 import { createStudent } from '@/test/support/factories';
 import { createGoal } from '@/test/support/report-factories';
 import {
-  createGroupSession,
   dumpStorage,
   launchSeededStore,
   launchStore,
   playSession,
   readCaseload,
 } from '@/test/support/storage-actions';
+import { CORRUPT_TEXT, createGroupSession } from '@/test/support/storage-factories';
 
 const seed = {
   students: ['Mia', 'Sam', 'Zoe'].map((name) => createStudent({ id: name.toLowerCase(), name })),
@@ -41,7 +41,7 @@ it("removes the student's id and name from every key and value", async () => {
 
 it("removes the student's corrupt values too", async () => {
   const app = await launchSeededStore(seed);
-  app.keyValueStore.values.set('history:sam:0', '{"cut off');
+  app.keyValueStore.values.set('history:sam:0', CORRUPT_TEXT);
   await readCaseload(app);
   await app.dispatch(deleteStudent('sam'));
   expect(dumpStorage(app.keyValueStore)).not.toMatch(/sam/i);

@@ -2,8 +2,9 @@
 import { readFileSync } from 'node:fs';
 
 import { selectSettings } from '@/lib/store/settings/settings-slice';
+import { restoreFromBackup } from '@/test/support/backup-actions';
 import { createFakeKeyValueStore } from '@/test/support/fake-key-value-store';
-import { launchStore, readCaseload, restoreFromBackup } from '@/test/support/storage-actions';
+import { launchStore, readCaseload } from '@/test/support/storage-actions';
 
 function readFixture(fileName: string) {
   return readFileSync(`${__dirname}/../../fixtures/storage-v1/${fileName}`, 'utf8');

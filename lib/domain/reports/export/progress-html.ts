@@ -6,8 +6,9 @@ import type { Breakdown } from '../accuracy-breakdowns';
 import { createAccuracyBar, createErrorBars } from '../bars';
 import { type Chart, MARKER_KEY } from '../chart';
 import { formatDateRange } from '../date-range';
-import { describeErrorPatterns, type ErrorPatterns, listErrorNotes } from '../error-patterns';
+import type { ErrorPatterns } from '../error-patterns';
 import { formatUnassisted } from '../format-conditions';
+import { describeErrorPatterns, listErrorNotes } from '../format-errors';
 import type { CategoryReport, ProgressReport } from '../progress-report';
 import {
   createProgressParagraph,

@@ -2,8 +2,8 @@ import compact from 'lodash/compact';
 
 import type { Trial } from '../../records/trial';
 import { formatScore } from '../../scoring/result-counts';
-import { describeErrorPatterns, listErrorNotes } from '../error-patterns';
 import { formatUnassisted } from '../format-conditions';
+import { describeErrorPatterns, listErrorNotes } from '../format-errors';
 import { formatTaps, formatTrialConditions, formatTrialResult } from '../format-trial';
 import { PLACEMENT_NOTE, type SessionReport } from '../session-report';
 

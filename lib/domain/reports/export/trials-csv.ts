@@ -9,8 +9,8 @@ import type { Trial } from '../../records/trial';
 import { countResults, getScoredCount, type ResultCounts } from '../../scoring/result-counts';
 import { countUnassistedResults } from '../../scoring/supports';
 import { getLocalDate } from '../date-range';
-import { ERROR_KIND_LABELS, formatAttributes, UNCLASSIFIED_LABEL } from '../error-patterns';
 import { PLACEMENT_LABEL, UNREADABLE_LABEL } from '../format-conditions';
+import { ERROR_KIND_LABELS, formatAttributes, UNCLASSIFIED_LABEL } from '../format-errors';
 import { RESULT_LABELS } from '../format-trial';
 
 type CsvValue = string | number | null;

@@ -1,8 +1,5 @@
-import {
-  describeErrorPatterns,
-  findErrorPatterns,
-  listErrorNotes,
-} from '@/lib/domain/reports/error-patterns';
+import { findErrorPatterns } from '@/lib/domain/reports/error-patterns';
+import { describeErrorPatterns, listErrorNotes } from '@/lib/domain/reports/format-errors';
 import { createTrials } from '@/test/support/factories';
 import { createMisses } from '@/test/support/report-factories';
 

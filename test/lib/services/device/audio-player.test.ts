@@ -1,159 +1,21 @@
 import { createDeviceAudioPlayer } from '@/lib/services/device/audio-player';
 import { IDLE_PLAYER_TIMEOUT_MS } from '@/lib/services/device/dispose-player';
-import { FINISH_TIMEOUT_MARGIN_MS, START_TIMEOUT_MS } from '@/lib/services/device/playback';
+import { END_MS, MIDPOINT_MS, playNoise, playSpeech } from '@/test/support/device-audio-actions';
 import {
   listAudiblePlayers,
   listOpenPlayers,
-  LOAD_TIME_MS,
   pauseFromSystem,
   phone,
   resetPhone,
-  resumeFromSystem,
-  SESSION_DEACTIVATION_DELAY_MS,
   SOURCE_DURATION_MS,
 } from '@/test/support/expo-mocks/expo-audio';
 import { createFakeFileStore } from '@/test/support/fake-file-store';
 
 jest.mock('expo-audio', () => jest.requireActual('@/test/support/expo-mocks/expo-audio'));
 
-const LOCATION = { directory: 'document', path: 'audio/clip.m4a' } as const;
-const MIDPOINT_MS = SOURCE_DURATION_MS / 2;
-const END_MS = LOAD_TIME_MS + SOURCE_DURATION_MS;
-
-function playSpeech(fileStore = createFakeFileStore()) {
-  const listeners = { onStart: jest.fn(), onEnd: jest.fn() };
-  const request = { location: LOCATION, durationMs: SOURCE_DURATION_MS, ...listeners };
-  return { playback: createDeviceAudioPlayer(fileStore).playSpeech(request), ...listeners };
-}
-
-function playNoise(gain = 0.3) {
-  const onEnd = jest.fn();
-  const audioPlayer = createDeviceAudioPlayer(createFakeFileStore());
-  return { playback: audioPlayer.playNoise({ location: LOCATION, gain, onEnd }), onEnd };
-}
-
 beforeEach(() => {
   jest.useFakeTimers();
   resetPhone();
-});
-
-describe('speech', () => {
-  it('plays the file at its location', async () => {
-    playSpeech();
-    await jest.advanceTimersByTimeAsync(MIDPOINT_MS);
-
-    expect(listAudiblePlayers()).toMatchObject([
-      { source: { uri: 'file:///document/audio/clip.m4a' } },
-    ]);
-  });
-
-  it('is audible while the ringer is silent', async () => {
-    phone.isRingerSilent = true;
-    playSpeech();
-    await jest.advanceTimersByTimeAsync(MIDPOINT_MS);
-
-    expect(listAudiblePlayers()).toHaveLength(1);
-  });
-
-  it('reports its start once, 50 ms into the clip', async () => {
-    const { onStart } = playSpeech();
-    await jest.advanceTimersByTimeAsync(END_MS);
-
-    expect(onStart.mock.calls).toEqual([[50]]);
-  });
-
-  it('finishes once at the end of the clip', async () => {
-    const { onEnd } = playSpeech();
-    await jest.runAllTimersAsync();
-
-    expect(onEnd.mock.calls).toEqual([['finished']]);
-  });
-
-  it('keeps the audio session active between directions', async () => {
-    playSpeech();
-    await jest.advanceTimersByTimeAsync(END_MS + SESSION_DEACTIVATION_DELAY_MS);
-
-    expect(phone.sessionDeactivationCount).toBe(0);
-  });
-
-  it('has released its player when the next clip ends', async () => {
-    playSpeech();
-    await jest.advanceTimersByTimeAsync(END_MS);
-    playSpeech();
-    await jest.advanceTimersByTimeAsync(END_MS);
-
-    expect(phone.players[0].isReleased).toBe(true);
-  });
-
-  it('releases its player when no clip follows', async () => {
-    playSpeech();
-    await jest.advanceTimersByTimeAsync(END_MS + IDLE_PLAYER_TIMEOUT_MS);
-
-    expect(listOpenPlayers()).toEqual([]);
-  });
-
-  it("keeps another app's music paused between directions", async () => {
-    playSpeech();
-    await jest.advanceTimersByTimeAsync(END_MS);
-
-    expect(phone.isOtherAppPlaying).toBe(false);
-  });
-
-  it('fails at once on the single error that loading reports', async () => {
-    phone.isSourceCorrupt = true;
-    const { onEnd } = playSpeech();
-    await jest.advanceTimersByTimeAsync(0);
-
-    expect(onEnd.mock.calls).toEqual([['failed']]);
-  });
-
-  it('fails when the file has no URI', async () => {
-    const { onEnd } = playSpeech({ ...createFakeFileStore(), getUri: () => Promise.reject() });
-    await jest.advanceTimersByTimeAsync(0);
-
-    expect(onEnd.mock.calls).toEqual([['failed']]);
-  });
-
-  it('fails when the source never loads', async () => {
-    const { onEnd } = playSpeech({ ...createFakeFileStore(), getUri: () => new Promise(() => {}) });
-    await jest.advanceTimersByTimeAsync(START_TIMEOUT_MS);
-
-    expect(onEnd.mock.calls).toEqual([['failed']]);
-  });
-
-  it('is interrupted when audio focus is refused', async () => {
-    phone.isFocusRefused = true;
-    const { onEnd } = playSpeech();
-    await jest.advanceTimersByTimeAsync(START_TIMEOUT_MS);
-
-    expect(onEnd.mock.calls).toEqual([['interrupted']]);
-  });
-
-  it('is interrupted as soon as the system pauses it', async () => {
-    const { onEnd } = playSpeech();
-    await jest.advanceTimersByTimeAsync(MIDPOINT_MS);
-    pauseFromSystem();
-
-    expect(onEnd.mock.calls).toEqual([['interrupted']]);
-  });
-
-  it('is interrupted by a timeout when a pause is not reported', async () => {
-    const { onEnd } = playSpeech();
-    await jest.advanceTimersByTimeAsync(MIDPOINT_MS);
-    pauseFromSystem({ emitsStatus: false });
-    await jest.advanceTimersByTimeAsync(SOURCE_DURATION_MS + FINISH_TIMEOUT_MARGIN_MS);
-
-    expect(onEnd.mock.calls).toEqual([['interrupted']]);
-  });
-
-  it('does not resume in the middle of the sentence after an interruption', async () => {
-    playSpeech();
-    await jest.advanceTimersByTimeAsync(MIDPOINT_MS);
-    pauseFromSystem();
-    resumeFromSystem();
-
-    expect(listAudiblePlayers()).toEqual([]);
-  });
 });
 
 describe('stop', () => {

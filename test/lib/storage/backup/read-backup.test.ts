@@ -1,17 +1,19 @@
 import { previewRestore } from '@/lib/store/backup/backup-thunks';
-import { createStudent } from '@/test/support/factories';
 import {
   createBackupText,
-  createHistory,
   IDLE_MONITOR,
-  launchSeededStore,
-  launchStore,
   pickBackupFile,
   previewBackup,
-  readCaseload,
   restoreFromBackup,
+} from '@/test/support/backup-actions';
+import { createStudent } from '@/test/support/factories';
+import {
+  launchSeededStore,
+  launchStore,
+  readCaseload,
   type StoreApp,
 } from '@/test/support/storage-actions';
+import { createHistory } from '@/test/support/storage-factories';
 
 const seed = {
   students: [createStudent({ id: 'sam', name: 'Zoë 李' })],

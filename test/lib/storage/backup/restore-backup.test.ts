@@ -4,21 +4,26 @@ import { selectSettings } from '@/lib/store/settings/settings-slice';
 import { updateSettings } from '@/lib/store/settings/settings-thunks';
 import { selectStudents } from '@/lib/store/students/students-slice';
 import { deleteStudent, editStudent } from '@/lib/store/students/students-thunks';
+import {
+  createBackupText,
+  pickBackupFile,
+  previewBackup,
+  restoreFromBackup,
+} from '@/test/support/backup-actions';
 import { createStudent } from '@/test/support/factories';
 import { createGoal } from '@/test/support/report-factories';
 import {
-  createBackupText,
+  launchSeededStore,
+  launchStore,
+  readCaseload,
+  type StoreApp,
+} from '@/test/support/storage-actions';
+import {
+  CORRUPT_TEXT,
   createGroupSession,
   createHistory,
   createPagedHistory,
-  launchSeededStore,
-  launchStore,
-  pickBackupFile,
-  previewBackup,
-  readCaseload,
-  restoreFromBackup,
-  type StoreApp,
-} from '@/test/support/storage-actions';
+} from '@/test/support/storage-factories';
 
 const seed = {
   students: [createStudent({ id: 'mia', name: 'Mia' }), createStudent({ id: 'sam', name: 'Sam' })],
@@ -104,7 +109,7 @@ describe('a restore', () => {
 
   it('names a student whom an incomplete backup restored as unnamed', async () => {
     const expectedCaseload = await readCaseload(source);
-    source.keyValueStore.values.set('student:mia', '{"cut off');
+    source.keyValueStore.values.set('student:mia', CORRUPT_TEXT);
     await restoreFromBackup(newDevice, await createBackupText(source));
     await restoreFromBackup(newDevice, backupText);
     expect(await readCaseload(newDevice)).toEqual(expectedCaseload);

@@ -6,15 +6,10 @@ import { NOISE_TYPES } from '@/lib/domain/records/settings';
 import { ERROR_KINDS, PICTURE_ATTRIBUTES, TRIAL_RESULTS } from '@/lib/domain/records/trial';
 import { normalizeName } from '@/lib/domain/students/student-name';
 import { selectSettings } from '@/lib/store/settings/settings-slice';
+import { createBackupText, restoreFromBackup } from '@/test/support/backup-actions';
 import { createSessionRecord, createStudent, createTrial } from '@/test/support/factories';
 import { createGoal } from '@/test/support/report-factories';
-import {
-  createBackupText,
-  launchSeededStore,
-  launchStore,
-  readCaseload,
-  restoreFromBackup,
-} from '@/test/support/storage-actions';
+import { launchSeededStore, launchStore, readCaseload } from '@/test/support/storage-actions';
 
 const specialCharacter = fc.constantFrom('\n', '\r', '"', '\\', '\0', '\u2028', '\uFEFF', '\uD83E');
 const text = fc.string({

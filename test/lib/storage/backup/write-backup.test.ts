@@ -1,14 +1,8 @@
 import { createBackupFile } from '@/lib/store/backup/backup-thunks';
+import { createBackupText, IDLE_MONITOR, previewBackup } from '@/test/support/backup-actions';
 import { createStudent } from '@/test/support/factories';
-import {
-  createBackupText,
-  createHistory,
-  IDLE_MONITOR,
-  launchSeededStore,
-  launchStore,
-  previewBackup,
-  type StoreApp,
-} from '@/test/support/storage-actions';
+import { launchSeededStore, launchStore, type StoreApp } from '@/test/support/storage-actions';
+import { CORRUPT_TEXT, createHistory } from '@/test/support/storage-factories';
 
 const KEY_NAMES = ['settings', 'student:sam', 'progress:sam', 'history:sam:0'];
 
@@ -29,7 +23,7 @@ it('counts what it wrote', async () => {
 });
 
 it.each(KEY_NAMES)('reports that it left out an invalid %s', async (keyName) => {
-  app.keyValueStore.values.set(keyName, '{"cut off');
+  app.keyValueStore.values.set(keyName, CORRUPT_TEXT);
   const { unreadableKeyNames } = await app.dispatch(createBackupFile(IDLE_MONITOR));
   expect(unreadableKeyNames).toEqual([keyName]);
 });
@@ -47,13 +41,13 @@ it.each(['student:sam', 'history:sam:0'])('reports that %s is missing', async (k
 });
 
 it('records in the file that it is incomplete', async () => {
-  app.keyValueStore.values.set('history:sam:0', '{"cut off');
+  app.keyValueStore.values.set('history:sam:0', CORRUPT_TEXT);
   const preview = await previewBackup(await launchStore(), await createBackupText(app));
   expect(preview.unreadableCount).toBe(1);
 });
 
 it('includes the sessions of a student whose profile is corrupt', async () => {
-  app.keyValueStore.values.set('student:sam', '{"cut off');
+  app.keyValueStore.values.set('student:sam', CORRUPT_TEXT);
   const preview = await previewBackup(await launchStore(), await createBackupText(app));
   expect(preview).toMatchObject({ studentNames: ['Unnamed student'], sessionCount: 2 });
 });
