@@ -7,7 +7,7 @@ import type { PoseGetter } from '@/lib/domain/games/poses';
 
 import type { Game } from './game-definition';
 
-export type SpriteSize = { width: number; height: number };
+type SpriteSize = { width: number; height: number };
 
 /** A picture and its size in playfield units. A pose positions and scales it by its center. */
 export type SpriteImage = SpriteSize & { Image: ComponentType<SpriteSize> };

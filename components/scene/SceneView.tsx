@@ -11,7 +11,7 @@ import { SceneBackdrop } from './SceneBackdrop';
 import { SceneItemView } from './SceneItemView';
 
 /** The items in `itemIds` pulse once each time `key` changes. */
-export type SceneHighlight = { key: string; itemIds: string[] };
+type SceneHighlight = { key: string; itemIds: string[] };
 
 type Props = {
   scene: Scene;

@@ -1,4 +1,3 @@
-import keyBy from 'lodash/keyBy';
 import xor from 'lodash/xor';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { Card } from '@/components/common/Card';
 import { SceneView } from '@/components/scene/SceneView';
 import { getScene } from '@/data/catalog';
 import type { Exercise } from '@/lib/domain/catalog/exercise';
+import { formatAnswer } from '@/lib/domain/session/trial-record';
 
 type Props = { exercise: Exercise; showsAnswer: boolean };
 
@@ -15,10 +15,7 @@ type Props = { exercise: Exercise; showsAnswer: boolean };
 export function ExerciseCard({ exercise, showsAnswer }: Props): ReactElement {
   const [tappedItemIds, setTappedItemIds] = useState<string[]>([]);
   const scene = getScene(exercise);
-  const itemsById = keyBy(scene.items, 'id');
-  const answer = exercise.expectedTaps
-    .map((itemId) => itemsById[itemId].label)
-    .join(exercise.orderMatters ? ', then ' : ', ');
+  const answer = formatAnswer({ exercise, scene });
 
   function toggleItem(itemId: string): void {
     if (!showsAnswer) setTappedItemIds(xor(tappedItemIds, [itemId]));

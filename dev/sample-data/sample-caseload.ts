@@ -2,7 +2,7 @@ import Chance from 'chance';
 import dayjs, { type Dayjs } from 'dayjs';
 import range from 'lodash/range';
 
-import { getStudentStatus } from '@/lib/domain/progress/level-advance';
+import { getCurrentLevel, getStudentStatus } from '@/lib/domain/progress/level-advance';
 import { type SessionSummary, summarizeSession } from '@/lib/domain/progress/session-summary';
 import type { Goal } from '@/lib/domain/records/progress';
 import type { SessionRecord } from '@/lib/domain/records/session';
@@ -31,7 +31,7 @@ function getSessionStart(groupIndex: number, laterSessionCount: number): Dayjs {
 /** Returns a goal at the level before the current one, and a harder one at the current level. */
 function createGoals(chance: Chance.Chance, learner: Learner, summaries: SessionSummary[]): Goal[] {
   const { student, mainCategoryId: categoryId } = learner;
-  const currentLevel = getStudentStatus(summaries).currentLevels[categoryId] ?? 1;
+  const currentLevel = getCurrentLevel(getStudentStatus(summaries).currentLevels, categoryId);
   const earlierGoal: Goal = {
     id: createSampleId(chance),
     categoryId,

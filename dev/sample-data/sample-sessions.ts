@@ -3,7 +3,7 @@ import dayjs, { type Dayjs } from 'dayjs';
 import { getExercise, getLevelExercises } from '@/data/catalog';
 import { DEFAULT_START_SNR_DB, getAdaptiveNoiseLevel } from '@/lib/domain/noise/adaptive-noise';
 import { getNoiseGain } from '@/lib/domain/noise/noise-level';
-import { getStudentStatus } from '@/lib/domain/progress/level-advance';
+import { getCurrentLevel, getStudentStatus } from '@/lib/domain/progress/level-advance';
 import type { SessionSummary } from '@/lib/domain/progress/session-summary';
 import type { SessionPlan, SessionRecord } from '@/lib/domain/records/session';
 import { DEFAULT_REWARD_INTERVAL } from '@/lib/domain/records/settings';
@@ -73,7 +73,7 @@ function createSamplePlan(
   }
   const status = getStudentStatus(summaries.slice(-RECENT_SESSION_COUNT));
   const categoryId = summaries.length % 3 === 0 ? learner.secondCategoryId : mainCategoryId;
-  const level = status.currentLevels[categoryId] ?? 1;
+  const level = getCurrentLevel(status.currentLevels, categoryId);
   const exercises = chance.pickset(getLevelExercises(categoryId, level), TRIALS_PER_SESSION);
   return {
     ...ids,

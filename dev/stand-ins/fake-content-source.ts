@@ -18,7 +18,7 @@ export const FAKE_RESPONSE_DELAY_MS = 2000;
 export type FakeContentMode = (typeof FAKE_CONTENT_MODES)[number];
 
 /** Assign `mode` to change how later requests end. */
-export type FakeContentSource = ContentSource & { mode: FakeContentMode };
+type FakeContentSource = ContentSource & { mode: FakeContentMode };
 
 type AudioFile = { content: Uint8Array; sha256: string };
 

@@ -3,14 +3,14 @@ import type { FileLocation } from './file-store';
 /** `interrupted` is a pause that the system caused, such as a call or unplugged headphones. */
 export type PlaybackOutcome = 'finished' | 'interrupted' | 'failed';
 
-export type Playback = {
+type Playback = {
   /** Stops the sound permanently. No listener is called afterwards. Safe to call twice. */
   stop(): void;
 };
 
 export type NoisePlayback = Playback & { setGain(gain: number): void };
 
-export type SpeechRequest = {
+type SpeechRequest = {
   location: FileLocation;
   durationMs: number;
   /** Called once, when the clip becomes audible, with the playback position at that moment. */
@@ -19,7 +19,7 @@ export type SpeechRequest = {
   onEnd(outcome: PlaybackOutcome): void;
 };
 
-export type NoiseRequest = {
+type NoiseRequest = {
   location: FileLocation;
   /** From 0 to 1. */
   gain: number;

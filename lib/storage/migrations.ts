@@ -5,7 +5,7 @@ import type { KeyValueStore } from '@/lib/services/key-value-store';
 import { parseJson } from './parse-json';
 
 /** Must be idempotent, because a kill makes it run again on values that it already converted. */
-export type Migration = (keyValueStore: KeyValueStore) => Promise<void>;
+type Migration = (keyValueStore: KeyValueStore) => Promise<void>;
 
 /** The migration at index 0 converts version 1 to version 2, and so on. */
 const MIGRATIONS: Migration[] = [];

@@ -18,7 +18,7 @@ import {
   trialSchema,
 } from './record-schemas';
 
-export type KeyKind =
+type KeyKind =
   | 'settings'
   | 'audio-cache'
   | 'active-session'

@@ -5,7 +5,7 @@ import { parseJson } from './parse-json';
 import type { StorageKey } from './storage-keys';
 import { createWriteBuffer, type WriteBuffer } from './write-buffer';
 
-export type ReadResult<Value> =
+type ReadResult<Value> =
   | { status: 'valid'; value: Value }
   | { status: 'absent' | 'failed'; value?: undefined }
   | { status: 'invalid'; value?: undefined; json: unknown };

@@ -24,11 +24,11 @@ const rootReducer = combineSlices(
   studentsSlice,
 );
 
-export type ThunkExtra = Services & { storage: RecordStorage };
+type ThunkExtra = Services & { storage: RecordStorage };
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkExtra, UnknownAction>;
-export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 export function createAppStore(services: Services): AppStore {
   const storage = createRecordStorage(services.keyValueStore, (faults) => {

@@ -2,14 +2,14 @@ import { expect, type Page, test } from '@playwright/test';
 import min from 'lodash/min';
 import partition from 'lodash/partition';
 
-import { getLevelExercises, getLevels, getScene } from '@/data/catalog';
-import { CATEGORY_IDS } from '@/lib/domain/catalog/categories';
+import { SCENE_ITEMS } from '@/test/support/catalog-levels';
 import { createStudent } from '@/test/support/factories';
 
 import { getButton, openSetup } from './support/app-actions';
 import { openSeededApp } from './support/seed-browser';
 
 const MIN_ROW_HEIGHT = 48;
+const SELECTABLE_ITEMS = SCENE_ITEMS.filter((item) => item.selectable);
 
 /** A browser has no system bars, so each viewport is the screen less the height of a phone's. */
 const PHONES = [
@@ -17,17 +17,11 @@ const PHONES = [
   { width: 390, height: 844, systemBarHeight: 47 + 34, minSize: 120, minSizeWithText: 96 },
 ];
 
-function listCatalogItems() {
-  return CATEGORY_IDS.flatMap((categoryId) =>
-    getLevels(categoryId).flatMap(({ level }) => getLevelExercises(categoryId, level)),
-  ).flatMap((exercise) => getScene(exercise).items.filter((item) => item.selectable));
-}
-
 async function expectItemsOfAtLeast(page: Page, minSize: number) {
   await openSetup(page, ['Sam']);
   await getButton(page, 'Start session').click();
   const { width, height } = await page.getByTestId('scene').boundingBox();
-  const [rows, cells] = partition(listCatalogItems(), (item) => item.w > 0.9);
+  const [rows, cells] = partition(SELECTABLE_ITEMS, (item) => item.w > 0.9);
 
   expect(min(rows.map(({ h }) => h * height))).toBeGreaterThanOrEqual(MIN_ROW_HEIGHT);
   expect(min(cells.flatMap(({ w, h }) => [w * width, h * height]))).toBeGreaterThanOrEqual(minSize);

@@ -18,6 +18,8 @@ export const LEVELS = CATEGORY_IDS.flatMap((categoryId) =>
 
 export const EXERCISES = LEVELS.flatMap(({ exercises }) => exercises);
 
+export const SCENE_ITEMS = EXERCISES.flatMap((exercise) => getScene(exercise).items);
+
 export function getLevel(name: string) {
   return LEVELS.find((level) => level.name === name)!;
 }

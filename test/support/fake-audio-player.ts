@@ -3,7 +3,7 @@ import type { FileLocation } from '@/lib/services/file-store';
 
 import { type FakeFileStore, getFullPath } from './fake-file-store';
 
-export const SOUND_EFFECT_DURATION_MS = 500;
+const SOUND_EFFECT_DURATION_MS = 500;
 
 type FakePlayback = ReturnType<typeof createPlayback>;
 

@@ -1,4 +1,4 @@
-const MAX_INLINE_LENGTH = 1024;
+export const IOS_MAX_INLINE_LENGTH = 1024;
 
 /** `manifest` maps a key to its value, or to null when the value is in `files`. */
 export function createIosDisk() {
@@ -34,7 +34,7 @@ export function createFakeIosKeyValueStore(disk: ReturnType<typeof createIosDisk
     async multiSet(entries: [string, string][]) {
       let hasManifestChanged = false;
       for (const [key, value] of entries) {
-        const isInline = value.length <= MAX_INLINE_LENGTH;
+        const isInline = value.length <= IOS_MAX_INLINE_LENGTH;
         hasManifestChanged ||= isInline || manifest.get(key) !== null;
         if (isInline) disk.files.delete(key);
         else disk.files.set(key, value);

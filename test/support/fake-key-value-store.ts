@@ -1,11 +1,10 @@
 import type { KeyValueStore } from '@/lib/services/key-value-store';
 
+import { IOS_MAX_INLINE_LENGTH } from './fake-ios-key-value-store';
+
 /** Android stores a larger row, but cannot read it back. */
 const ANDROID_MAX_ROW_BYTES = 2 * 1024 * 1024;
 export const ANDROID_MAX_DATABASE_BYTES = 512 * 1024 * 1024;
-const IOS_MAX_INLINE_LENGTH = 1024;
-
-export type FakeKeyValueStore = ReturnType<typeof createFakeKeyValueStore>;
 
 const isInline = (value: string) => value.length <= IOS_MAX_INLINE_LENGTH;
 

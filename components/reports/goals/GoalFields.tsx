@@ -7,6 +7,7 @@ import { SwitchRow } from '@/components/common/SwitchRow';
 import { getLevels } from '@/data/catalog';
 import { CATEGORIES, CATEGORY_IDS } from '@/lib/domain/catalog/categories';
 import { formatNoiseSnr, MAX_NOISE_LEVEL } from '@/lib/domain/noise/noise-level';
+import { getCurrentLevel } from '@/lib/domain/progress/level-advance';
 import type { Goal } from '@/lib/domain/records/progress';
 import type { StudentStatus } from '@/lib/domain/records/student';
 import { getGoalStartDate, GOAL_MIN_SCORED_COUNT } from '@/lib/domain/reports/goal-progress';
@@ -32,7 +33,8 @@ export function GoalFields({ currentLevels, value, onChange }: Props): ReactElem
           getOptionLabel={(id) => CATEGORIES[id].title}
           value={categoryId}
           onChange={(id) =>
-            id !== categoryId && onChange({ categoryId: id, level: currentLevels[id] ?? 1 })
+            id !== categoryId &&
+            onChange({ categoryId: id, level: getCurrentLevel(currentLevels, id) })
           }
         />
         <Stepper

@@ -7,7 +7,7 @@ export type Backdrop = (typeof BACKDROPS)[number];
 /** A rectangle in fractions of the scene's width and height, from its top left corner. */
 export type Bounds = { x: number; y: number; w: number; h: number };
 
-export type SpatialRelation = 'on' | 'under' | 'inside' | 'outside';
+type SpatialRelation = 'on' | 'under' | 'inside' | 'outside';
 
 export type NounCount = { noun: Noun; count: number };
 

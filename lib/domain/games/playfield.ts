@@ -6,7 +6,7 @@ const MIN_SIZE = { width: 360, height: 560 };
 /** A larger playfield would put balls beyond a small child's reach. */
 const MAX_SIZE = { width: 600, height: 700 };
 
-export type ScreenArea = { left: number; top: number; width: number; height: number };
+type ScreenArea = { left: number; top: number; width: number; height: number };
 
 /** The games measure in playfield units, from the bottom center of the area, with y pointing up. */
 export type Playfield = {

@@ -1,4 +1,5 @@
 import type { CategoryId } from '../catalog/categories';
+import { getCurrentLevel } from '../progress/level-advance';
 import type { PlanMode, SessionOptions } from '../records/session';
 import type { Settings, TrialCountScope } from '../records/settings';
 import type { Student } from '../records/student';
@@ -29,7 +30,7 @@ export function createStudentSetup(
     studentId: student.id,
     mode: 'practice',
     categoryId,
-    level: student.currentLevels[categoryId] ?? 1,
+    level: getCurrentLevel(student.currentLevels, categoryId),
   };
 }
 

@@ -24,7 +24,7 @@ export function getTrialShares({
   );
 }
 
-export type ShareWarning = { message: string; blocksStart: boolean };
+type ShareWarning = { message: string; blocksStart: boolean };
 
 /** Returns what the smallest share is too small for, or null when it is large enough. */
 export function getShareWarning(setup: SessionSetup): ShareWarning | null {

@@ -2,11 +2,11 @@ import findLast from 'lodash/findLast';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
-import type { SessionSummary } from './session-summary';
-import { CATEGORIES } from '../catalog/categories';
+import { CATEGORIES, type CategoryId } from '../catalog/categories';
 import type { PassedLevel } from '../records/progress';
 import type { StudentStatus } from '../records/student';
 import { getPercentCorrect, getScoredCount } from '../scoring/result-counts';
+import type { SessionSummary } from './session-summary';
 
 export const PASS_MIN_SCORED_COUNT = 10;
 export const PASS_MIN_PERCENT = 80;
@@ -43,6 +43,14 @@ export function getStudentStatus(summaries: SessionSummary[]): StudentStatus {
     lastSessionAt: lastSummary?.startedAt ?? null,
     lastSnrDb: lastAdaptiveSummary?.finalSnrDb ?? null,
   };
+}
+
+/** A category without a saved session starts at level 1. */
+export function getCurrentLevel(
+  currentLevels: StudentStatus['currentLevels'],
+  categoryId: CategoryId,
+): number {
+  return currentLevels[categoryId] ?? 1;
 }
 
 export function listPassedLevels(summaries: SessionSummary[]): PassedLevel[] {

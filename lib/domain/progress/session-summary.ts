@@ -5,7 +5,7 @@ import min from 'lodash/min';
 import type { CategoryId } from '../catalog/categories';
 import { getSnrDb } from '../noise/noise-level';
 import type { PlanMode, SessionRecord, SessionStatus } from '../records/session';
-import { countResults, type ResultCounts } from '../scoring/result-counts';
+import { countResults, isScored, type ResultCounts } from '../scoring/result-counts';
 import { countUnassistedResults, listSupports, type Support } from '../scoring/supports';
 
 /** What charts, goals and level advance need from one student's session, without its trials. */
@@ -28,7 +28,7 @@ export type SessionSummary = {
 };
 
 export function summarizeSession({ session, plan, trials }: SessionRecord): SessionSummary {
-  const scoredTrials = trials.filter((trial) => trial.result !== 'skipped');
+  const scoredTrials = trials.filter(isScored);
   const noiseLevels = scoredTrials.map((trial) => trial.noiseLevel);
   const lastAdaptiveTrial = findLast(
     scoredTrials,

@@ -46,7 +46,7 @@ export type SessionPlan = {
 };
 
 /** The supports given in a student's trial number `trialIndex`, counted from 0. */
-export type SupportUsage = Pick<Trial, 'replays' | 'textShown'> & { trialIndex: number };
+type SupportUsage = Pick<Trial, 'replays' | 'textShown'> & { trialIndex: number };
 
 /** The session in progress, without its trials. */
 export type ActiveSession = {

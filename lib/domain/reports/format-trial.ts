@@ -1,6 +1,7 @@
 import compact from 'lodash/compact';
 
 import type { Trial, TrialResult } from '../records/trial';
+import { isScored } from '../scoring/result-counts';
 import { formatCount } from '../text/format-count';
 import { formatError } from './format-errors';
 
@@ -29,6 +30,6 @@ export function formatTrialConditions(trial: Trial): string {
     trial.textShown && 'Text shown',
     trial.replays > 0 && formatCount(trial.replays, 'replay'),
     trial.noiseLevel > 0 && `Noise ${trial.noiseLevel}`,
-    trial.result !== 'skipped' && trial.scoredBy === 'manual' && 'Scored by hand',
+    isScored(trial) && trial.scoredBy === 'manual' && 'Scored by hand',
   ]).join(' · ');
 }

@@ -34,7 +34,7 @@ export type Totals = {
 };
 
 /** `pass` is the passing session that used the fewest supports. */
-export type LevelRow = AccuracyRow & { level: number; pass: SessionSummary | undefined };
+type LevelRow = AccuracyRow & { level: number; pass: SessionSummary | undefined };
 
 export type CategoryReport = {
   categoryId: CategoryId;

@@ -4,6 +4,10 @@ import type { Trial, TrialResult } from '../records/trial';
 
 export type ResultCounts = Record<TrialResult, number>;
 
+export function isScored({ result }: Pick<Trial, 'result'>): boolean {
+  return result !== 'skipped';
+}
+
 export function countResults(trials: Pick<Trial, 'result'>[]): ResultCounts {
   const counts = { correct: 0, incorrect: 0, skipped: 0 };
   for (const trial of trials) counts[trial.result] += 1;

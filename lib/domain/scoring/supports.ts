@@ -1,5 +1,5 @@
-import type { ResultCounts } from './result-counts';
 import type { Trial } from '../records/trial';
+import { isScored, type ResultCounts } from './result-counts';
 
 export const SUPPORTS = ['liveVoice', 'textShown', 'highlights', 'replays'] as const;
 
@@ -30,7 +30,7 @@ export function formatSupports(supports: Support[]): string {
 /** Counts the scored trials with no highlight and no shown text. One with a replay is not correct. */
 export function countUnassistedResults(trials: Trial[]): ResultCounts {
   const measuredTrials = trials.filter(
-    (trial) => trial.result !== 'skipped' && !trial.highlighted && !trial.textShown,
+    (trial) => isScored(trial) && !trial.highlighted && !trial.textShown,
   );
   const correctTrials = measuredTrials.filter(
     (trial) => trial.result === 'correct' && trial.replays === 0,

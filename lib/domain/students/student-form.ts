@@ -7,8 +7,8 @@ const MAX_NAME_LENGTH = 40;
 export const MAX_NOTES_LENGTH = 500;
 const AGE_RANGE = { min: 3, max: 13 } as const;
 
-export type StudentFormValues = Record<keyof StudentProfile, string>;
-export type StudentFormErrors = Partial<StudentFormValues>;
+type StudentFormValues = Record<keyof StudentProfile, string>;
+type StudentFormErrors = Partial<StudentFormValues>;
 
 type ValidationContext = {
   currentYear: number;

@@ -36,7 +36,7 @@ export type BackupResult = {
   hasUnfinishedSession: boolean;
 };
 
-export type BackupRequest = {
+type BackupRequest = {
   createdAt: string;
   appendText(text: string): Promise<void>;
   monitor: TaskMonitor;

@@ -3,9 +3,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { PULSE_DURATION_MS } from '@/components/scene/HighlightPulse';
 import { SceneView } from '@/components/scene/SceneView';
+import { createScene, createSceneItem } from '@/test/support/scene-factories';
 import SvgMock from '@/test/support/SvgMock';
-
-import { createScene, createSceneItem } from './scene-factories';
 
 jest.mock('@/test/support/SvgMock', () => jest.fn(() => null));
 jest.mock('react-native-reanimated', () => ({

@@ -1,8 +1,8 @@
 import uniqBy from 'lodash/uniqBy';
 
 import { getFrame, layOutPicture } from '@/components/scene/scene-layout';
-
-import { createSceneItem, getCatalogItems } from './scene-factories';
+import { SCENE_ITEMS } from '@/test/support/catalog-levels';
+import { createSceneItem } from '@/test/support/scene-factories';
 
 const SMALL_PHONE = { width: 344, height: 300 };
 const LARGE_PHONE = { width: 374, height: 580 };
@@ -40,7 +40,7 @@ describe('layOutPicture', () => {
   it.each([SMALL_PHONE, LARGE_PHONE, LANDSCAPE_TABLET])(
     'fits every catalog picture in its bounds at $width x $height',
     (sceneSize) => {
-      const items = uniqBy(getCatalogItems(), ({ label, w, h }) => `${label} ${w} ${h}`);
+      const items = uniqBy(SCENE_ITEMS, ({ label, w, h }) => `${label} ${w} ${h}`);
       const overflowingItems = items.filter((item) => {
         const { size } = layOutPicture(item, sceneSize);
         const frame = getFrame(item, sceneSize);

@@ -7,7 +7,7 @@ async function getCenter(locator: Locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-export async function readGameScore(page: Page) {
+async function readGameScore(page: Page) {
   return Number(await page.getByTestId('game-score').innerText());
 }
 

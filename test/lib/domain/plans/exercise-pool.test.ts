@@ -1,17 +1,12 @@
-import Chance from 'chance';
 import * as fc from 'fast-check';
 import chunk from 'lodash/chunk';
 import times from 'lodash/times';
 import uniq from 'lodash/uniq';
 
 import { markExerciseUsed, selectExerciseIds } from '@/lib/domain/plans/exercise-pool';
+import { createSeededRandom } from '@/test/support/seeded-random';
 
 const poolIds = times(30, (index) => `exercise-${index}`);
-
-function createRandom() {
-  const chance = new Chance(1);
-  return () => chance.random();
-}
 
 /** Plans 50 trials for each session, plays `playedCounts[index]` of them, and returns all played ids. */
 function playSessions(playedCounts, random) {
@@ -39,7 +34,7 @@ test('shuffles within a block of ten', () => {
     poolIds,
     usedIds: [],
     trialCount: 10,
-    random: createRandom(),
+    random: createSeededRandom(1),
   });
 
   expect(exerciseIds).not.toEqual(poolIds.slice(0, 10));
@@ -49,7 +44,7 @@ test('shuffles within a block of ten', () => {
 test('repeats no exercise until the pool is exhausted, across sessions', () => {
   const playedCounts = fc.array(fc.integer({ min: 1, max: 50 }), { minLength: 1, maxLength: 8 });
   const property = fc.property(playedCounts, fc.boolean(), (counts, isRandomized) => {
-    const playedIds = playSessions(counts, isRandomized ? createRandom() : null);
+    const playedIds = playSessions(counts, isRandomized ? createSeededRandom(1) : null);
     for (const pass of chunk(playedIds, poolIds.length)) expect(uniq(pass)).toEqual(pass);
   });
 

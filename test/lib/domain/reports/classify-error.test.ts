@@ -1,8 +1,6 @@
-import range from 'lodash/range';
-
 import { getLevelExercises, getScene } from '@/data/catalog';
-import { CATEGORIES, CATEGORY_IDS } from '@/lib/domain/catalog/categories';
 import { classifyError } from '@/lib/domain/reports/classify-error';
+import { EXERCISES } from '@/test/support/catalog-levels';
 
 function classifyTaps(exercise, taps) {
   return classifyError(taps, exercise, getScene(exercise));
@@ -86,12 +84,8 @@ it('names every attribute that differed', () => {
 });
 
 describe('over the whole catalog', () => {
-  const exercises = CATEGORY_IDS.flatMap((id) =>
-    range(1, CATEGORIES[id].levelCount + 1).flatMap((level) => getLevelExercises(id, level)),
-  );
-
   it('classifies each branch not taken as the other branch', () => {
-    const kinds = exercises.flatMap((exercise) =>
+    const kinds = EXERCISES.flatMap((exercise) =>
       exercise.alternateTaps.map((taps) => classifyTaps(exercise, taps).kind),
     );
     expect(new Set(kinds)).toEqual(new Set(['otherBranch']));
@@ -104,7 +98,7 @@ describe('over the whole catalog', () => {
     ['count', /just|most|fewest/],
     ['position', /top|middle|bottom|above|below|between|line|closest|farthest|left|right/],
   ])('names %s only when the direction speaks of it', (attribute, wordPattern) => {
-    const exercisesWithAttribute = exercises.filter((exercise) =>
+    const exercisesWithAttribute = EXERCISES.filter((exercise) =>
       listDistractors(exercise).some(({ id }) => {
         const taps = [id, ...exercise.expectedTaps.slice(1)];
         return classifyTaps(exercise, taps).attributes.includes(attribute);

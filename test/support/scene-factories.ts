@@ -1,5 +1,3 @@
-import { getLevelExercises, getLevels, getScene } from '@/data/catalog';
-import { CATEGORY_IDS } from '@/lib/domain/catalog/categories';
 import type { Scene, SceneItem } from '@/lib/domain/catalog/scene';
 
 export function createSceneItem(overrides: Partial<SceneItem> = {}): SceneItem {
@@ -19,10 +17,4 @@ export function createSceneItem(overrides: Partial<SceneItem> = {}): SceneItem {
 
 export function createScene(items: SceneItem[]): Scene {
   return { id: 'scene-1', imageAsset: 'farm', items, decorations: [] };
-}
-
-export function getCatalogItems(): SceneItem[] {
-  return CATEGORY_IDS.flatMap((categoryId) =>
-    getLevels(categoryId).flatMap(({ level }) => getLevelExercises(categoryId, level)),
-  ).flatMap((exercise) => getScene(exercise).items);
 }
