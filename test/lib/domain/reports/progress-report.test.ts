@@ -73,6 +73,16 @@ it('splits one session into quiet and noise by trial', () => {
   expect(rows).toEqual(['In quiet: 100% (3 of 3)', 'In noise: 50% (1 of 2)']);
 });
 
+it('splits noise into bands at levels 30 and 60', () => {
+  const trials = [29, 30, 59, 60].map((noiseLevel) => createTrials({ correct: 1 }, { noiseLevel }));
+
+  expect(listBreakdownRows('Quiet and noise', ...trials).slice(2)).toEqual([
+    'Noise 1 to 29: 100% (1 of 1)',
+    'Noise 30 to 59: 100% (2 of 2)',
+    'Noise 60 to 100: 100% (1 of 1)',
+  ]);
+});
+
 it('pools accuracy by the wait before answering', () => {
   const rows = listBreakdownRows(
     'Wait before answering',
