@@ -5,8 +5,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
+import { ErrorBoundary } from '@/components/common/ErrorBoundary';
 import { ToastProvider } from '@/components/common/ToastProvider';
-import { ErrorBoundary } from '@/components/storage/ErrorBoundary';
 import { StorageAlerts } from '@/components/storage/StorageAlerts';
 import { ServicesContext } from '@/lib/hooks/use-services';
 import type { Services } from '@/lib/services/services';

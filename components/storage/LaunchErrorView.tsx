@@ -1,11 +1,10 @@
 import { type ReactElement, useTransition } from 'react';
 
 import { Button } from '@/components/common/Button';
+import { FullScreenMessage } from '@/components/common/FullScreenMessage';
 import { useAppDispatch, useAppSelector } from '@/lib/hooks/use-store';
 import { launchApp } from '@/lib/store/storage/launch-thunks';
 import { type LaunchFailure, selectLaunchFailure } from '@/lib/store/storage/storage-slice';
-
-import { FullScreenMessage } from './FullScreenMessage';
 
 const FAILURE_TEXTS: Record<LaunchFailure, { title: string; message: string }> = {
   unreadable: {

@@ -21,7 +21,7 @@ export function UnsavedWritesAlert(): ReactElement {
     return () => clearInterval(timer);
   }, [dispatch]);
 
-  async function retryNow(): Promise<void> {
+  async function handleRetry(): Promise<void> {
     await dispatch(retryWrites());
     setDialogState('retried');
   }
@@ -36,7 +36,7 @@ export function UnsavedWritesAlert(): ReactElement {
           onDismiss={closeDialog}
           actions={
             <>
-              <Button label="Try again" onPress={retryNow} />
+              <Button label="Try again" onPress={handleRetry} />
               <Button label="Keep working" variant="secondary" onPress={closeDialog} />
             </>
           }

@@ -3,10 +3,21 @@ import times from 'lodash/times';
 
 import { getLevelExercises } from '@/data/catalog';
 
-import { createSession, createSessionRecord, createTrial, createTrials } from './factories';
+import {
+  createSession,
+  createSessionRecord,
+  createStudent,
+  createTrial,
+  createTrials,
+} from './factories';
 
 /** Truncated JSON, which no key's schema accepts. */
 export const CORRUPT_TEXT = '{"truncated';
+
+/** Each id is the name in lowercase, so that a test can spell out a key such as `student:sam`. */
+export function createNamedStudents(...names: string[]) {
+  return names.map((name) => createStudent({ id: name.toLowerCase(), name }));
+}
 
 /** Returns one session a day. A long `textLength` fills history pages with few trials. */
 export function createHistory(

@@ -3,14 +3,13 @@ import { useKeepAwake } from 'expo-keep-awake';
 
 import { openTab, pressButton } from '@/test/support/app-actions';
 import { createBackupText } from '@/test/support/backup-actions';
-import { createStudent } from '@/test/support/factories';
 import { renderApp } from '@/test/support/render-app';
 import { launchSeededStore } from '@/test/support/storage-actions';
-import { createHistory } from '@/test/support/storage-factories';
+import { createHistory, createNamedStudents } from '@/test/support/storage-factories';
 
 jest.mock('expo-keep-awake');
 
-const seed = { students: [createStudent({ id: 'sam' })], records: createHistory('sam', 2) };
+const seed = { students: createNamedStudents('Sam'), records: createHistory('sam', 2) };
 
 describe('backing up', () => {
   async function startBackup(prepareDevice = (_services) => {}) {

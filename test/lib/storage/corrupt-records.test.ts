@@ -12,7 +12,6 @@ import { updateSettings } from '@/lib/store/settings/settings-thunks';
 import { removeCorruptRecords } from '@/lib/store/storage/storage-thunks';
 import { selectStudents } from '@/lib/store/students/students-slice';
 import { createBackupText, restoreFromBackup } from '@/test/support/backup-actions';
-import { createStudent } from '@/test/support/factories';
 import { createGoal } from '@/test/support/report-factories';
 import {
   launchSeededStore,
@@ -20,12 +19,17 @@ import {
   playSession,
   readCaseload,
 } from '@/test/support/storage-actions';
-import { CORRUPT_TEXT, createGroupSession, createHistory } from '@/test/support/storage-factories';
+import {
+  CORRUPT_TEXT,
+  createGroupSession,
+  createHistory,
+  createNamedStudents,
+} from '@/test/support/storage-factories';
 
 const records = createHistory('sam', 3);
 const sessionIds = records.map((record) => record.session.id);
 const seed = {
-  students: [createStudent({ id: 'sam', name: 'Sam' }), createStudent({ id: 'zoe', name: 'Zoe' })],
+  students: createNamedStudents('Sam', 'Zoe'),
   settings: { noiseLevel: 40 },
   records,
   goalsByStudentId: { sam: [createGoal()] },

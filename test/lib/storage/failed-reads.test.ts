@@ -2,7 +2,6 @@
 import { deleteSessionRecord, saveSessionRecords } from '@/lib/store/records/records-thunks';
 import { deleteStudent } from '@/lib/store/students/students-thunks';
 import { createBackupText, restoreFromBackup } from '@/test/support/backup-actions';
-import { createStudent } from '@/test/support/factories';
 import { createFakeKeyValueStore } from '@/test/support/fake-key-value-store';
 import {
   dumpStorage,
@@ -11,10 +10,14 @@ import {
   playSession,
   readCaseload,
 } from '@/test/support/storage-actions';
-import { createGroupSession, createHistory } from '@/test/support/storage-factories';
+import {
+  createGroupSession,
+  createHistory,
+  createNamedStudents,
+} from '@/test/support/storage-factories';
 
 const seed = {
-  students: [createStudent({ id: 'mia', name: 'Mia' }), createStudent({ id: 'sam', name: 'Sam' })],
+  students: createNamedStudents('Mia', 'Sam'),
   settings: { recentGroups: [['mia', 'sam']] },
   records: createHistory('sam', 2),
 };

@@ -2,7 +2,6 @@ import { saveSessionRecords } from '@/lib/store/records/records-thunks';
 import { updateSettings } from '@/lib/store/settings/settings-thunks';
 import { retryWrites } from '@/lib/store/storage/storage-thunks';
 import { createBackupText } from '@/test/support/backup-actions';
-import { createStudent } from '@/test/support/factories';
 import { createFakeKeyValueStore } from '@/test/support/fake-key-value-store';
 import {
   launchSeededStore,
@@ -11,7 +10,7 @@ import {
   readCaseload,
   type StoreApp,
 } from '@/test/support/storage-actions';
-import { createGroupSession } from '@/test/support/storage-factories';
+import { createGroupSession, createNamedStudents } from '@/test/support/storage-factories';
 
 describe('a Save on a full device', () => {
   const groupSession = createGroupSession(['sam'], 10);
@@ -23,7 +22,7 @@ describe('a Save on a full device', () => {
   }
 
   beforeEach(async () => {
-    app = await launchSeededStore({ students: [createStudent({ id: 'sam' })] });
+    app = await launchSeededStore({ students: createNamedStudents('Sam') });
     await playSession(app, groupSession);
     // A marker fits and a removal succeeds, but a history page does not fit.
     app.keyValueStore.maxDatabaseBytes = app.keyValueStore.getDatabaseBytes() + 2000;

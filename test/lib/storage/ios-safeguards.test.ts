@@ -1,11 +1,10 @@
 import { readProgress, saveSessionRecords } from '@/lib/store/records/records-thunks';
 import { retryWrites } from '@/lib/store/storage/storage-thunks';
-import { createStudent } from '@/test/support/factories';
 import { createFakeIosKeyValueStore, createIosDisk } from '@/test/support/fake-ios-key-value-store';
 import { createGoal } from '@/test/support/report-factories';
 import { seedStorage } from '@/test/support/seed-storage';
 import { launchStore, playSession, readCaseload } from '@/test/support/storage-actions';
-import { createGroupSession } from '@/test/support/storage-factories';
+import { createGroupSession, createNamedStudents } from '@/test/support/storage-factories';
 
 const groupSession = createGroupSession(['sam']);
 const goals = [createGoal()];
@@ -17,7 +16,7 @@ const launchIosStore = () => launchStore(createFakeIosKeyValueStore(disk));
 beforeEach(async () => {
   disk = createIosDisk();
   await seedStorage(createFakeIosKeyValueStore(disk), {
-    students: [createStudent({ id: 'sam' })],
+    students: createNamedStudents('Sam'),
     goalsByStudentId: { sam: goals },
   });
 });

@@ -25,11 +25,12 @@ import {
 import {
   createGroupSession,
   createHistory,
+  createNamedStudents,
   createPagedHistory,
 } from '@/test/support/storage-factories';
 
 const seed = {
-  students: [createStudent({ id: 'mia', name: 'Mia' }), createStudent({ id: 'sam', name: 'Sam' })],
+  students: createNamedStudents('Mia', 'Sam'),
   settings: { noiseLevel: 40, recentGroups: [['mia', 'sam']] },
   records: [...createHistory('mia', 2), ...createPagedHistory('sam', 2)],
   goalsByStudentId: { sam: [createGoal()] },

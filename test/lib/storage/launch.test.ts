@@ -7,10 +7,10 @@ import { selectStudents } from '@/lib/store/students/students-slice';
 import { createStudent } from '@/test/support/factories';
 import { createFakeServices } from '@/test/support/fake-services';
 import { launchSeededStore, launchStore } from '@/test/support/storage-actions';
-import { createHistory } from '@/test/support/storage-factories';
+import { createHistory, createNamedStudents } from '@/test/support/storage-factories';
 
 it('reads no history, summaries or progress', async () => {
-  const students = [createStudent({ id: 'sam' })];
+  const students = createNamedStudents('Sam');
   const { keyValueStore } = await launchSeededStore({ students, records: createHistory('sam', 3) });
   const getItem = jest.spyOn(keyValueStore, 'getItem');
   await launchStore(keyValueStore);

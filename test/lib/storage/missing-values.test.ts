@@ -3,12 +3,15 @@ import { createBackupFile } from '@/lib/store/backup/backup-thunks';
 import { readSummaries, saveSessionRecords } from '@/lib/store/records/records-thunks';
 import { addStudent } from '@/lib/store/students/students-thunks';
 import { IDLE_MONITOR } from '@/test/support/backup-actions';
-import { createStudent } from '@/test/support/factories';
 import { createFakeKeyValueStore } from '@/test/support/fake-key-value-store';
 import { launchSeededStore, launchStore, readCaseload } from '@/test/support/storage-actions';
-import { createGroupSession, createPagedHistory } from '@/test/support/storage-factories';
+import {
+  createGroupSession,
+  createNamedStudents,
+  createPagedHistory,
+} from '@/test/support/storage-factories';
 
-const seed = { students: [createStudent({ id: 'sam' })], records: createPagedHistory('sam', 2) };
+const seed = { students: createNamedStudents('Sam'), records: createPagedHistory('sam', 2) };
 
 async function launchWithoutKeys(...keyNames: string[]) {
   const { keyValueStore } = await launchSeededStore(seed);

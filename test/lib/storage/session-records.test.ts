@@ -8,7 +8,7 @@ import {
   saveSessionRecords,
 } from '@/lib/store/records/records-thunks';
 import { selectStudentsById } from '@/lib/store/students/students-slice';
-import { createSessionRecord, createStudent, createTrials } from '@/test/support/factories';
+import { createSessionRecord, createTrials } from '@/test/support/factories';
 import { createGoal } from '@/test/support/report-factories';
 import {
   dumpStorage,
@@ -20,10 +20,11 @@ import {
 import {
   createGroupSession,
   createHistory,
+  createNamedStudents,
   createPagedHistory,
 } from '@/test/support/storage-factories';
 
-const students = [createStudent({ id: 'sam' })];
+const students = createNamedStudents('Sam');
 
 describe('saving a session', () => {
   it('keeps the record across a relaunch', async () => {

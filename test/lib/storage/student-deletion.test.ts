@@ -11,10 +11,14 @@ import {
   playSession,
   readCaseload,
 } from '@/test/support/storage-actions';
-import { CORRUPT_TEXT, createGroupSession } from '@/test/support/storage-factories';
+import {
+  CORRUPT_TEXT,
+  createGroupSession,
+  createNamedStudents,
+} from '@/test/support/storage-factories';
 
 const seed = {
-  students: ['Mia', 'Sam', 'Zoe'].map((name) => createStudent({ id: name.toLowerCase(), name })),
+  students: createNamedStudents('Mia', 'Sam', 'Zoe'),
   settings: {
     recentGroups: [
       ['mia', 'sam', 'zoe'],

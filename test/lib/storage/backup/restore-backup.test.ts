@@ -10,7 +10,6 @@ import {
   previewBackup,
   restoreFromBackup,
 } from '@/test/support/backup-actions';
-import { createStudent } from '@/test/support/factories';
 import { createGoal } from '@/test/support/report-factories';
 import {
   launchSeededStore,
@@ -22,11 +21,12 @@ import {
   CORRUPT_TEXT,
   createGroupSession,
   createHistory,
+  createNamedStudents,
   createPagedHistory,
 } from '@/test/support/storage-factories';
 
 const seed = {
-  students: [createStudent({ id: 'mia', name: 'Mia' }), createStudent({ id: 'sam', name: 'Sam' })],
+  students: createNamedStudents('Mia', 'Sam'),
   settings: { noiseLevel: 40, downloadedAudio: true, contentVersion: 'v7' },
   records: [...createHistory('mia', 2, { trialCount: 3 }), ...createPagedHistory('sam', 5)],
   goalsByStudentId: { mia: [createGoal()] },

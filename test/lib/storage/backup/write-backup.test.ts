@@ -1,8 +1,7 @@
 import { createBackupFile } from '@/lib/store/backup/backup-thunks';
 import { createBackupText, IDLE_MONITOR, previewBackup } from '@/test/support/backup-actions';
-import { createStudent } from '@/test/support/factories';
 import { launchSeededStore, launchStore, type StoreApp } from '@/test/support/storage-actions';
-import { CORRUPT_TEXT, createHistory } from '@/test/support/storage-factories';
+import { CORRUPT_TEXT, createHistory, createNamedStudents } from '@/test/support/storage-factories';
 
 const KEY_NAMES = ['settings', 'student:sam', 'progress:sam', 'history:sam:0'];
 
@@ -10,7 +9,7 @@ let app: StoreApp;
 
 beforeEach(async () => {
   const records = createHistory('sam', 2, { trialCount: 3 });
-  app = await launchSeededStore({ students: [createStudent({ id: 'sam' })], records });
+  app = await launchSeededStore({ students: createNamedStudents('Sam'), records });
 });
 
 it('counts what it wrote', async () => {

@@ -1,8 +1,8 @@
 import { Component, type ReactElement, type ReactNode } from 'react';
 
-import { Button } from '@/components/common/Button';
 import { useServices } from '@/lib/hooks/use-services';
 
+import { Button } from './Button';
 import { FullScreenMessage } from './FullScreenMessage';
 
 type Props = { children: ReactNode };

@@ -2,9 +2,10 @@ import type { ComponentProps, ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { commonStyles } from '@/components/common/common-styles';
-import { MessageView } from '@/components/common/MessageView';
 import { colors } from '@/constants/colors';
+
+import { commonStyles } from './common-styles';
+import { MessageView } from './MessageView';
 
 type Props = Omit<ComponentProps<typeof MessageView>, 'pose'>;
 
