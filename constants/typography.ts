@@ -17,3 +17,6 @@ export type TextVariant = keyof typeof typography;
 
 /** Caps the system font scale for text in an area that does not scroll, such as a header. */
 export const MAX_FIXED_FONT_SCALE = 1.2;
+
+/** A longer title, such as a student's full name, is set one size smaller so that all of it fits. */
+export const MAX_LARGE_TITLE_LENGTH = 22;

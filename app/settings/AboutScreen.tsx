@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import appConfig from '@/app.json';
 import { AppText } from '@/components/common/AppText';
@@ -38,7 +39,10 @@ const SECTIONS = [
 export function AboutScreen({ navigation }: StackScreenProps<'About'>): ReactElement {
   return (
     <Screen title="About" onBack={navigation.goBack}>
-      <MessageView title="Fennlo" message={`Version ${appConfig.expo.version}`} />
+      {/* The wrapper keeps MessageView from growing into a tablet's spare height. */}
+      <View>
+        <MessageView title="Fennlo" message={`Version ${appConfig.expo.version}`} />
+      </View>
       {SECTIONS.map(({ title, paragraphs }) => (
         <Card key={title} title={title}>
           {paragraphs.map((paragraph) => (

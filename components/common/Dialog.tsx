@@ -32,6 +32,16 @@ export function Dialog({
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const verticalPadding = Math.max(insets.top, insets.bottom) + spacing.lg;
+  // The title scrolls too, since a long name in large text can take all the room above the buttons.
+  const content = (
+    <>
+      <AppText role="heading" variant="heading">
+        {title}
+      </AppText>
+      {message !== undefined && <AppText>{message}</AppText>}
+      {children}
+    </>
+  );
   return (
     <Modal
       transparent
@@ -44,14 +54,17 @@ export function Dialog({
         onAccessibilityEscape={onDismiss}
         style={[styles.scrim, { paddingVertical: verticalPadding }]}
       >
-        <Card title={title} style={styles.card}>
+        <Card style={styles.card}>
           {isScrollable ? (
-            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-              {message !== undefined && <AppText>{message}</AppText>}
-              {children}
+            <ScrollView
+              persistentScrollbar
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.content}
+            >
+              {content}
             </ScrollView>
           ) : (
-            children
+            content
           )}
           <View style={styles.actions}>{actions}</View>
         </Card>

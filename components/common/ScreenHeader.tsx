@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '@/constants/spacing';
-import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
+import { MAX_FIXED_FONT_SCALE, MAX_LARGE_TITLE_LENGTH } from '@/constants/typography';
 
 import { AppText } from './AppText';
 import { commonStyles } from './common-styles';
@@ -29,11 +29,11 @@ export function ScreenHeader({ title, onBack, headerAction }: ScreenHeaderProps)
       )}
       <AppText
         role="heading"
-        variant="title"
+        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
         color="primary"
-        numberOfLines={2}
+        numberOfLines={3}
         maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
-        style={commonStyles.fill}
+        style={styles.title}
       >
         {title}
       </AppText>
@@ -44,5 +44,6 @@ export function ScreenHeader({ title, onBack, headerAction }: ScreenHeaderProps)
 
 const styles = StyleSheet.create({
   header: { minHeight: 72, paddingVertical: spacing.md },
+  title: { flex: 1, minWidth: 0 },
   backChip: { borderRadius: radii.card },
 });

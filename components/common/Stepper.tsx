@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '@/constants/spacing';
+
 import { AppText } from './AppText';
-import { commonStyles } from './common-styles';
+import { ControlRow } from './ControlRow';
 import { FieldLabel } from './FieldLabel';
 import { IconButton } from './IconButton';
 
@@ -28,8 +30,7 @@ export function Stepper({
   // A screen reader speaks the new value of the button that was pressed.
   const accessibilityValue = { text: String(value) };
   return (
-    <View style={commonStyles.row}>
-      <FieldLabel label={label} description={description} style={commonStyles.fill} />
+    <ControlRow label={<FieldLabel label={label} description={description} />}>
       <View style={styles.controls}>
         <IconButton
           icon="remove"
@@ -51,11 +52,11 @@ export function Stepper({
           onPress={() => onChange(Math.min(value + step, max))}
         />
       </View>
-    </View>
+    </ControlRow>
   );
 }
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', alignItems: 'center' },
-  value: { minWidth: 44 },
+  value: { minWidth: 44, paddingHorizontal: spacing.xs },
 });

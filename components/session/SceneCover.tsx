@@ -1,15 +1,19 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Mascot, type MascotPose } from '@/components/common/Mascot';
+import { useAnnouncement } from '@/components/common/use-announcement';
 import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/spacing';
+import { MAX_LARGE_TITLE_LENGTH } from '@/constants/typography';
 import type { CoverKind, SessionState } from '@/lib/domain/session/session-state';
 import { useStudentName } from '@/lib/hooks/session/use-student-name';
 
 import { DelayCountdown } from './DelayCountdown';
 import { FixedText } from './FixedText';
+
+const MASCOT_HEIGHT_FRACTION = 0.22;
 
 type CoverContent = { pose: MascotPose; title: string; message: string };
 
@@ -36,14 +40,20 @@ type Props = { kind: CoverKind; state: SessionState };
 export function SceneCover({ kind, state }: Props): ReactElement {
   const { pose, title, message } = getCoverContent(kind, useStudentName(state.turn.studentId));
 
+  const { height: windowHeight } = useWindowDimensions();
+  useAnnouncement(title);
   return (
     <LinearGradient
       testID="scene-cover"
       colors={[colors.surface, colors.noticeTint]}
       style={styles.cover}
     >
-      <Mascot pose={pose} size={168} />
-      <FixedText aria-live="polite" variant="display" isCentered numberOfLines={3}>
+      <Mascot pose={pose} size={MASCOT_HEIGHT_FRACTION * windowHeight} />
+      <FixedText
+        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'display'}
+        isCentered
+        style={styles.title}
+      >
         {title}
       </FixedText>
       <FixedText variant="label" color="mutedText" isCentered>
@@ -70,4 +80,5 @@ const styles = StyleSheet.create({
     // Keeps the message above a toast on a small phone.
     paddingBottom: 3 * spacing.xxl,
   },
+  title: { alignSelf: 'stretch' },
 });

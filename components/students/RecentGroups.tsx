@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/common/Chip';
 import { commonStyles } from '@/components/common/common-styles';
 import { FieldLabel } from '@/components/common/FieldLabel';
+import { spacing } from '@/constants/spacing';
 import { isSameGroup } from '@/lib/domain/students/recent-groups';
 import { formatGroupName } from '@/lib/domain/students/student-name';
 import { useAppSelector } from '@/lib/hooks/use-store';
@@ -24,7 +25,8 @@ export function RecentGroups({ selectedIds, onSelect }: Props): ReactElement | n
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={commonStyles.field}
+        style={styles.scrollView}
+        contentContainerStyle={styles.chips}
       >
         {groups.map((studentIds, index) => {
           const isSelected = isSameGroup(studentIds, selectedIds);
@@ -43,3 +45,9 @@ export function RecentGroups({ selectedIds, onSelect }: Props): ReactElement | n
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The chips scroll through the screen's padding, so that only its edge cuts them off.
+  scrollView: { marginHorizontal: -spacing.lg },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

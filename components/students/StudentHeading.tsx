@@ -1,16 +1,20 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { type StyleProp, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Avatar } from '@/components/common/Avatar';
 import { commonStyles } from '@/components/common/common-styles';
 
+/** With larger text, the name needs the avatar's width. */
+const MAX_AVATAR_FONT_SCALE = 1.4;
+
 type Props = { name: string; caption: string; style?: StyleProp<ViewStyle> };
 
 export function StudentHeading({ name, caption, style }: Props): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={[commonStyles.row, style]}>
-      <Avatar name={name} />
+      {fontScale <= MAX_AVATAR_FONT_SCALE && <Avatar name={name} />}
       <View style={commonStyles.fill}>
         <AppText variant="heading">{name}</AppText>
         <AppText variant="caption" color="mutedText">

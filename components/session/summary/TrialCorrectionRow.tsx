@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { commonStyles } from '@/components/common/common-styles';
+import { ControlRow } from '@/components/common/ControlRow';
 import { Divider } from '@/components/common/Divider';
 import type { Trial } from '@/lib/domain/records/trial';
 import { formatTaps, formatTrialConditions } from '@/lib/domain/reports/format-trial';
@@ -22,10 +23,13 @@ export function TrialCorrectionRow({ trial, trialIndex }: Props): ReactElement {
     <View style={commonStyles.field}>
       <Divider />
       <AppText>{`${trialIndex + 1}. ${trial.text}`}</AppText>
-      <View style={commonStyles.row}>
-        <AppText variant="caption" color="mutedText" style={commonStyles.fill}>
-          {compact([formatTaps(trial), formatTrialConditions(trial)]).join(' · ')}
-        </AppText>
+      <ControlRow
+        label={
+          <AppText variant="caption" color="mutedText">
+            {compact([formatTaps(trial), formatTrialConditions(trial)]).join(' · ')}
+          </AppText>
+        }
+      >
         <ResultPicker
           label={`Trial ${trialIndex + 1}`}
           value={trial.result}
@@ -33,7 +37,7 @@ export function TrialCorrectionRow({ trial, trialIndex }: Props): ReactElement {
             sendEvent(sessionEvents.resultCorrected({ studentId, trialIndex, result }))
           }
         />
-      </View>
+      </ControlRow>
     </View>
   );
 }
