@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
@@ -19,8 +20,7 @@ export function LinkRow({ label, description, isExpanded, onPress, style }: Prop
   const expanderIcon = isExpanded ? 'chevron-up' : 'chevron-down';
   return (
     <Touchable
-      aria-label={label}
-      accessibilityHint={description}
+      aria-label={compact([label, description]).join(', ')}
       aria-expanded={isExpanded}
       onPress={onPress}
       style={[commonStyles.row, style]}

@@ -56,6 +56,8 @@ export function Screen({
         {isScrollable ? (
           <ScrollView
             ref={scrollViewRef}
+            // Lets a hardware keyboard scroll a screen that has no controls.
+            focusable
             keyboardShouldPersistTaps="handled"
             onLayout={handleResize}
             onContentSizeChange={handleResize}

@@ -36,8 +36,7 @@ export function StudentChartCard({ student, onOpenStudent, onOpenSession }: Prop
   return (
     <Card style={styles.card}>
       <Touchable
-        aria-label={`Progress of ${name}`}
-        accessibilityHint={caption}
+        accessibilityHint="Opens this student’s progress."
         onPress={onOpenStudent}
         style={commonStyles.row}
       >

@@ -1,11 +1,12 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { commonStyles } from '@/components/common/common-styles';
 import { Icon } from '@/components/common/Icon';
+import { useAnnouncement } from '@/components/common/use-announcement';
 import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/spacing';
 import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
@@ -13,9 +14,7 @@ import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 type Props = { message: string; onShowDetails: () => void };
 
 export function AlertBanner({ message, onShowDetails }: Props): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.banner}>

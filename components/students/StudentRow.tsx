@@ -3,7 +3,6 @@ import { selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { commonStyles } from '@/components/common/common-styles';
 import { IconButton } from '@/components/common/IconButton';
 import { Touchable } from '@/components/common/Touchable';
 import { colors } from '@/constants/colors';
@@ -14,6 +13,7 @@ import { describeStudent } from '@/lib/domain/students/describe-student';
 import { StudentHeading } from './StudentHeading';
 import { SwipeActions } from './SwipeActions';
 
+const CHECKBOX_SIZE = 22;
 const ACCESSIBILITY_ACTIONS = [
   { name: 'edit', label: 'Edit' },
   { name: 'delete', label: 'Delete' },
@@ -53,11 +53,18 @@ export function StudentRow({
             onToggle(student);
           }}
           onLongPress={() => onOpenMenu(student)}
-          style={[commonStyles.row, styles.selectionArea]}
+          style={styles.selectionArea}
         >
-          <Checkbox aria-hidden value={isSelected} color={colors.primary} style={styles.checkbox} />
-          <StudentHeading name={student.name} caption={description} style={commonStyles.fill} />
+          <StudentHeading name={student.name} caption={description} />
         </Touchable>
+        {/* Checkbox is a control too, so it is drawn over the row's control and not nested in it. */}
+        <Checkbox
+          aria-hidden
+          focusable={false}
+          value={isSelected}
+          color={colors.primary}
+          style={styles.checkbox}
+        />
         <IconButton
           icon="ellipsis-vertical"
           label={`Options for ${student.name}`}
@@ -70,6 +77,16 @@ export function StudentRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.surface },
-  selectionArea: { flex: 1, paddingVertical: spacing.md, paddingLeft: spacing.md },
-  checkbox: { width: 22, height: 22, pointerEvents: 'none' },
+  selectionArea: {
+    flex: 1,
+    paddingVertical: spacing.md,
+    paddingStart: CHECKBOX_SIZE + 2 * spacing.md,
+  },
+  checkbox: {
+    position: 'absolute',
+    start: spacing.md,
+    width: CHECKBOX_SIZE,
+    height: CHECKBOX_SIZE,
+    pointerEvents: 'none',
+  },
 });

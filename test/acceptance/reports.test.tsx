@@ -11,7 +11,7 @@ it('acceptance 11: E-mail opens the composer with the summary and a CSV attachme
   await answerTrials(app, 2, 'incorrect');
   await pressButton(app.user, 'Save');
   await openTab(app.user, 'Reports');
-  await pressButton(app.user, 'Latest: 80% (8 of 10)');
+  await pressButton(app.user, /^Latest: 80% \(8 of 10\)/);
 
   await pressButton(app.user, 'E-mail');
 
@@ -25,7 +25,7 @@ it('acceptance 12: deleting a student removes the student and their reports', as
   const { user, services } = await renderReports({
     records: [createDailyRecord(1, 8), createDailyRecord(2, 9)],
   });
-  expect(screen.getByRole('button', { name: 'Latest: 90% (9 of 10)' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Latest: 90% \(9 of 10\)/ })).toBeOnTheScreen();
 
   await openTab(user, 'Students');
   await user.longPress(screen.getByRole('checkbox', { name: 'Sam' }));

@@ -40,10 +40,10 @@ test('acceptance 4: the level picker offers Temporal levels 1 to 18', async () =
   await openSetup(user, ['Sam']);
 
   await pressControl(user, 'radio', 'Temporal');
-  await pressButton(user, 'Level 1');
+  await pressButton(user, /^Level 1,/);
 
   expect(screen.getAllByRole('radio', { name: /^Level \d+,/ })).toHaveLength(18);
   for (const level of range(1, 19)) {
-    expect(screen.getByLabelText(new RegExp(`^Level ${level},`))).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: new RegExp(`^Level ${level},`) })).toBeOnTheScreen();
   }
 });

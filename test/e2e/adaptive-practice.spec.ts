@@ -35,7 +35,9 @@ async function startAndGoOffline(page: Page) {
 test('Find my level suggests a level that the operator can change', async ({ page }) => {
   const summaryHeading = page.getByRole('heading', { name: 'Summary' });
   await openGroupSetup(page, { noiseLevel: 30 });
-  await getButton(page, 'Level 1').first().click();
+  await getButton(page, /^Level 1,/)
+    .first()
+    .click();
   await getButton(page, 'Find my level').click();
   await dragSlider(page, 'Trials', 0);
   await startAndGoOffline(page);

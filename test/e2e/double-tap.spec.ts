@@ -1,19 +1,6 @@
-import { expect, type Locator, test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
-import { getButton, openAppWithStudents, openSetup } from './support/app-actions';
-
-/** Unlike `dblclick`, this lets the app render between the taps, while its timers stand still. */
-async function doubleTap(control: Locator) {
-  const page = control.page();
-  await control.hover();
-  await page.clock.pauseAt(Date.now() + 60_000);
-  for (let tapIndex = 0; tapIndex < 2; tapIndex += 1) {
-    await page.mouse.down();
-    await page.mouse.up();
-    await page.clock.runFor(150);
-  }
-  await page.clock.resume();
-}
+import { doubleTap, getButton, openAppWithStudents, openSetup } from './support/app-actions';
 
 test.beforeEach(async ({ page }) => {
   await page.clock.install();
@@ -31,7 +18,7 @@ test('a double tap on Delete does not confirm the deletion', async ({ page }) =>
 test('a double tap on the level does not choose another level', async ({ page }) => {
   await openSetup(page, ['Sam']);
 
-  await doubleTap(getButton(page, 'Level 1'));
+  await doubleTap(getButton(page, /^Level 1,/));
 
   await expect(page.getByRole('radio', { name: 'Level 1,' })).toBeChecked();
 });

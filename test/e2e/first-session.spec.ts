@@ -19,6 +19,6 @@ test('keeps the result of a first session with real speech after a restart', asy
   await page.reload();
   await openTab(page, 'Reports');
 
-  await expect(getButton(page, 'Latest: 90% (9 of 10)')).toBeVisible();
+  await expect(getButton(page, /^Latest: 90% \(9 of 10\)/)).toBeVisible();
   expect(playedClips.filter(({ durationMs }) => durationMs > 500)).toHaveLength(10);
 });

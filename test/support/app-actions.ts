@@ -30,7 +30,7 @@ export async function openSetup(user, names: string[]) {
 /** Chooses a level in Session Setup, which must show one student. */
 export async function selectLevel(user, categoryTitle: string, level: number) {
   await pressControl(user, 'radio', categoryTitle);
-  await pressButton(user, /^Level \d+$/);
+  await pressButton(user, /^Level \d+,/);
   await pressControl(user, 'radio', new RegExp(`^Level ${level},`));
 }
 

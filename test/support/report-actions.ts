@@ -23,7 +23,7 @@ export async function renderReports({
 
 export async function renderStudentReport(options?: Parameters<typeof renderReports>[0]) {
   const app = await renderReports(options);
-  await pressButton(app.user, /^Progress of/);
+  await pressButton(app.user, /Last session|No sessions yet/);
   return app;
 }
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { commonStyles } from '@/components/common/common-styles';
 import { IconButton } from '@/components/common/IconButton';
+import { useAnnouncement } from '@/components/common/use-announcement';
 import type { Chart } from '@/lib/domain/reports/chart';
 import { paginatePoints } from '@/lib/domain/reports/chart-layout';
 import { formatDateRange, getSessionsRange } from '@/lib/domain/reports/date-range';
@@ -26,6 +27,8 @@ export function PagedChart({ chart, subject }: Props): ReactElement {
   const pageIndex = Math.min(requestedIndex, pages.length - 1);
   const points = pages[pageIndex];
   const isPaged = pages.length > 1;
+  const pageDates = formatDateRange(getSessionsRange(points.map(({ summary }) => summary)));
+  useAnnouncement(requestedIndex === Infinity ? undefined : pageDates);
   return (
     <View>
       <ChartPlot chart={{ ...chart, points }} height={PLOT_HEIGHT} />
@@ -38,14 +41,8 @@ export function PagedChart({ chart, subject }: Props): ReactElement {
             onPress={() => setRequestedIndex(pageIndex - 1)}
           />
         )}
-        <AppText
-          aria-live="polite"
-          variant="caption"
-          color="mutedText"
-          isCentered
-          style={commonStyles.fill}
-        >
-          {formatDateRange(getSessionsRange(points.map(({ summary }) => summary)))}
+        <AppText variant="caption" color="mutedText" isCentered style={commonStyles.fill}>
+          {pageDates}
         </AppText>
         {isPaged && (
           <IconButton

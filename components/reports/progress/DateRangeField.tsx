@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -23,8 +24,7 @@ export function DateRangeField({ value, onChange }: Props): ReactElement {
   return (
     <>
       <Touchable
-        aria-label={`Date range: ${label}`}
-        accessibilityHint={description}
+        aria-label={`Date range: ${compact([label, description]).join(', ')}`}
         onPress={() => setIsDialogOpen(true)}
         style={[commonStyles.card, commonStyles.row, styles.field]}
       >

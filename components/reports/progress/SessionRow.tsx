@@ -12,7 +12,7 @@ import {
   formatSessionTitle,
   UNREADABLE_LABEL,
 } from '@/lib/domain/reports/format-conditions';
-import { formatCounts, formatPercent, formatScore } from '@/lib/domain/scoring/result-counts';
+import { formatCounts, formatPercent } from '@/lib/domain/scoring/result-counts';
 import { formatDateTime } from '@/lib/domain/text/format-date';
 
 import { Caption } from '../Caption';
@@ -25,12 +25,13 @@ type Props = {
 
 export function SessionRow({ summary, isUnreadable, onOpen }: Props): ReactElement {
   const title = formatSessionTitle(summary);
+  const percent = formatPercent(summary.counts);
+  const counts = formatCounts(summary.counts);
   const date = formatDateTime(summary.startedAt);
   const conditions = isUnreadable ? UNREADABLE_LABEL : formatSessionConditions(summary);
   return (
     <Touchable
-      aria-label={`${date}: ${title}, ${formatScore(summary.counts)}`}
-      accessibilityHint={conditions}
+      aria-label={[title, percent, date, counts, conditions].join(', ')}
       onPress={() => onOpen(summary.sessionId)}
       style={[commonStyles.card, styles.card]}
     >
@@ -43,12 +44,12 @@ export function SessionRow({ summary, isUnreadable, onOpen }: Props): ReactEleme
           maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           color={summary.mode === 'placement' ? 'mutedText' : 'primary'}
         >
-          {formatPercent(summary.counts)}
+          {percent}
         </AppText>
       </View>
       <View style={styles.details}>
         <Caption text={date} />
-        <Caption text={formatCounts(summary.counts)} />
+        <Caption text={counts} />
       </View>
       <AppText variant="caption" color={isUnreadable ? 'error' : 'mutedText'}>
         {conditions}

@@ -61,7 +61,7 @@ describe('a goal added after three sessions on target', () => {
 
   it('is met by them when it is saved with an earlier start date', async () => {
     const { user } = await renderNewGoal();
-    await pressButton(user, 'Start date: Oct 1, 2026');
+    await pressButton(user, /^Start date: Oct 1, 2026/);
     await fireEvent.changeText(screen.getByLabelText('Start date'), '2026-09-01');
     await pressButton(user, 'Save');
     expect(screen.getByText('Met on Sep 3, 2026')).toBeOnTheScreen();

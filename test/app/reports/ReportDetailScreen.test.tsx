@@ -70,7 +70,7 @@ describe('a group session', () => {
     await openPartialSummary(app);
     await pressButton(app.user, 'Save');
     await openTab(app.user, 'Reports');
-    await pressButton(app.user, 'Latest: 100% (1 of 1)');
+    await pressButton(app.user, /^Latest: 100% \(1 of 1\)/);
     return app;
   }
 
@@ -78,7 +78,7 @@ describe('a group session', () => {
     const { user, services } = await renderGroupReport();
     await pressButton(user, 'E-mail');
     await pressButton(user, 'Back');
-    await pressButton(user, 'Progress of Quincy');
+    await pressButton(user, /Quincy/);
     await emailProgressReports(user);
     expect(services.mailer.drafts).toHaveLength(3);
     expect(JSON.stringify(services.mailer.drafts)).not.toMatch(/xavier/i);
@@ -89,7 +89,7 @@ describe('a group session', () => {
     await pressButton(app.user, 'Delete session');
     await pressButton(app.user, 'Delete');
     expect(screen.getByRole('button', { name: /^Latest/ })).toHaveAccessibleName(
-      'Latest: 0% (0 of 1)',
+      /^Latest: 0% \(0 of 1\)/,
     );
     expect(await readSavedRecords(app, 'Quincy')).toEqual([]);
   });

@@ -62,7 +62,7 @@ describe('700 sessions', () => {
     await openTab(user, 'Sessions');
     const rows = screen.getAllByRole('button', { name: /Basic level 1/ });
     expect(rows).toHaveLength(10);
-    expect(rows[0]).toHaveAccessibleName(/^Jul 31, 2028/);
+    expect(rows[0]).toHaveAccessibleName(/Jul 31, 2028/);
   });
 
   it('are charted a page at a time, from the latest', async () => {
@@ -76,7 +76,7 @@ describe('700 sessions', () => {
 it('reads each stored value once', async () => {
   const { user, services } = await renderReports({ records: THREE_RECORDS });
   const getItem = jest.spyOn(services.keyValueStore, 'getItem');
-  await pressButton(user, 'Progress of Sam');
+  await pressButton(user, /Sam/);
   expect(getItem.mock.calls.flat()).toEqual([
     'progress:student',
     'summaries:student:0',
@@ -99,7 +99,7 @@ it('charts the SNR reached under adaptive noise', async () => {
 it('keeps unreadable sessions in the total and says so', async () => {
   const { user, services } = await renderReports({ records: THREE_RECORDS });
   services.keyValueStore.values.set('history:student:0', '{');
-  await pressButton(user, 'Progress of Sam');
+  await pressButton(user, /Sam/);
   expect(screen.getByLabelText('Percent correct: 60% (18 of 30)')).toBeOnTheScreen();
   expect(
     screen.getByRole('alert', { name: /^The trials of 3 sessions could not be read/ }),
@@ -110,7 +110,7 @@ describe('unreadable goals', () => {
   async function renderWithUnreadableGoals() {
     const app = await renderReports({ goals: [createGoal()] });
     app.services.keyValueStore.failingReadKeys.add('progress:student');
-    await pressButton(app.user, 'Progress of Sam');
+    await pressButton(app.user, /Sam/);
     return app;
   }
 
@@ -139,7 +139,7 @@ describe('after a visit to a session', () => {
   async function renderLatestSession() {
     const app = await renderStudentReport({ records: THREE_RECORDS });
     await openTab(app.user, 'Sessions');
-    await pressButton(app.user, /^Sep 3, 2026/);
+    await pressButton(app.user, /Sep 3, 2026/);
     return app;
   }
 

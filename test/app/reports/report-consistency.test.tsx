@@ -38,7 +38,7 @@ async function assertOutputsAgree(resultsBySession) {
   );
   await pressButton(user, 'E-mail');
   await pressButton(user, 'Back');
-  await pressButton(user, 'Progress of Sam');
+  await pressButton(user, /Sam/);
   expect(screen.getByLabelText(`Percent correct: ${totalScore.text}`)).toHaveTextContent(
     totalScore.text,
   );

@@ -55,7 +55,7 @@ it('puts the name in no subject, body, file name or file once initials are chose
   await pressControl(user, 'switch', 'Initials only');
   await pressButton(user, 'E-mail');
   await pressButton(user, 'Back');
-  await pressButton(user, /^Progress of/);
+  await pressButton(user, /Last session/);
   await emailProgressReports(user);
 
   const { drafts } = services.mailer;

@@ -37,7 +37,7 @@ test('suggests the level after the one that was passed last', async () => {
   await renderSetupAfterPassingTemporal8();
 
   expect(screen.getByRole('radio', { name: 'Temporal' })).toBeChecked();
-  expect(screen.getByRole('button', { name: 'Level 9' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Level 9,/ })).toBeOnTheScreen();
 });
 
 test('suggests level 1 in a category that was never practiced', async () => {
@@ -45,13 +45,13 @@ test('suggests level 1 in a category that was never practiced', async () => {
 
   await pressControl(user, 'radio', 'Conditional');
 
-  expect(screen.getByRole('button', { name: 'Level 1' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Level 1,/ })).toBeOnTheScreen();
 });
 
 test('marks a passed level with its supports', async () => {
   const { user } = await renderSetupAfterPassingTemporal8();
 
-  await pressButton(user, 'Level 9');
+  await pressButton(user, /^Level 9,/);
 
   expect(screen.getByRole('radio', { name: /Passed · Highlights$/ })).toHaveAccessibleName(
     /^Level 8,/,

@@ -85,7 +85,7 @@ test('stops the noise preview after three seconds', async () => {
 test('states in About that no clinician reviewed the curriculum and that the voice is synthetic', async () => {
   const { user } = await renderSettings();
 
-  await pressButton(user, 'About Fennlo');
+  await pressButton(user, /^About Fennlo/);
 
   expect(
     screen.getByText('No clinician has reviewed the curriculum. The voice is synthetic.'),

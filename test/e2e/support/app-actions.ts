@@ -1,7 +1,20 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
+}
+
+/** Unlike `dblclick`, this lets the app render between the taps, while its timers are paused. Needs `page.clock`. */
+export async function doubleTap(control: Locator) {
+  const page = control.page();
+  await control.hover();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  for (let tapIndex = 0; tapIndex < 2; tapIndex += 1) {
+    await page.mouse.down();
+    await page.mouse.up();
+    await page.clock.runFor(150);
+  }
+  await page.clock.resume();
 }
 
 export async function openTab(page: Page, name: string) {
@@ -34,7 +47,7 @@ export async function selectLevel(
   studentIndex = 0,
 ) {
   await page.getByRole('radio', { name: categoryTitle }).nth(studentIndex).click();
-  await getButton(page, /^Level \d+$/)
+  await getButton(page, /^Level \d+,/)
     .nth(studentIndex)
     .click();
   await page.getByRole('radio', { name: `Level ${level},` }).click();
