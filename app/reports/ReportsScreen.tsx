@@ -33,6 +33,7 @@ export function ReportsScreen({ navigation }: TabScreenProps<'Reports'>): ReactE
         // Students are listed before their first session too, so that they can be given goals.
         <SearchableStudentList
           students={students}
+          initialRowCount={3}
           header={
             hasSessions ? (
               <Caption text={`Percent correct in the latest sessions. ${MARKER_KEY}`} />

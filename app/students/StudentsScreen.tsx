@@ -32,6 +32,15 @@ export function StudentsScreen({ navigation }: TabScreenProps<'Students'>): Reac
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
   const hasStudents = students.length > 0;
 
+  // React Compiler would recreate an inline row callback with each selection, and redraw every row.
+  function toggleSelection(student: Student): void {
+    setSelectedIds((ids) => xor(ids, [student.id]));
+  }
+
+  function openMenu(student: Student): void {
+    setDialog({ kind: 'menu', student });
+  }
+
   function openEditor(student?: Student): void {
     setDialog(null);
     navigation.navigate('StudentEdit', { studentId: student?.id });
@@ -77,8 +86,8 @@ export function StudentsScreen({ navigation }: TabScreenProps<'Students'>): Reac
           students={students}
           selectedIds={selectedIds}
           onSelectGroup={setSelectedIds}
-          onToggle={(student) => setSelectedIds((ids) => xor(ids, [student.id]))}
-          onOpenMenu={(student) => setDialog({ kind: 'menu', student })}
+          onToggle={toggleSelection}
+          onOpenMenu={openMenu}
           onEdit={openEditor}
           onDelete={requestDeletion}
         />

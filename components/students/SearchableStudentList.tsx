@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { commonStyles } from '@/components/common/common-styles';
-import { MessageView } from '@/components/common/MessageView';
+import { FieldLabel } from '@/components/common/FieldLabel';
 import { TextField } from '@/components/common/TextField';
 import { spacing } from '@/constants/spacing';
 import type { Student } from '@/lib/domain/records/student';
@@ -13,17 +13,25 @@ const MIN_SEARCHABLE_COUNT = 8;
 type Props = {
   students: Student[];
   header?: ReactNode;
+  /** The number of rows that fill a phone's screen. The first render stops there. */
+  initialRowCount: number;
   renderStudent: (student: Student) => ReactElement;
 };
 
-export function SearchableStudentList({ students, header, renderStudent }: Props): ReactElement {
+export function SearchableStudentList({
+  students,
+  header,
+  initialRowCount,
+  renderStudent,
+}: Props): ReactElement {
   const [query, setQuery] = useState('');
   const isSearchable = students.length >= MIN_SEARCHABLE_COUNT || query !== '';
   return (
     <FlatList
       data={filterByName(students, query)}
       renderItem={({ item }) => renderStudent(item)}
-      initialNumToRender={MIN_SEARCHABLE_COUNT}
+      initialNumToRender={initialRowCount}
+      maxToRenderPerBatch={initialRowCount}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={commonStyles.scrollContent}
@@ -45,10 +53,11 @@ export function SearchableStudentList({ students, header, renderStudent }: Props
         </View>
       }
       ListEmptyComponent={
-        <MessageView
-          pose="listening"
-          title="No match"
-          message="Check the spelling, or clear the search."
+        // Short enough to fit between the search field and the keyboard.
+        <FieldLabel
+          label="No match"
+          description="Check the spelling, or clear the search."
+          style={commonStyles.card}
         />
       }
     />

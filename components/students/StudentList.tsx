@@ -21,6 +21,7 @@ export function StudentList({
   return (
     <SearchableStudentList
       students={students}
+      initialRowCount={6}
       header={<RecentGroups selectedIds={selectedIds} onSelect={onSelectGroup} />}
       renderStudent={(student) => (
         <StudentRow

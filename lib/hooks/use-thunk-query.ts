@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import isEqual from 'lodash/isEqual';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { AppThunk } from '@/lib/store/store';
@@ -31,7 +32,9 @@ export function useThunkQuery<Args extends unknown[], Data>(
     if (!isFocused) return;
     let isCurrent = true;
     const storeResult = (result: QueryResult<Data>): void => {
-      if (isCurrent) setLatest({ queryKey, result });
+      const next = { queryKey, result };
+      // An unchanged result keeps its identity, so that regaining focus redraws nothing.
+      if (isCurrent) setLatest((previous) => (isEqual(previous, next) ? previous : next));
     };
     runQuery().then(
       (data) => storeResult({ status: 'loaded', data }),

@@ -57,7 +57,7 @@ it('reads only the summaries of the first rows of 550 students', async () => {
 
   await openTab(user, 'Reports');
 
-  expect(getItem.mock.calls.map(([key]) => key.split(':')[0])).toEqual(Array(8).fill('summaries'));
+  expect(getItem.mock.calls.map(([key]) => key.split(':')[0])).toEqual(Array(3).fill('summaries'));
 });
 
 it('offers to read a student’s sessions again after a failure', async () => {
