@@ -28,9 +28,7 @@ export function PackStatusRow({ status: { state, cached, pending } }: Props): Re
     <View style={commonStyles.row}>
       <StatusBadge icon={icon} isComplete={state === 'complete'} />
       <View style={commonStyles.fill}>
-        <AppText variant="label" aria-live="polite">
-          {title}
-        </AppText>
+        <AppText variant="label">{title}</AppText>
         {cached.clipCount > 0 && (
           <AppText variant="caption" color="mutedText">
             {formatTotals(cached)} saved

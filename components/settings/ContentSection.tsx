@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
@@ -28,8 +29,11 @@ export function ContentSection(): ReactElement {
   const download = useDownload({
     createThunk: downloadAllAudio,
     startsOnMount: false,
-    // The check deletes the clips that the download replaced.
-    onComplete: manifestQuery.reload,
+    onComplete() {
+      AccessibilityInfo.announceForAccessibility('All audio downloaded');
+      // The check deletes the clips that the download replaced.
+      manifestQuery.reload();
+    },
   });
   const manifest = manifestQuery.status === 'loaded' ? manifestQuery.data : null;
   const status = getPackStatus(cacheIndex, manifest, downloadedAudio);

@@ -8,8 +8,8 @@ import { waitForAbort } from '@/test/support/content-fixtures';
 import { createStudent } from '@/test/support/factories';
 import { advanceTime, relaunchApp, renderApp } from '@/test/support/render-app';
 
-/** One response for the manifest, one for the first eight clips and one for the rest. */
-const DOWNLOAD_DURATION_MS = 3 * FAKE_RESPONSE_DELAY_MS;
+/** The manifest, two rounds of speech clips, and the loop. */
+const DOWNLOAD_DURATION_MS = 4 * FAKE_RESPONSE_DELAY_MS;
 
 function renderAppWithSam(settings = {}) {
   return renderApp({ students: [createStudent({ name: 'Sam' })], settings });
@@ -24,7 +24,7 @@ async function startSessionInMode(mode: FakeContentMode) {
 
 it('shows the progress of a slow download', async () => {
   await startSessionInMode('delay');
-  await advanceTime(DOWNLOAD_DURATION_MS - FAKE_RESPONSE_DELAY_MS / 2);
+  await advanceTime(2.5 * FAKE_RESPONSE_DELAY_MS);
 
   expect(screen.getByText(/^8 of \d+ clips$/)).toBeOnTheScreen();
 });

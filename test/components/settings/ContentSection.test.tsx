@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { FAKE_RESPONSE_DELAY_MS, getFakeManifest } from '@/dev/stand-ins/fake-content-source';
 import { openTab, pressButton, startSessionFor } from '@/test/support/app-actions';
@@ -6,7 +7,7 @@ import { createStudent } from '@/test/support/factories';
 import { createFakeServices } from '@/test/support/fake-services';
 import { advanceTime, relaunchApp, renderApp } from '@/test/support/render-app';
 
-/** The clips of Basic level 1 and the loops: five rounds of eight requests. */
+/** The clips of Basic level 1 and the loops. */
 const { clips } = getFakeManifest();
 const CLIPS = [...clips.slice(0, 30), ...clips.slice(-4)];
 
@@ -41,6 +42,15 @@ it('shows the size of a completed download', async () => {
   expect(screen.getByText('34 clips (88 KB) saved')).toBeOnTheScreen();
 });
 
+it('announces a completed download to a screen reader', async () => {
+  const { user } = await openSettings();
+  await pressButton(user, 'Download all');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'All audio downloaded',
+  );
+});
+
 it('shows the progress of a download', async () => {
   await startSlowDownload();
 
@@ -68,11 +78,11 @@ it('continues to download after the operator leaves Settings and starts a sessio
   const { services, user } = await startSlowDownload();
   await openTab(user, 'Students');
   await startSessionFor(user, ['Sam']);
-  await advanceTime(2 * FAKE_RESPONSE_DELAY_MS);
+  await advanceTime(3 * FAKE_RESPONSE_DELAY_MS);
   await screen.findByRole('button', { name: 'Replay' });
   expect(services.fileStore.files.size).toBeLessThan(CLIPS.length);
 
-  await advanceTime(3 * FAKE_RESPONSE_DELAY_MS);
+  await advanceTime(6 * FAKE_RESPONSE_DELAY_MS);
 
   expect(services.fileStore.files.size).toBe(CLIPS.length);
 });
