@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/components/common/use-announcement';
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
 import {
@@ -32,6 +33,9 @@ export function SceneFrame({ state, answerDisplay }: Props): ReactElement {
   const coverKind = getCoverKind(state);
   const result = getFeedbackTrial(state)?.result;
   const isAnswerMarked = result === 'incorrect' || answerDisplay === 'marks';
+  const answerText =
+    answerDisplay === 'text' ? `Answer: ${formatAnswer({ exercise, scene })}` : undefined;
+  useAnnouncement(answerText);
 
   return (
     <View style={styles.container}>
@@ -49,9 +53,9 @@ export function SceneFrame({ state, answerDisplay }: Props): ReactElement {
             {exercise.text}
           </FixedText>
         )}
-        {answerDisplay === 'text' && (
+        {answerText !== undefined && (
           <FixedText role="alert" color={status.contentColor} isCentered style={styles.text}>
-            {`Answer: ${formatAnswer({ exercise, scene })}`}
+            {answerText}
           </FixedText>
         )}
         <TrialScene exerciseId={exerciseId} isAnswerMarked={isAnswerMarked} />

@@ -26,7 +26,8 @@ export function SessionView({ state }: Props): ReactElement {
       {viewName === 'trial' && <TrialView latestState={state} />}
       {viewName === 'game' && <RewardView state={state} />}
       {viewName === 'summary' && <SummaryView state={state} />}
-      <DoubleTapGuard key={viewName} />
+      {/* In a game, the guard would absorb a whole drag that starts early. */}
+      {viewName !== 'game' && <DoubleTapGuard key={viewName} />}
       {state.dialog === 'stop' && <StopDialog state={state} />}
       {state.dialog === 'roster' && <RosterDialog state={state} />}
     </>

@@ -12,6 +12,7 @@ import {
   predictVarianceReduction,
 } from './ability-posterior';
 import type { Trial } from '../records/trial';
+import { isScored } from '../scoring/result-counts';
 
 export const PLACEMENT_MAX_TRIAL_COUNT = 20;
 
@@ -25,10 +26,6 @@ export type PlacementPool = {
 };
 
 export type PlacementTrial = Pick<Trial, 'exerciseId' | 'level' | 'result'>;
-
-function isScored(trial: PlacementTrial): boolean {
-  return trial.result !== 'skipped';
-}
 
 function getPosterior(pool: PlacementPool, trials: PlacementTrial[]): AbilityPosterior {
   const observations = trials.filter(isScored).map(({ level, result }) => ({

@@ -128,6 +128,16 @@ function getFinalTrial(state, finalState) {
   return getTrials(finalState, studentId)[getTrials(state, studentId).length];
 }
 
+test('generates scenarios that score trials in every way', async () => {
+  const eventNames = new Set();
+  await checkScenarios(({ transitions }) => {
+    for (const transition of transitions) {
+      if (listAddedTrials(transition).length > 0) eventNames.add(transition.name);
+    }
+  });
+  expect(eventNames).toEqual(new Set(['itemTapped', 'donePressed', 'trialMarked', 'trialSkipped']));
+});
+
 test('stores exactly one trial for each planned exercise', () =>
   checkScenarios(({ finalState }) => {
     for (const { studentId, exerciseIds } of finalState.activeSession.plans) {
