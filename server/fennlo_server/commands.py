@@ -51,12 +51,21 @@ def run_synthesize(directory: Path) -> None:
 @content_commands.command("publish")
 @click.argument("directory", type=click.Path(exists=True, file_okay=False, path_type=Path))
 @click.option("--partial", "is_partial", is_flag=True, help="Keep the clips that have no file.")
-def run_publish(directory: Path, is_partial: bool) -> None:
+@click.option(
+    "--skip-word-check",
+    "skips_word_check",
+    is_flag=True,
+    help="Accept recordings in which other words are recognized.",
+)
+def run_publish(directory: Path, is_partial: bool, skips_word_check: bool) -> None:
     """Publish the WAV, FLAC, MP3 or M4A recordings in DIRECTORY."""
     from fennlo_server.pipeline.recordings import publish_recordings
 
     require_migrated_database()
-    click.echo(publish_recordings(get_catalog_directory(), directory, is_partial))
+    result = publish_recordings(
+        get_catalog_directory(), directory, is_partial=is_partial, skips_word_check=skips_word_check
+    )
+    click.echo(result)
 
 
 @content_commands.command("export-script")

@@ -27,11 +27,11 @@ class Clip(Base):
     duration_ms: Mapped[int]
     word_starts_ms: Mapped[list[int]] = mapped_column(JSON)
     # None for a recording, which `flask content build` never replaces.
-    synthesis_version: Mapped[int | None]
+    synthesis_settings: Mapped[str | None] = mapped_column(Text)
 
     @property
     def is_recording(self) -> bool:
-        return self.synthesis_version is None
+        return self.synthesis_settings is None
 
 
 class Release(Base):

@@ -1,11 +1,13 @@
 """Synthesizes the pack, into the content store or into WAV files."""
 
+from dataclasses import replace
 from functools import partial
 from pathlib import Path
 
 from click import ClickException
 
 from fennlo_server.models import Clip
+from fennlo_server.pipeline.catalog import Direction
 from fennlo_server.pipeline.codec import encode_wav
 from fennlo_server.pipeline.errors import AudioError
 from fennlo_server.pipeline.flite import require_flite
@@ -13,6 +15,7 @@ from fennlo_server.pipeline.mastering import EncodedAudio
 from fennlo_server.pipeline.pack import PackItem, load_pack_items, master_item, synthesize_item
 from fennlo_server.pipeline.parallel import map_in_parallel
 from fennlo_server.pipeline.recording_files import group_files_by_key
+from fennlo_server.pipeline.speech import list_word_overrides
 from fennlo_server.pipeline.store import (
     PublishResult,
     get_clip_path,
@@ -31,18 +34,25 @@ def build_content(catalog_directory: Path) -> PublishResult:
     items = load_pack_items(catalog_directory)
     with lock_content():
         clips = load_clips()
-        missing_items = [item for item in items if needs_synthesis(clips.get(item.audio_key))]
+        missing_items = [item for item in items if needs_synthesis(item, clips.get(item.audio_key))]
         if missing_items:
             require_flite()
         audio_by_key = dict(map_in_parallel(build_item, missing_items, "Building audio"))
-        return publish_audio(items, audio_by_key, SYNTHESIS_VERSION)
+        return publish_audio(items, audio_by_key)
 
 
-def needs_synthesis(clip: Clip | None) -> bool:
+def format_synthesis_settings(item: PackItem) -> str:
+    """Return the synthesis version and the overrides of the words of `item`."""
+    overrides = list_word_overrides(item.words) if isinstance(item, Direction) else []
+    return "; ".join([str(SYNTHESIS_VERSION), *overrides])
+
+
+def needs_synthesis(item: PackItem, clip: Clip | None) -> bool:
     if clip is None:
         return True
     if not clip.is_recording:
-        return clip.synthesis_version != SYNTHESIS_VERSION or not has_intact_file(clip)
+        is_outdated = clip.synthesis_settings != format_synthesis_settings(item)
+        return is_outdated or not has_intact_file(clip)
     if not has_intact_file(clip):
         raise ClickException(
             f"{get_clip_path(clip)}, the recording of {clip.audio_key}, is missing or corrupt. "
@@ -53,9 +63,10 @@ def needs_synthesis(clip: Clip | None) -> bool:
 
 def build_item(item: PackItem) -> tuple[str, EncodedAudio]:
     try:
-        return item.audio_key, master_item(item, synthesize_item(item))
+        audio = master_item(item, synthesize_item(item))
     except AudioError as error:
         raise ClickException(f"Cannot build {item.audio_key}: {error}.") from error
+    return item.audio_key, replace(audio, synthesis_settings=format_synthesis_settings(item))
 
 
 def synthesize_files(catalog_directory: Path, output_directory: Path) -> int:

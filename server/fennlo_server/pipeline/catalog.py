@@ -20,8 +20,12 @@ class Direction:
 
     @property
     def words(self) -> list[str]:
-        """One lowercase word without punctuation for each element of `text.split(" ")`."""
-        return [word.strip(string.punctuation).lower() for word in self.text.split(" ")]
+        return split_words(self.text)
+
+
+def split_words(text: str) -> list[str]:
+    """Return one lowercase word without punctuation for each element of `text.split(" ")`."""
+    return [word.strip(string.punctuation).lower() for word in text.split(" ")]
 
 
 class ExerciseSchema(Schema):

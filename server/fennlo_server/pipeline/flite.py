@@ -1,6 +1,7 @@
 import shutil
 import subprocess
 from dataclasses import dataclass
+from functools import cache
 from itertools import pairwise
 from pathlib import Path
 from tempfile import TemporaryDirectory
@@ -26,6 +27,14 @@ def require_flite() -> None:
             "flite is not on PATH, so the audio cannot be built. "
             "Install it with `sudo apt install flite` or `brew install flite`."
         )
+
+
+@cache
+def load_lexicon() -> dict[str, str]:
+    """Return the phones of each word whose pronunciation is overridden."""
+    lines = LEXICON_PATH.read_text(encoding="utf-8").splitlines()
+    entries = [line.split(":") for line in lines if ":" in line and not line.startswith("#")]
+    return {word.strip(): phones.strip() for word, phones in entries}
 
 
 def run_flite(text: str, voice: str, duration_stretch: float) -> Utterance:

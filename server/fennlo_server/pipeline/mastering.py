@@ -32,6 +32,8 @@ class EncodedAudio:
     content: bytes
     duration_ms: int
     word_starts_ms: list[int]
+    # None for a recording.
+    synthesis_settings: str | None = None
 
 
 def master_speech(samples: Samples, words: list[str]) -> EncodedAudio:

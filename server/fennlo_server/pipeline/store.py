@@ -76,15 +76,13 @@ def load_clips() -> dict[str, Clip]:
 
 
 def publish_audio(
-    items: Sequence[PackItem],
-    audio_by_key: Mapping[str, EncodedAudio],
-    synthesis_version: int | None,
+    items: Sequence[PackItem], audio_by_key: Mapping[str, EncodedAudio]
 ) -> PublishResult:
     """Store `audio_by_key`, then release every one of `items` that has a clip."""
     clips = load_clips()
     previous_hashes = {audio_key: clip.sha256 for audio_key, clip in clips.items()}
     for audio_key, audio in audio_by_key.items():
-        clip = create_clip(audio_key, audio, synthesis_version)
+        clip = create_clip(audio_key, audio)
         if not has_intact_file(clip):
             write_atomically(get_clip_path(clip), audio.content)
         clips[audio_key] = clip
@@ -106,14 +104,14 @@ def publish_audio(
     return result
 
 
-def create_clip(audio_key: str, audio: EncodedAudio, synthesis_version: int | None) -> Clip:
+def create_clip(audio_key: str, audio: EncodedAudio) -> Clip:
     return Clip(
         audio_key=audio_key,
         sha256=hashlib.sha256(audio.content).hexdigest(),
         byte_count=len(audio.content),
         duration_ms=audio.duration_ms,
         word_starts_ms=audio.word_starts_ms,
-        synthesis_version=synthesis_version,
+        synthesis_settings=audio.synthesis_settings,
     )
 
 

@@ -1,9 +1,11 @@
 import hashlib
+from unittest.mock import Mock
 
 import pytest
 
 from fennlo_server.pipeline import build
-from tests.support.factories import TEXTS, write_catalog
+from fennlo_server.pipeline.flite import load_lexicon
+from tests.support.factories import TEXTS, create_speech, write_catalog
 from tests.support.manifest import get_clips
 
 NOISE_KEYS = {"noise-classroom", "noise-cafeteria", "noise-white", "noise-traffic"}
@@ -74,6 +76,17 @@ def test_rebuilds_clips_of_an_older_synthesis_version(run_content_command, monke
     monkeypatch.setattr(build, "SYNTHESIS_VERSION", build.SYNTHESIS_VERSION + 1)
 
     assert "2 of 6 clips changed" in run_content_command("build").output
+
+
+def test_rebuilds_only_the_clips_of_a_changed_pronunciation(run_content_command, monkeypatch):
+    run_content_command("build")
+    synthesize_speech = Mock(wraps=create_speech)
+    monkeypatch.setattr("fennlo_server.pipeline.pack.synthesize_speech", synthesize_speech)
+    monkeypatch.setitem(load_lexicon(), "dog", "d aa1 g")
+
+    run_content_command("build")
+
+    synthesize_speech.assert_called_once_with("Touch the dog.")
 
 
 def test_keeps_a_recording(run_content_command, recorded_clip, client):

@@ -2,6 +2,7 @@ import numpy as np
 import pytest
 
 from fennlo_server.pipeline.errors import AudioError
+from fennlo_server.pipeline.flite import run_flite
 from fennlo_server.pipeline.mastering import master_speech
 from fennlo_server.pipeline.recordings import read_recording
 from fennlo_server.pipeline.waveform import SAMPLE_RATE
@@ -12,6 +13,12 @@ from tests.support.manifest import get_clips, get_manifest
 @pytest.fixture
 def speech():
     return create_speech(TEXTS["touch-dog"])
+
+
+@pytest.fixture
+def _misnamed_recording(catalog_directory, recording_directory, speech):
+    write_catalog(catalog_directory, {"touch-ball": "Touch the ball."}, "temporal.json")
+    write_audio(recording_directory / "touch-ball.wav", speech)
 
 
 @pytest.mark.parametrize(
@@ -48,6 +55,13 @@ def test_accepts_a_recording_normalized_to_full_scale(tmp_path, speech):
     write_audio(tmp_path / "dog.wav", speech / np.abs(speech).max())
 
     assert len(read_recording(tmp_path / "dog.wav")) == len(speech)
+
+
+def test_rejects_a_clipped_recording_that_was_attenuated(tmp_path, speech):
+    write_audio(tmp_path / "dog.wav", np.clip(speech * 8, -1, 1) / 2)
+
+    with pytest.raises(AudioError, match="clipped"):
+        read_recording(tmp_path / "dog.wav")
 
 
 @pytest.mark.parametrize("content", [b"", b"not audio"])
@@ -90,6 +104,32 @@ def test_lists_every_problem(run_content_command, catalog_directory, recording_d
     assert "b.wav: silent" in output
     assert "c.wav: clipped" in output
     assert "d.wav: unalignable" in output
+
+
+@pytest.mark.usefixtures("_misnamed_recording")
+def test_names_the_words_of_a_misnamed_recording(run_content_command, recording_directory):
+    output = run_content_command("publish", recording_directory).output
+
+    assert 'ball.wav: wrong words: expected "touch the ball", recognized "touch the dog"' in output
+
+
+@pytest.mark.usefixtures("_misnamed_recording")
+def test_suggests_skipping_the_word_check(run_content_command, recording_directory):
+    assert "--skip-word-check" in run_content_command("publish", recording_directory).output
+
+
+@pytest.mark.usefixtures("_misnamed_recording")
+def test_can_skip_the_word_check(run_content_command, recording_directory):
+    result = run_content_command("publish", "--skip-word-check", recording_directory)
+
+    assert "3 of 3 clips changed" in result.output
+
+
+def test_accepts_another_voice(run_content_command, recording_directory):
+    samples = run_flite(TEXTS["touch-dog"], voice="slt", duration_stretch=1).samples
+    write_audio(recording_directory / "touch-dog.wav", samples)
+
+    assert run_content_command("publish", recording_directory).exit_code == 0
 
 
 def test_changes_nothing_when_a_file_has_a_problem(

@@ -1,9 +1,11 @@
 import numpy as np
 import pytest
 
-from fennlo_server.pipeline.flite import parse_pause_times
-from fennlo_server.pipeline.recognizer import align_words
-from fennlo_server.pipeline.speech import mark_phrases, synthesize_speech
+from fennlo_server.pipeline.flite import parse_pause_times, run_flite
+from fennlo_server.pipeline.language_model import create_unigram_model
+from fennlo_server.pipeline.recognizer import align_words, recognize_words
+from fennlo_server.pipeline.speech import lengthen_closures, mark_phrases, synthesize_speech
+from fennlo_server.pipeline.waveform import measure_level, to_sample_count
 
 
 @pytest.mark.parametrize(
@@ -34,3 +36,20 @@ def test_pauses_before_a_connective():
 def test_uses_the_pronunciation_overrides():
     # flite's own lexicon has the override's vowel only for the surname.
     assert np.array_equal(synthesize_speech("rabbit"), synthesize_speech("Rabbitt"))
+
+
+def test_the_key_is_not_recognized_as_cookie():
+    language_model = create_unigram_model([["touch", "the", "key"], ["cookie"] * 10])
+
+    words = recognize_words(synthesize_speech("Touch the key."), language_model)
+
+    assert words == ["touch", "the", "key"]
+
+
+def test_lengthens_a_closure_where_it_is_silent():
+    samples = run_flite("Touch the key.", voice="rms", duration_stretch=1.25).samples
+
+    lengthened = lengthen_closures(samples, ["touch", "the", "key"])
+
+    insertion_index = np.argmax(lengthened[: len(samples)] != samples)
+    assert measure_level(samples[insertion_index:][: to_sample_count(10)]) < -45

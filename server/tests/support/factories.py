@@ -50,4 +50,4 @@ def publish_contents(app, contents_by_key):
         key: EncodedAudio(content, 900, [120, 400]) for key, content in contents_by_key.items()
     }
     with app.app_context(), lock_content():
-        publish_audio(items, audio, synthesis_version=None)
+        publish_audio(items, audio)
