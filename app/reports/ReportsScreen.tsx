@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/common/Button';
+import { Caption } from '@/components/common/Caption';
 import { MessageView } from '@/components/common/MessageView';
 import { Screen } from '@/components/common/Screen';
-import { Caption } from '@/components/reports/Caption';
 import { StudentChartCard } from '@/components/reports/StudentChartCard';
 import { SearchableStudentList } from '@/components/students/SearchableStudentList';
 import { MARKER_KEY } from '@/lib/domain/reports/chart';

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { AppText } from './AppText';
+import { Caption } from './Caption';
 
 type Props = { label: string; description?: string; style?: StyleProp<ViewStyle> };
 
@@ -9,11 +10,7 @@ export function FieldLabel({ label, description, style }: Props): ReactElement {
   return (
     <View style={style}>
       <AppText variant="label">{label}</AppText>
-      {description !== undefined && (
-        <AppText variant="caption" color="mutedText">
-          {description}
-        </AppText>
-      )}
+      <Caption text={description} />
     </View>
   );
 }

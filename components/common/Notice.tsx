@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
+import { useAnnouncement } from '@/lib/hooks/use-announcement';
 
 import { AppText } from './AppText';
 import { commonStyles } from './common-styles';
 import { Icon, type IconName } from './Icon';
-import { useAnnouncement } from './use-announcement';
 
 const TONES = {
   info: { icon: 'information-circle', color: 'text', tint: 'noticeTint' },

@@ -4,11 +4,11 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { colors } from '@/constants/colors';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/constants/spacing';
 import { typography } from '@/constants/typography';
+import { useAnnouncement } from '@/lib/hooks/use-announcement';
 
 import { AppText } from './AppText';
 import { commonStyles } from './common-styles';
 import { FieldLabel } from './FieldLabel';
-import { useAnnouncement } from './use-announcement';
 
 type Props = TextInputProps & {
   label: string;

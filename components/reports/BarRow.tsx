@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { spacing } from '@/constants/spacing';
 import type { Bar } from '@/lib/domain/reports/bars';
-
-import { Caption } from './Caption';
 
 type Props = { bar: Bar };
 

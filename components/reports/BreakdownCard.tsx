@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { Caption } from '@/components/common/Caption';
 import { Card } from '@/components/common/Card';
 import type { Breakdown } from '@/lib/domain/reports/accuracy-breakdowns';
 import { createAccuracyBar } from '@/lib/domain/reports/bars';
 
 import { BarList } from './BarList';
-import { Caption } from './Caption';
 
 type Props = { breakdown: Breakdown };
 

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { Card } from '@/components/common/Card';
 import { createErrorBars } from '@/lib/domain/reports/bars';
 import type { ErrorPatterns } from '@/lib/domain/reports/error-patterns';
 import { describeErrorPatterns, listErrorNotes } from '@/lib/domain/reports/format-errors';
 
 import { BarList } from './BarList';
-import { Caption } from './Caption';
 
 type Props = { title: string; patterns: ErrorPatterns };
 

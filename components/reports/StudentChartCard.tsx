@@ -15,7 +15,7 @@ import { spacing } from '@/constants/spacing';
 import type { Student } from '@/lib/domain/records/student';
 import { formatSessionTitle } from '@/lib/domain/reports/format-conditions';
 import { formatScore } from '@/lib/domain/scoring/result-counts';
-import { formatDate } from '@/lib/domain/text/format-date';
+import { formatLastSession } from '@/lib/domain/students/describe-student';
 import { useThunkQuery } from '@/lib/hooks/use-thunk-query';
 import { readSummaries } from '@/lib/store/records/records-thunks';
 
@@ -32,7 +32,6 @@ export function StudentChartCard({ student, onOpenStudent, onOpenSession }: Prop
   const query = useThunkQuery(readSummaries, id);
   const summaries = query.status === 'loaded' ? query.data : [];
   const latestSummary = summaries.at(-1);
-  const caption = lastSessionAt ? `Last session ${formatDate(lastSessionAt)}` : 'No sessions yet';
   return (
     <Card style={styles.card}>
       <Touchable
@@ -40,7 +39,11 @@ export function StudentChartCard({ student, onOpenStudent, onOpenSession }: Prop
         onPress={onOpenStudent}
         style={commonStyles.row}
       >
-        <StudentHeading name={name} caption={caption} style={commonStyles.fill} />
+        <StudentHeading
+          name={name}
+          caption={formatLastSession(lastSessionAt)}
+          style={commonStyles.fill}
+        />
         <Icon name="chevron-forward" />
       </Touchable>
       {query.status === 'loading' && lastSessionAt && (

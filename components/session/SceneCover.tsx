@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Mascot, type MascotPose } from '@/components/common/Mascot';
-import { useAnnouncement } from '@/components/common/use-announcement';
 import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/spacing';
 import { MAX_LARGE_TITLE_LENGTH } from '@/constants/typography';
 import type { CoverKind, SessionState } from '@/lib/domain/session/session-state';
 import { useStudentName } from '@/lib/hooks/session/use-student-name';
+import { useAnnouncement } from '@/lib/hooks/use-announcement';
 
 import { DelayCountdown } from './DelayCountdown';
 import { FixedText } from './FixedText';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAnnouncement } from '@/components/common/use-announcement';
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
 import {
@@ -11,6 +10,7 @@ import {
   type SessionState,
 } from '@/lib/domain/session/session-state';
 import { formatAnswer } from '@/lib/domain/session/trial-record';
+import { useAnnouncement } from '@/lib/hooks/use-announcement';
 import { getTrialContent } from '@/lib/store/session/session-catalog';
 
 import type { AnswerDisplay } from './AnswerButton';

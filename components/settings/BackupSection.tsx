@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { Card } from '@/components/common/Card';
 import { commonStyles } from '@/components/common/common-styles';
 import { StatusBadge } from '@/components/common/StatusBadge';
@@ -30,10 +31,7 @@ export function BackupSection(): ReactElement {
       </View>
       <BackupButton />
       <RestoreButton />
-      <AppText variant="caption" color="mutedText">
-        The file holds student records, including names and notes, and has no password. Keep it
-        somewhere private.
-      </AppText>
+      <Caption text="The file holds student records, including names and notes, and has no password. Keep it somewhere private." />
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
+import { Caption } from '@/components/common/Caption';
 import { Card } from '@/components/common/Card';
 import { LoadingView } from '@/components/common/LoadingView';
 import { DownloadErrorNotice } from '@/components/content/DownloadErrorNotice';
@@ -58,9 +59,7 @@ export function ContentSection(): ReactElement {
       {isCacheIndexLoaded ? <PackStatusRow status={status} /> : <LoadingView />}
       {download.errorCode && <DownloadErrorNotice errorCode={download.errorCode} />}
       {!download.errorCode && manifestQuery.status === 'failed' && (
-        <AppText variant="caption" color="mutedText">
-          Could not check for new audio. Fennlo tries again the next time you open Settings.
-        </AppText>
+        <Caption text="Could not check for new audio. Fennlo tries again the next time you open Settings." />
       )}
       {status.state !== 'complete' && (
         <Button label="Download all" icon="download-outline" onPress={download.start} />

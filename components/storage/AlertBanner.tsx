@@ -6,10 +6,10 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { commonStyles } from '@/components/common/common-styles';
 import { Icon } from '@/components/common/Icon';
-import { useAnnouncement } from '@/components/common/use-announcement';
 import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/spacing';
 import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
+import { useAnnouncement } from '@/lib/hooks/use-announcement';
 
 type Props = { message: string; onShowDetails: () => void };
 

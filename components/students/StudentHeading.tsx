@@ -3,6 +3,7 @@ import { type StyleProp, useWindowDimensions, View, type ViewStyle } from 'react
 
 import { AppText } from '@/components/common/AppText';
 import { Avatar } from '@/components/common/Avatar';
+import { Caption } from '@/components/common/Caption';
 import { commonStyles } from '@/components/common/common-styles';
 
 /** With larger text, the name needs the avatar's width. */
@@ -17,9 +18,7 @@ export function StudentHeading({ name, caption, style }: Props): ReactElement {
       {fontScale <= MAX_AVATAR_FONT_SCALE && <Avatar name={name} />}
       <View style={commonStyles.fill}>
         <AppText variant="heading">{name}</AppText>
-        <AppText variant="caption" color="mutedText">
-          {caption}
-        </AppText>
+        <Caption text={caption} />
       </View>
     </View>
   );

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { Card } from '@/components/common/Card';
 import { SceneView } from '@/components/scene/SceneView';
 import { getScene } from '@/data/catalog';
@@ -23,9 +24,7 @@ export function ExerciseCard({ exercise, showsAnswer }: Props): ReactElement {
 
   return (
     <Card>
-      <AppText variant="caption" color="mutedText">
-        {exercise.id}
-      </AppText>
+      <Caption text={exercise.id} />
       <AppText variant="heading">{exercise.text}</AppText>
       <View style={styles.scene}>
         <SceneView

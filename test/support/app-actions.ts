@@ -27,13 +27,6 @@ export async function openSetup(user, names: string[]) {
   await pressButton(user, 'Start');
 }
 
-/** Chooses a level in Session Setup, which must show one student. */
-export async function selectLevel(user, categoryTitle: string, level: number) {
-  await pressControl(user, 'radio', categoryTitle);
-  await pressButton(user, /^Level \d+,/);
-  await pressControl(user, 'radio', new RegExp(`^Level ${level},`));
-}
-
 /** Goes from Students to the Session screen. `configure` runs while Session Setup is open. */
 export async function startSessionFor(user, names: string[], configure = async () => {}) {
   await openSetup(user, names);

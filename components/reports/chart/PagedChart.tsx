@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { commonStyles } from '@/components/common/common-styles';
 import { IconButton } from '@/components/common/IconButton';
-import { useAnnouncement } from '@/components/common/use-announcement';
 import type { Chart } from '@/lib/domain/reports/chart';
 import { paginatePoints } from '@/lib/domain/reports/chart-layout';
 import { formatDateRange, getSessionsRange } from '@/lib/domain/reports/date-range';
+import { useAnnouncement } from '@/lib/hooks/use-announcement';
 
 import { ChartPlot } from './ChartPlot';
 import { usePlotWidth } from './use-plot-width';

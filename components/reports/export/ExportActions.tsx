@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
+import { Caption } from '@/components/common/Caption';
 import { commonStyles } from '@/components/common/common-styles';
 import { Notice } from '@/components/common/Notice';
 import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 import type { ReportExport } from '@/lib/domain/reports/export/report-export';
 import { useReportExport } from '@/lib/hooks/use-report-export';
-
-import { Caption } from '../Caption';
 
 type Props = { studentName: string; createExport: (studentLabel: string) => ReportExport };
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { Card } from '@/components/common/Card';
 import { commonStyles } from '@/components/common/common-styles';
 import { Icon } from '@/components/common/Icon';
@@ -17,7 +18,6 @@ import {
 } from '@/lib/domain/reports/format-goal';
 import type { GoalProgress } from '@/lib/domain/reports/goal-progress';
 
-import { Caption } from '../Caption';
 import { GoalResultView } from './GoalResultView';
 
 type Props = { progress: GoalProgress; onEdit?: () => void };

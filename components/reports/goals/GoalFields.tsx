@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { Caption } from '@/components/common/Caption';
 import { Card } from '@/components/common/Card';
 import { ChipGroup } from '@/components/common/ChipGroup';
 import { Stepper } from '@/components/common/Stepper';
@@ -12,7 +13,6 @@ import type { Goal } from '@/lib/domain/records/progress';
 import type { StudentStatus } from '@/lib/domain/records/student';
 import { getGoalStartDate, GOAL_MIN_SCORED_COUNT } from '@/lib/domain/reports/goal-progress';
 
-import { Caption } from '../Caption';
 import { DateField } from '../DateField';
 
 type Props = {

@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
 import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 import type { GoalResult } from '@/lib/domain/reports/goal-progress';
 import { formatCounts, formatPercent } from '@/lib/domain/scoring/result-counts';
 import { formatDate } from '@/lib/domain/text/format-date';
-
-import { Caption } from '../Caption';
 
 type Props = { label: string; result: GoalResult | null };
 

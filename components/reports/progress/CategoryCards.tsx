@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { Caption } from '@/components/common/Caption';
 import { Card } from '@/components/common/Card';
 import { Divider } from '@/components/common/Divider';
 import { CATEGORIES } from '@/lib/domain/catalog/categories';
@@ -9,7 +10,6 @@ import type { CategoryReport } from '@/lib/domain/reports/progress-report';
 import { formatCount } from '@/lib/domain/text/format-count';
 
 import { BarList } from '../BarList';
-import { Caption } from '../Caption';
 import { PagedChart } from '../chart/PagedChart';
 import { ErrorPatternsCard } from '../ErrorPatternsCard';
 import { ScoreSummary } from '../ScoreSummary';

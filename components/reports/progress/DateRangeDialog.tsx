@@ -3,16 +3,14 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/common/Button';
 import { ChipGroup } from '@/components/common/ChipGroup';
 import { Dialog } from '@/components/common/Dialog';
+import { type DateRange, getLocalDate, setRangeDate } from '@/lib/domain/reports/date-range';
 import {
-  type DateRange,
-  getLocalDate,
   getPeriodRange,
   type Period,
   PERIOD_LABELS,
   PERIODS,
   type RangeSelection,
-  setRangeDate,
-} from '@/lib/domain/reports/date-range';
+} from '@/lib/domain/reports/periods';
 
 import { DateField } from '../DateField';
 

@@ -7,11 +7,8 @@ import { FieldLabel } from '@/components/common/FieldLabel';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
 import { spacing } from '@/constants/spacing';
-import {
-  formatDateRange,
-  PERIOD_LABELS,
-  type RangeSelection,
-} from '@/lib/domain/reports/date-range';
+import { formatDateRange } from '@/lib/domain/reports/date-range';
+import { PERIOD_LABELS, type RangeSelection } from '@/lib/domain/reports/periods';
 
 import { DateRangeDialog } from './DateRangeDialog';
 

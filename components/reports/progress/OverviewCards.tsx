@@ -1,6 +1,7 @@
 import compact from 'lodash/compact';
 import { type ReactElement, useDeferredValue } from 'react';
 
+import { Caption } from '@/components/common/Caption';
 import { Card } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
 import type { ProgressReport } from '@/lib/domain/reports/progress-report';
@@ -11,10 +12,9 @@ import {
 } from '@/lib/domain/reports/progress-text';
 import { formatCount } from '@/lib/domain/text/format-count';
 
-import { Caption } from '../Caption';
-import { ScoreSummary } from '../ScoreSummary';
 import { CategoryCards } from './CategoryCards';
 import { PooledCards } from './PooledCards';
+import { ScoreSummary } from '../ScoreSummary';
 
 type Props = { studentName: string; report: ProgressReport };
 

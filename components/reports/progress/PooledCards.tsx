@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { Card } from '@/components/common/Card';
 import type { ProgressReport } from '@/lib/domain/reports/progress-report';
 import { createProgressParagraph, SNR_CHART_NOTE } from '@/lib/domain/reports/progress-text';
 
 import { BreakdownCard } from '../BreakdownCard';
-import { Caption } from '../Caption';
 import { ChartLegend } from '../chart/ChartLegend';
 import { PagedChart } from '../chart/PagedChart';
 

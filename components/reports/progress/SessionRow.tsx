@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { commonStyles } from '@/components/common/common-styles';
 import { Touchable } from '@/components/common/Touchable';
 import { spacing } from '@/constants/spacing';
@@ -14,8 +15,6 @@ import {
 } from '@/lib/domain/reports/format-conditions';
 import { formatCounts, formatPercent } from '@/lib/domain/scoring/result-counts';
 import { formatDateTime } from '@/lib/domain/text/format-date';
-
-import { Caption } from '../Caption';
 
 type Props = {
   summary: SessionSummary;

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { commonStyles } from '@/components/common/common-styles';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { type ColorName, colors } from '@/constants/colors';
@@ -13,8 +14,6 @@ import {
   formatTrialConditions,
   formatTrialResult,
 } from '@/lib/domain/reports/format-trial';
-
-import { Caption } from '../Caption';
 
 const RESULT_STYLES: Record<TrialResult, { icon: IconName; color: ColorName }> = {
   correct: { icon: 'checkmark-circle', color: 'success' },

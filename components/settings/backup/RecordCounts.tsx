@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { commonStyles } from '@/components/common/common-styles';
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
@@ -21,9 +22,7 @@ export function RecordCounts({ counts }: Props): ReactElement {
             <AppText variant="heading" color="primary">
               {formattedCount}
             </AppText>
-            <AppText variant="caption" color="mutedText">
-              {noun}
-            </AppText>
+            <Caption text={noun} />
           </View>
         );
       })}

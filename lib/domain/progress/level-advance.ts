@@ -2,11 +2,11 @@ import findLast from 'lodash/findLast';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
+import type { SessionSummary } from './session-summary';
 import { CATEGORIES, type CategoryId } from '../catalog/categories';
 import type { PassedLevel } from '../records/progress';
 import type { StudentStatus } from '../records/student';
 import { getPercentCorrect, getScoredCount } from '../scoring/result-counts';
-import type { SessionSummary } from './session-summary';
 
 export const PASS_MIN_SCORED_COUNT = 10;
 export const PASS_MIN_PERCENT = 80;

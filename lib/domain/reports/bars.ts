@@ -1,7 +1,7 @@
-import { formatCounts, formatPercent, getPercentCorrect } from '../scoring/result-counts';
 import type { AccuracyRow } from './accuracy-breakdowns';
 import type { ErrorPatterns } from './error-patterns';
 import { ERROR_KIND_LABELS } from './format-errors';
+import { formatCounts, formatPercent, getPercentCorrect } from '../scoring/result-counts';
 
 /** A horizontal bar, with a `value` such as "80%" and the counts behind it as `detail`. */
 export type Bar = {

@@ -1,6 +1,6 @@
+import { type ErrorPatterns, PATTERN_MIN_MISS_COUNT } from './error-patterns';
 import type { ErrorClassification, ErrorKind, PictureAttribute } from '../records/trial';
 import { formatCount } from '../text/format-count';
-import { type ErrorPatterns, PATTERN_MIN_MISS_COUNT } from './error-patterns';
 
 export const UNCLASSIFIED_LABEL = 'Unclassified';
 

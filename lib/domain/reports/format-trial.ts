@@ -1,9 +1,9 @@
 import compact from 'lodash/compact';
 
+import { formatError } from './format-errors';
 import type { Trial, TrialResult } from '../records/trial';
 import { isScored } from '../scoring/result-counts';
 import { formatCount } from '../text/format-count';
-import { formatError } from './format-errors';
 
 export const RESULT_LABELS: Record<TrialResult, string> = {
   correct: 'Correct',

@@ -1,12 +1,12 @@
 import countBy from 'lodash/countBy';
 import partition from 'lodash/partition';
 
+import { getDayStartMs, getLocalDate } from './date-range';
 import { getCurrentLevel } from '../progress/level-advance';
 import type { SessionSummary } from '../progress/session-summary';
 import type { Goal } from '../records/progress';
 import type { StudentStatus } from '../records/student';
 import { getPercentCorrect, getScoredCount, type ResultCounts } from '../scoring/result-counts';
-import { getDayStartMs, getLocalDate } from './date-range';
 
 /** The shortest session that Setup offers. One correct trial must not count as a session at 100%. */
 export const GOAL_MIN_SCORED_COUNT = 5;

@@ -2,10 +2,6 @@ import compact from 'lodash/compact';
 import findLast from 'lodash/findLast';
 import lowerFirst from 'lodash/lowerFirst';
 
-import { CATEGORIES } from '../catalog/categories';
-import { formatCounts, formatPercent, formatScore, getScoredCount } from '../scoring/result-counts';
-import { formatSupports } from '../scoring/supports';
-import { formatCount } from '../text/format-count';
 import { MARKER_KEY } from './chart';
 import { formatDateRange } from './date-range';
 import { formatNumberRange, formatSupportsClause, formatUnassisted } from './format-conditions';
@@ -13,6 +9,10 @@ import { listPatternSentences } from './format-errors';
 import { formatGoal, formatGoalResult, formatGoalStatus } from './format-goal';
 import type { GoalProgress } from './goal-progress';
 import type { CategoryReport, ProgressReport, Totals } from './progress-report';
+import { CATEGORIES } from '../catalog/categories';
+import { formatCounts, formatPercent, formatScore, getScoredCount } from '../scoring/result-counts';
+import { formatSupports } from '../scoring/supports';
+import { formatCount } from '../text/format-count';
 
 export const SNR_CHART_NOTE = `Where adaptive noise ended in each session. Lower is harder: at 0 dB the noise is as loud as the speech. ${MARKER_KEY}`;
 

@@ -1,5 +1,5 @@
-import type { Trial } from '../records/trial';
 import { isScored, type ResultCounts } from './result-counts';
+import type { Trial } from '../records/trial';
 
 export const SUPPORTS = ['liveVoice', 'textShown', 'highlights', 'replays'] as const;
 

@@ -21,7 +21,7 @@ export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name }).click();
 }
 
-export async function addStudent(page: Page, name: string) {
+async function addStudent(page: Page, name: string) {
   await getButton(page, 'Add student').click();
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
   await getButton(page, 'Save').click();
@@ -37,18 +37,4 @@ export async function openAppWithStudents(page: Page, names: string[]) {
 export async function openSetup(page: Page, names: string[]) {
   for (const name of names) await page.getByRole('checkbox', { name, exact: true }).click();
   await getButton(page, 'Start').click();
-}
-
-/** Chooses a level in Session Setup for the student at `studentIndex`. */
-export async function selectLevel(
-  page: Page,
-  categoryTitle: string,
-  level: number,
-  studentIndex = 0,
-) {
-  await page.getByRole('radio', { name: categoryTitle }).nth(studentIndex).click();
-  await getButton(page, /^Level \d+,/)
-    .nth(studentIndex)
-    .click();
-  await page.getByRole('radio', { name: `Level ${level},` }).click();
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/common/AppText';
+import { AppText } from './AppText';
 
 type Props = { text: string | null | undefined };
 
