@@ -61,7 +61,7 @@ test('Find my level suggests a level that the operator can change', async ({ pag
   await getButton(page, 'Decrease Starting level').click();
   await getButton(page, 'Save').click();
   await openSetup(page, ['Ana']);
-  await expect(getButton(page, `Level ${suggestedLevel - 1}`)).toBeVisible();
+  await expect(getButton(page, new RegExp(`^Level ${suggestedLevel - 1},`))).toBeVisible();
 });
 
 test('adaptive noise follows each student until the slider takes over', async ({ page }) => {
