@@ -7,6 +7,7 @@ import type { Scene } from '@/lib/domain/catalog/scene';
 import type { Trial } from '@/lib/domain/records/trial';
 import { classifyError } from '@/lib/domain/reports/classify-error';
 import { scoreTaps } from '@/lib/domain/scoring/score-taps';
+import { getItemLabels } from '@/lib/domain/session/trial-record';
 
 import { ERROR_TENDENCIES, type ErrorTendency } from './sample-students';
 
@@ -16,14 +17,11 @@ const TENDENCY_PERCENT = 70;
 
 type Answer = Pick<Trial, 'taps' | 'tappedLabels' | 'result' | 'errorClassification'>;
 
-function getLabel(scene: Scene, itemId: string): string {
-  return scene.items.find((item) => item.id === itemId)?.label ?? '';
-}
-
 /** Replaces the last expected tap with the distractor whose label is most like its target's. */
 function substituteDistractor(chance: Chance.Chance, exercise: Exercise, scene: Scene): string[] {
   const { expectedTaps } = exercise;
-  const targetWords = getLabel(scene, expectedTaps[expectedTaps.length - 1]).split(' ');
+  const [targetLabel] = getItemLabels(scene, expectedTaps.slice(-1));
+  const targetWords = targetLabel.split(' ');
   const distractors = scene.items.filter(
     (item) => item.selectable && !expectedTaps.includes(item.id),
   );
@@ -66,7 +64,7 @@ export function simulateAnswer(
   const result = scoreTaps(taps, exercise);
   return {
     taps,
-    tappedLabels: taps.map((itemId) => getLabel(scene, itemId)),
+    tappedLabels: getItemLabels(scene, taps),
     result,
     errorClassification: result === 'incorrect' ? classifyError(taps, exercise, scene) : null,
   };

@@ -7,7 +7,7 @@ from fennlo_server.app import create_app
 
 
 @pytest.fixture
-def refused_result():
+def connection_refused_result():
     with socket.socket() as closed_socket:
         closed_socket.bind(("127.0.0.1", 0))
         url = f"postgresql://fennlo:hunter2@127.0.0.1:{closed_socket.getsockname()[1]}/fennlo"
@@ -18,15 +18,15 @@ def test_succeeds_for_a_reachable_database(app):
     assert app.test_cli_runner().invoke(args=["check-database"]).exit_code == 0
 
 
-def test_fails_with_one_line_that_names_the_fix(refused_result):
-    [line] = refused_result.output.splitlines()
+def test_fails_with_one_line_that_names_the_fix(connection_refused_result):
+    [line] = connection_refused_result.output.splitlines()
 
-    assert refused_result.exit_code == 1
+    assert connection_refused_result.exit_code == 1
     assert "Start PostgreSQL" in line
 
 
-def test_hides_the_password(refused_result):
-    assert "hunter2" not in refused_result.output
+def test_hides_the_password(connection_refused_result):
+    assert "hunter2" not in connection_refused_result.output
 
 
 def test_content_command_asks_for_a_pending_migration(app, run_content_command):

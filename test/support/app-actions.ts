@@ -27,6 +27,12 @@ export async function openSetup(user, names: string[]) {
   await pressButton(user, 'Start');
 }
 
+/** Chooses Find my level in Session Setup, which must show one student. */
+export async function selectPlacement(user) {
+  await pressButton(user, /^Level \d+,/);
+  await pressButton(user, 'Find my level');
+}
+
 /** Goes from Students to the Session screen. `configure` runs while Session Setup is open. */
 export async function startSessionFor(user, names: string[], configure = async () => {}) {
   await openSetup(user, names);

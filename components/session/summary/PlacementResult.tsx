@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { Notice } from '@/components/common/Notice';
 import { Stepper } from '@/components/common/Stepper';
 import { getLevels } from '@/data/catalog';
@@ -35,7 +36,7 @@ export function PlacementResult({ plan, record }: Props): ReactElement {
       />
       <View>
         <AppText variant="label">{title}</AppText>
-        <AppText variant="caption" color="mutedText">{`“${example}”`}</AppText>
+        <Caption text={`“${example}”`} />
       </View>
       <Notice message={PLACEMENT_NOTE} />
       {record.session.status === 'partial' && (

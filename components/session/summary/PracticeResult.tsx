@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { Notice } from '@/components/common/Notice';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { getNextLevel, isLevelPassed } from '@/lib/domain/progress/level-advance';
@@ -31,12 +32,8 @@ export function PracticeResult({ record }: Props): ReactElement {
         label="Percent correct"
         fraction={(getPercentCorrect(summary.counts) ?? 0) / 100}
       />
-      <AppText variant="caption" color="mutedText">
-        {formatUnassisted(summary)}
-      </AppText>
-      <AppText variant="caption" color="mutedText">
-        {formatSessionConditions(summary)}
-      </AppText>
+      <Caption text={formatUnassisted(summary)} />
+      <Caption text={formatSessionConditions(summary)} />
       {advice !== null && <Notice message={advice} />}
     </>
   );

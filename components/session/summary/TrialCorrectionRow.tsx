@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/Caption';
 import { commonStyles } from '@/components/common/common-styles';
 import { ControlRow } from '@/components/common/ControlRow';
 import { Divider } from '@/components/common/Divider';
@@ -25,9 +26,7 @@ export function TrialCorrectionRow({ trial, trialIndex }: Props): ReactElement {
       <AppText>{`${trialIndex + 1}. ${trial.text}`}</AppText>
       <ControlRow
         label={
-          <AppText variant="caption" color="mutedText">
-            {compact([formatTaps(trial), formatTrialConditions(trial)]).join(' · ')}
-          </AppText>
+          <Caption text={compact([formatTaps(trial), formatTrialConditions(trial)]).join(' · ')} />
         }
       >
         <ResultPicker

@@ -13,7 +13,7 @@ export type TrialMetadata = Pick<Trial, 'id' | 'answeredAt'>;
 
 export type TrialContent = { exercise: Exercise; scene: Scene };
 
-function getItemLabels(scene: Scene, itemIds: string[]): string[] {
+export function getItemLabels(scene: Scene, itemIds: string[]): string[] {
   const itemsById = keyBy(scene.items, 'id');
   return itemIds.map((itemId) => itemsById[itemId].label);
 }

@@ -18,7 +18,7 @@ import type { SessionPlan } from '@/lib/domain/records/session';
 
 type PlacementPrecision = { exercisesPerLevel: number; stopDeviation: number };
 
-/** `exercisesPerLevel` bounds the download. Placement moves on when a level's are used up. */
+/** `exercisesPerLevel` bounds the download. Placement skips a level that is exhausted. */
 const WITHIN_ONE_LEVEL: PlacementPrecision = { exercisesPerLevel: 8, stopDeviation: 0.45 };
 const WITHIN_TWO_LEVELS: PlacementPrecision = { exercisesPerLevel: 5, stopDeviation: 0.6 };
 

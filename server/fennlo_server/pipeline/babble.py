@@ -32,7 +32,7 @@ SENTENCES = [
 
 
 def create_babble(
-    rng: np.random.Generator, length: int, talker_count: int, pitch_range: tuple[float, float]
+    rng: np.random.Generator, sample_count: int, talker_count: int, pitch_range: tuple[float, float]
 ) -> Samples:
     """Mix `talker_count` talkers, whose pitch ratios are spread evenly over `pitch_range`."""
     # Resampling raises pitch and formants, as in a child's voice. It also speeds the speech up,
@@ -42,10 +42,10 @@ def create_babble(
         set_level(run_flite(text, VOICES[index % len(VOICES)], duration_stretch).samples, 0)
         for index, text in enumerate(SENTENCES)
     ]
-    babble = np.zeros(length)
+    babble = np.zeros(sample_count)
     for pitch_ratio in np.linspace(*pitch_range, talker_count):
         talker = resample(shuffle_sentences(rng, sentences), round(SAMPLE_RATE * pitch_ratio))
-        babble += np.resize(np.roll(talker, rng.integers(len(talker))), length)
+        babble += np.resize(np.roll(talker, rng.integers(len(talker))), sample_count)
     return babble
 
 

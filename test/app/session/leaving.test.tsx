@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
-import { pressButton } from '@/test/support/app-actions';
+import { pressButton, selectPlacement } from '@/test/support/app-actions';
 import { relaunchApp } from '@/test/support/render-app';
 import {
   answerTrials,
@@ -15,7 +15,7 @@ import {
 } from '@/test/support/session-actions';
 
 /** Presses Android's back button, or reports an iOS back gesture that the native stack cancelled. */
-async function goBack() {
+async function sendBackEvent() {
   if (Platform.OS === 'android') return act(() => DeviceEventEmitter.emit('hardwareBackPress'));
   const nativeScreens = screen.container.queryAll((node) => node.props.onNativeDismissCancelled);
   const event = { nativeEvent: { dismissCount: 1 } };
@@ -41,14 +41,14 @@ describe('leaving partway', () => {
 
   test('asks about the partial session on going back', async () => {
     await renderPartialSession();
-    await goBack();
+    await sendBackEvent();
     expect(getHeading('Save the partial session?')).toBeOnTheScreen();
   });
 
   test('offers to save on going back from the summary', async () => {
     const app = await renderPartialSession();
     await openPartialSummary(app);
-    await goBack();
+    await sendBackEvent();
     await pressButton(app.user, 'Save session');
     expect(await readSavedRecords(app, 'Sam')).toMatchObject([{ session: { status: 'partial' } }]);
   });
@@ -109,10 +109,7 @@ describe('after a kill', () => {
 
   test('Save first shows the suggestion of a placement', async () => {
     const app = await relaunchPartialSession({
-      async configure(user) {
-        await pressButton(user, /^Level 1,/);
-        await pressButton(user, 'Find my level');
-      },
+      configure: selectPlacement,
     });
     await pressButton(app.user, 'Save');
     expect(screen.getByText('Starting level')).toBeOnTheScreen();

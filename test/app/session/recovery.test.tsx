@@ -1,7 +1,7 @@
 /** The catalog or the audio cache changes between a kill and the next launch. */
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, pressControl } from '@/test/support/app-actions';
+import { pressButton, pressControl, selectPlacement } from '@/test/support/app-actions';
 import { relaunchApp } from '@/test/support/render-app';
 import {
   answerTrials,
@@ -39,10 +39,7 @@ describe('after a catalog update', () => {
 
   test('saves a placement whose exercises were all removed', async () => {
     const app = await relaunchWithReplacement(/basic-\d+-\d+/g, '$&-removed', {
-      async configure(user) {
-        await pressButton(user, /^Level 1,/);
-        await pressButton(user, 'Find my level');
-      },
+      configure: selectPlacement,
     });
     await pressButton(app.user, 'Resume');
     await pressButton(app.user, 'Save');

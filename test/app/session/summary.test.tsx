@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton, pressControl } from '@/test/support/app-actions';
+import { pressButton, pressControl, selectPlacement } from '@/test/support/app-actions';
 import {
   answerTrials,
   confirmDiscard,
@@ -101,10 +101,7 @@ test('lets a screen reader confirm Discard without holding', async () => {
 
 test('saves the starting level that the operator chose after a placement', async () => {
   const app = await renderSummary({
-    async configure(user) {
-      await pressButton(user, /^Level 1,/);
-      await pressButton(user, 'Find my level');
-    },
+    configure: selectPlacement,
   });
   const suggestedLevel = Number(screen.getByText(/^Suggested/).props.children.match(/\d+/));
 

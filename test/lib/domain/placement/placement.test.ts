@@ -53,7 +53,7 @@ describe('selectNextExerciseId', () => {
     expect(runPlacement(POOL, () => 'skipped')).toHaveLength(20);
   });
 
-  it('stops when the pool is used up', () => {
+  it('stops when the pool is exhausted', () => {
     expect(runPlacement(createPool({ exerciseCount: 1 }), () => 'skipped')).toHaveLength(15);
   });
 

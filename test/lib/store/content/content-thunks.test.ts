@@ -40,15 +40,15 @@ describe('findMissingAudio', () => {
   });
 });
 
-describe('a damaged index', () => {
-  async function relaunchWithDamagedIndex() {
+describe('a corrupt index', () => {
+  async function relaunchWithCorruptIndex() {
     const { services, source } = await setUpFullCache();
     services.keyValueStore.values.set('audio-cache', '{');
     return { source, ...(await launchDownloader(services)) };
   }
 
   it('is rebuilt from the files without a request for a clip', async () => {
-    const { source, downloadAll, listCachedKeys } = await relaunchWithDamagedIndex();
+    const { source, downloadAll, listCachedKeys } = await relaunchWithCorruptIndex();
     await downloadAll();
 
     expect(listCachedKeys()).toEqual(['a', 'b']);
@@ -56,7 +56,7 @@ describe('a damaged index', () => {
   });
 
   it('no longer counts as a complete download', async () => {
-    const { store, downloadKeys } = await relaunchWithDamagedIndex();
+    const { store, downloadKeys } = await relaunchWithCorruptIndex();
     await downloadKeys(['a']);
 
     expect(selectSettings(store.getState()).downloadedAudio).toBe(false);
