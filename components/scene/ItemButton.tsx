@@ -1,7 +1,5 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-
-import { opacities } from '@/constants/spacing';
+import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
 
 type Props = {
   label: string;
@@ -40,13 +38,9 @@ export function ItemButton({
       accessibilityState={{ selected: isSelected }}
       onTouchStart={handleTouchStart}
       onPress={handlePress}
-      style={({ pressed }) => [style, pressed && styles.pressed]}
+      style={style}
     >
       {children}
     </Pressable>
   );
 }
-
-const styles = StyleSheet.create({
-  pressed: { opacity: opacities.pressed },
-});

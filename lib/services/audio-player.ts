@@ -13,7 +13,7 @@ export type NoisePlayback = Playback & { setGain(gain: number): void };
 type SpeechRequest = {
   location: FileLocation;
   durationMs: number;
-  /** Called once, when the clip becomes audible, with the playback position at that moment. */
+  /** Called once, just after the clip becomes audible, with the playback position at that moment. */
   onStart(positionMs: number): void;
   /** Called once, after the sound has stopped. */
   onEnd(outcome: PlaybackOutcome): void;

@@ -10,6 +10,9 @@ export const FINISH_TIMEOUT_MARGIN_MS = 2000;
 const CLIP_UPDATE_INTERVAL_MS = 50;
 const LOOP_UPDATE_INTERVAL_MS = 500;
 
+/** Below this position, a player's clock can run ahead of the sound while its output buffer fills. */
+const STEADY_POSITION_SECONDS = 0.1;
+
 /** iOS can report the pause at the end of a clip before it reports `didJustFinish`. */
 const END_TOLERANCE_SECONDS = 0.1;
 
@@ -53,10 +56,11 @@ export function startPlayback(options: PlaybackOptions): NoisePlayback {
   }
 
   function handleStatus(status: AudioStatus): void {
+    const isAudible = status.playing && status.currentTime >= STEADY_POSITION_SECONDS;
     if (status.error) endPlayback('failed');
     else if (status.didJustFinish) endPlayback('finished');
     else if (phase === 'playing') detectPause(status);
-    else if (status.playing && status.currentTime > 0) handleStart(status.currentTime * 1000);
+    else if (isAudible) handleStart(status.currentTime * 1000);
     else if (status.isLoaded) phase = 'loaded';
   }
 
