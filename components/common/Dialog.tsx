@@ -57,6 +57,7 @@ export function Dialog({
         <Card style={styles.card}>
           {isScrollable ? (
             <ScrollView
+              focusable
               persistentScrollbar
               alwaysBounceVertical={false}
               contentContainerStyle={styles.content}
