@@ -1,6 +1,6 @@
+const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier/flat');
-const { defineConfig } = require('eslint/config');
 
 /** Each layer may import only the layers after it. */
 const LAYERS = [
