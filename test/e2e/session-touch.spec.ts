@@ -45,15 +45,19 @@ test.describe('with a live voice', () => {
     const firstPicture = page.getByTestId('scene').getByRole('button').first();
     await firstPicture.hover();
 
-    const isTouchable = await firstPicture.evaluate(async (picture: HTMLElement) => {
+    const firstChange = await firstPicture.evaluate((picture: HTMLElement) => {
       const { x, y, width, height } = picture.getBoundingClientRect();
+      const { promise, resolve } = Promise.withResolvers();
+      new MutationObserver(() => {
+        const touchTarget = document.elementFromPoint(x + width / 2, y + height / 2);
+        if (!document.body.innerText.includes('Your turn')) resolve('result rendered');
+        if (!picture.contains(touchTarget)) resolve('touches blocked');
+      }).observe(document.body, { childList: true, characterData: true, subtree: true });
       picture.click();
-      // React commits the urgent render in a microtask, and the deferred one in a later task.
-      await Promise.resolve();
-      return picture.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+      return promise;
     });
 
-    expect(isTouchable).toBe(false);
+    expect(firstChange).toBe('touches blocked');
   });
 
   test('discards the session when its confirmation is held', async ({ page }) => {

@@ -1,5 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { useDeferredValue, useEffect } from 'react';
+import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import type { SessionState } from '@/lib/domain/session/session-state';
@@ -36,6 +36,5 @@ export function useSessionEffects(state: SessionState): void {
   useBackgroundNoise(state);
   useDirectionSpeech(state);
   usePhaseTimers(state);
-  // Creating a sound's player must not delay the outline of the tap that caused it.
-  useTrialFeedback(useDeferredValue(state));
+  useTrialFeedback(state);
 }

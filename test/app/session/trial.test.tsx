@@ -176,3 +176,14 @@ test('keeps the screen awake', async () => {
   await renderSession({ configure: async () => expect(useKeepAwake).not.toHaveBeenCalled() });
   expect(useKeepAwake).toHaveBeenCalled();
 });
+
+test('outlines a touched picture before it scores the trial', async () => {
+  const app = await renderSession();
+  await hearDirection(app);
+  const [name] = getCurrentAnswerKey(app).labels.correct;
+
+  await fireEvent(screen.getByRole('button', { name }), 'touchStart');
+
+  expect(screen.getByRole('button', { name })).toBeSelected();
+  expect(getActiveTrials(app)).toEqual([]);
+});
