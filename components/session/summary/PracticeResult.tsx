@@ -33,7 +33,7 @@ export function PracticeResult({ record }: Props): ReactElement {
         fraction={(getPercentCorrect(summary.counts) ?? 0) / 100}
       />
       <Caption text={formatUnassisted(summary)} />
-      <Caption text={formatSessionConditions(summary)} />
+      <Caption text={`Conditions: ${formatSessionConditions(summary)}`} />
       {advice !== null && <Notice message={advice} />}
     </>
   );
