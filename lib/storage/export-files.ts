@@ -14,7 +14,6 @@ export function getExportLocation(fileName: string): FileLocation {
 }
 
 export async function deleteExportFiles(fileStore: FileStore): Promise<void> {
-  for (const directory of [EXPORT_DIRECTORY, ...TEMPORARY_DIRECTORIES]) {
-    await fileStore.deleteDirectory(directory);
-  }
+  const directories = [EXPORT_DIRECTORY, ...TEMPORARY_DIRECTORIES];
+  await Promise.all(directories.map((directory) => fileStore.deleteDirectory(directory)));
 }

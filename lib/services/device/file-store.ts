@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { readDirectoryAsync } from 'expo-file-system/legacy';
+import { deleteAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 
 import type { FileLocation, FileStore } from '../file-store';
 
@@ -15,14 +15,23 @@ function createParentDirectory(file: File): void {
   file.parentDirectory.create({ intermediates: true, idempotent: true });
 }
 
-export function deleteIfPresent(entry: File | Directory): void {
-  if (entry.exists) entry.delete();
+function deleteIfPresent(file: File): void {
+  if (file.exists) file.delete();
 }
 
-export async function moveToLocation(file: File, destination: FileLocation): Promise<void> {
+async function moveToLocation(file: File, destination: FileLocation): Promise<void> {
   const destinationFile = getFile(destination);
   createParentDirectory(destinationFile);
   await file.move(destinationFile, { overwrite: true });
+}
+
+/** Moves a file that another module created at `uri`, and deletes it if the move fails. */
+export async function importFile(uri: string, destination: FileLocation): Promise<void> {
+  try {
+    await moveToLocation(new File(uri), destination);
+  } finally {
+    deleteIfPresent(new File(uri));
+  }
 }
 
 export const fileStore: FileStore = {
@@ -41,7 +50,9 @@ export const fileStore: FileStore = {
   computeSha256: async (location) => getFile(location).digest('SHA-256'),
   moveFile: async (source, destination) => moveToLocation(getFile(source), destination),
   deleteFile: async (location) => deleteIfPresent(getFile(location)),
-  deleteDirectory: async (location) => deleteIfPresent(getDirectory(location)),
+  // `Directory.delete()` blocks the JavaScript thread until every file is gone.
+  deleteDirectory: async (location) =>
+    deleteAsync(getDirectory(location).uri, { idempotent: true }),
   async listFileNames(location) {
     const directory = getDirectory(location);
     // `Directory.list()` blocks the JavaScript thread while it creates a native object for each file.

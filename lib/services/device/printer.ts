@@ -1,10 +1,9 @@
-import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 
 import { PAGE_MARGIN_POINTS } from '@/constants/print';
 
 import type { Printer } from '../printer';
-import { deleteIfPresent, moveToLocation } from './file-store';
+import { importFile } from './file-store';
 
 const IOS_MARGINS = {
   top: PAGE_MARGIN_POINTS,
@@ -16,10 +15,6 @@ const IOS_MARGINS = {
 export const printer: Printer = {
   async printToPdf(html, destination) {
     const { uri } = await printToFileAsync({ html, margins: IOS_MARGINS });
-    try {
-      await moveToLocation(new File(uri), destination);
-    } finally {
-      deleteIfPresent(new File(uri));
-    }
+    await importFile(uri, destination);
   },
 };

@@ -7,7 +7,7 @@ import { clearExportFiles, loadRecords } from './storage-thunks';
 /** Never rejects: a failure sets the launch status. */
 export function launchApp(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { storage, crashReporter }) => {
-    await dispatch(clearExportFiles());
+    void dispatch(clearExportFiles());
     try {
       await storage.migrateSchema();
       await dispatch(loadRecords());

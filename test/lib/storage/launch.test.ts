@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { selectSettings } from '@/lib/store/settings/settings-slice';
 import { updateSettings } from '@/lib/store/settings/settings-thunks';
 import { launchApp } from '@/lib/store/storage/launch-thunks';
@@ -50,12 +52,30 @@ it.each(['exports', 'DocumentPicker', 'Print'])('empties cache/%s', async (direc
   const services = createFakeServices();
   await services.fileStore.writeFile({ directory: 'cache', path: `${directoryName}/a` }, 'Sam');
   await createAppStore(services).dispatch(launchApp());
+  await setImmediate();
+  expect(services.fileStore.files.size).toBe(0);
+});
+
+it("deletes the picker's copy when the exported files cannot be deleted", async () => {
+  const services = createFakeServices();
+  await services.fileStore.writeFile({ directory: 'cache', path: 'DocumentPicker/a' }, 'Sam');
+  jest.spyOn(services.fileStore, 'deleteDirectory').mockRejectedValueOnce(new Error('busy'));
+  await createAppStore(services).dispatch(launchApp());
+  await setImmediate();
   expect(services.fileStore.files.size).toBe(0);
 });
 
 it('opens the records when the exported files cannot be deleted', async () => {
   const services = createFakeServices();
   jest.spyOn(services.fileStore, 'deleteDirectory').mockRejectedValue(new Error('busy'));
+  const store = createAppStore(services);
+  await store.dispatch(launchApp());
+  expect(selectLaunchStatus(store.getState())).toBe('ready');
+});
+
+it('opens the records without waiting for the exported files to be deleted', async () => {
+  const services = createFakeServices();
+  jest.spyOn(services.fileStore, 'deleteDirectory').mockReturnValue(new Promise(() => {}));
   const store = createAppStore(services);
   await store.dispatch(launchApp());
   expect(selectLaunchStatus(store.getState())).toBe('ready');

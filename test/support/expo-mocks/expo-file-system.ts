@@ -83,19 +83,25 @@ export class File extends Entry {
 
 export const FileMode = { ReadOnly: 'r' };
 
-export const Paths = {} as { document: Directory; cache: Directory };
+/** `temporary` is iOS's tmp directory, for which expo-file-system has no path. */
+export const Paths = {} as Record<'document' | 'cache' | 'temporary', Directory>;
 
 /** From expo-file-system/legacy. Rejects for an absent directory. */
 export function readDirectoryAsync(uri: string) {
   return fs.promises.readdir(new Directory(uri).path);
 }
 
-/** Gives each test of the calling file an empty document directory and cache directory. */
+/** From expo-file-system/legacy. */
+export function deleteAsync(uri: string, { idempotent = false } = {}) {
+  return fs.promises.rm(new Entry(uri).path, { recursive: true, force: idempotent });
+}
+
+/** Gives each test of the calling file an empty directory for each of `Paths`. */
 export function setUpAppDirectories() {
   let root: Directory;
   beforeEach(() => {
     root = new Directory(SCHEME + fs.mkdtempSync(join(tmpdir(), 'fennlo-files-')));
-    for (const name of ['document', 'cache'] as const) {
+    for (const name of ['document', 'cache', 'temporary'] as const) {
       Paths[name] = new Directory(root, name);
       Paths[name].create();
     }
