@@ -9,6 +9,7 @@ type BackupErrorCode =
   | 'invalidLine'
   | 'truncated'
   | 'countMismatch'
+  | 'recordsTooLarge'
   | 'writeFailed';
 
 export class BackupError extends Error {

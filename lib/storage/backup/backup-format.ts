@@ -23,14 +23,6 @@ export const backupSettingsSchema = settingsSchema.omit({
   downloadedAudio: true,
 });
 
-/** Without the status, which a restore derives from the sessions. */
-export const profileSchema = studentSchema.omit({
-  currentLevels: true,
-  lastCategoryId: true,
-  lastSessionAt: true,
-  lastSnrDb: true,
-});
-
 export const headerSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
   version: z.literal(BACKUP_VERSION),
@@ -49,9 +41,14 @@ function applyFormRules(profile: StoredProfile, context: z.RefinementCtx): Store
   return { ...profile, ...result.profile };
 }
 
+/** Without the status, which a restore derives from the sessions. */
+export const profileSchema = studentSchema
+  .omit({ currentLevels: true, lastCategoryId: true, lastSessionAt: true, lastSnrDb: true })
+  .transform(applyFormRules);
+
 const studentLineSchema = z.object({
   type: z.literal('student'),
-  student: profileSchema.transform(applyFormRules),
+  student: profileSchema,
   goals: z.array(goalSchema),
 });
 

@@ -16,12 +16,15 @@ import {
 import { createPlaceholderProfile } from '../student-records';
 import { readSummaryPages } from '../summary-pages';
 import { isUnreadable, type ValueStore } from '../value-store';
+import { BackupError } from './backup-error';
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
   type BackupHeader,
   type BackupLine,
   backupSettingsSchema,
+  MAX_BACKUP_BYTES,
+  MAX_LINE_BYTES,
   profileSchema,
 } from './backup-format';
 import { reportProgress, type TaskMonitor } from './task-monitor';
@@ -42,10 +45,22 @@ type BackupRequest = {
   monitor: TaskMonitor;
 };
 
-type BackupContext = BackupRequest & { store: ValueStore; result: BackupResult };
+type BackupContext = BackupRequest & { store: ValueStore; result: BackupResult; byteCount: number };
 
-function appendLines(context: BackupContext, lines: (BackupHeader | BackupLine)[]): Promise<void> {
-  return context.appendText(lines.map((line) => `${JSON.stringify(line)}\n`).join(''));
+/** Rejects as soon as the file exceeds a limit of `readBackup`. */
+async function appendLines(
+  context: BackupContext,
+  lines: (BackupHeader | BackupLine)[],
+): Promise<void> {
+  const texts = lines.map((line) => `${JSON.stringify(line)}\n`);
+  for (const text of texts) {
+    const lineByteCount = new TextEncoder().encode(text).length;
+    context.byteCount += lineByteCount;
+    if (lineByteCount > MAX_LINE_BYTES || context.byteCount > MAX_BACKUP_BYTES) {
+      throw new BackupError('recordsTooLarge');
+    }
+  }
+  await context.appendText(texts.join(''));
 }
 
 function reportUnreadableKey({ result }: BackupContext, key: StorageKey<unknown>): void {
@@ -71,9 +86,10 @@ async function appendHeader(context: BackupContext): Promise<void> {
 
 async function appendStudent(context: BackupContext, studentId: string): Promise<void> {
   const { value: storedStudent } = await context.store.readValue(getStudentKey(studentId));
-  if (!storedStudent) reportUnreadableKey(context, getStudentKey(studentId));
+  const { data: profile } = profileSchema.safeParse(storedStudent);
+  if (!profile) reportUnreadableKey(context, getStudentKey(studentId));
   const progress = await readOrReportValue(context, getProgressKey(studentId));
-  const student = profileSchema.parse(storedStudent ?? createPlaceholderProfile(studentId));
+  const student = profile ?? createPlaceholderProfile(studentId);
   await appendLines(context, [{ type: 'student', student, goals: progress?.goals ?? [] }]);
   context.result.studentCount += 1;
 }
@@ -82,7 +98,10 @@ async function appendSessions(context: BackupContext, studentId: string): Promis
   const { store, result } = context;
   const sessionIds = new Set<string>();
   for (const pageIndex of await listHistoryPageIndexes(store, studentId)) {
-    const { records, isCorrupt } = await readHistoryPage(store, studentId, pageIndex);
+    const page = await readHistoryPage(store, studentId, pageIndex);
+    // One session under the wrong student would make `readBackup` refuse the whole file.
+    const records = page.records.filter((record) => record.plan.studentId === studentId);
+    const isCorrupt = page.isCorrupt || records.length < page.records.length;
     if (isCorrupt) reportUnreadableKey(context, getHistoryKey(studentId, pageIndex));
     const lines = records.map((record): BackupLine => ({ type: 'session', record }));
     await appendLines(context, lines);
@@ -115,7 +134,7 @@ export async function writeBackup(
     unreadableKeyNames: [],
     hasUnfinishedSession: keyNames.includes(ACTIVE_SESSION_KEY.name),
   };
-  const context = { ...request, store, result };
+  const context = { ...request, store, result, byteCount: 0 };
 
   await appendHeader(context);
   for (const [index, studentId] of studentIds.sort().entries()) {

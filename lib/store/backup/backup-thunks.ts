@@ -22,7 +22,7 @@ function throwWriteFailure(): never {
 
 /** Leaves no partial file when it fails or is canceled. */
 export function createBackupFile(monitor: TaskMonitor): AppThunk<Promise<BackupFile>> {
-  return async (dispatch, _getState, { storage, fileStore }) => {
+  return async (dispatch, _getState, { storage, fileStore, crashReporter }) => {
     const createdAt = new Date().toISOString();
     const fileName = `fennlo-backup-${dayjs(createdAt).format('YYYY-MM-DD-HHmmss')}.jsonl`;
     const location = getExportLocation(fileName);
@@ -35,7 +35,7 @@ export function createBackupFile(monitor: TaskMonitor): AppThunk<Promise<BackupF
       const result = await storage.writeBackup({ createdAt, appendText, monitor });
       return { ...result, location, createdAt };
     } catch (error) {
-      await fileStore.deleteFile(location);
+      await fileStore.deleteFile(location).catch(crashReporter.reportError);
       throw error;
     }
   };

@@ -51,6 +51,33 @@ it('includes the sessions of a student whose profile is corrupt', async () => {
   expect(preview).toMatchObject({ studentNames: ['Unnamed student'], sessionCount: 2 });
 });
 
+describe.each([
+  ['a name that the student form refuses', 'student:sam', '"name":"Sam"', '"name":" "'],
+  ['a session of another student', 'history:sam:0', '"studentId":"sam"', '"studentId":"ben"'],
+])('with %s', (_description, keyName, text, replacement) => {
+  beforeEach(() => {
+    const { values } = app.keyValueStore;
+    values.set(keyName, values.get(keyName).replaceAll(text, replacement));
+  });
+
+  it('reports that it left the record out', async () => {
+    const { unreadableKeyNames } = await app.dispatch(createBackupFile(IDLE_MONITOR));
+    expect(unreadableKeyNames).toEqual([keyName]);
+  });
+
+  it('writes a file that can be restored', async () => {
+    const preview = await previewBackup(await launchStore(), await createBackupText(app));
+    expect(preview.studentNames).toHaveLength(1);
+  });
+});
+
+it('names a full disk as the cause when the partial file cannot be deleted', async () => {
+  app.services.fileStore.isDiskFull = true;
+  jest.spyOn(app.services.fileStore, 'deleteFile').mockRejectedValue(new Error('EBUSY'));
+  const backup = app.dispatch(createBackupFile(IDLE_MONITOR));
+  await expect(backup).rejects.toMatchObject({ code: 'writeFailed' });
+});
+
 it('leaves no partial file when the disk fills up', async () => {
   jest.spyOn(app.services.fileStore, 'appendText').mockRejectedValue(new Error('ENOSPC'));
   const backup = app.dispatch(createBackupFile(IDLE_MONITOR));
