@@ -13,10 +13,13 @@ import {
   validateStudentForm,
 } from '@/lib/domain/students/student-form';
 import { useAppDispatch, useAppSelector } from '@/lib/hooks/use-store';
+import { useToast } from '@/lib/hooks/use-toast';
 import { selectStudentsById } from '@/lib/store/students/students-slice';
 import { addStudent, editStudent } from '@/lib/store/students/students-thunks';
 
 import type { StackScreenProps } from '../navigation/routes';
+
+type FormStatus = 'editing' | 'rejected' | 'saving' | 'saved';
 
 export function StudentEditScreen({
   navigation,
@@ -24,12 +27,14 @@ export function StudentEditScreen({
 }: StackScreenProps<'StudentEdit'>): ReactElement {
   const { studentId } = route.params;
   const dispatch = useAppDispatch();
+  const showToast = useToast();
   const student = useAppSelector((state) =>
     studentId ? selectStudentsById(state)[studentId] : undefined,
   );
   const storedValues = getStudentFormValues(student);
   const [values, setValues] = useState(storedValues);
-  const [formStatus, setFormStatus] = useState<'editing' | 'rejected' | 'saved'>('editing');
+  const [formStatus, setFormStatus] = useState<FormStatus>('editing');
+  const isSubmitted = formStatus === 'saving' || formStatus === 'saved';
   // iOS does not scroll a multiline field clear of the keyboard.
   const [isNotesFocused, setIsNotesFocused] = useState(false);
 
@@ -44,13 +49,19 @@ export function StudentEditScreen({
     if (formStatus === 'saved') navigation.goBack();
   }, [formStatus, navigation]);
 
-  function saveStudent(): void {
+  async function saveStudent(): Promise<void> {
     // On a small phone the keyboard leaves room for one field, which would hide the other errors.
     Keyboard.dismiss();
-    setFormStatus(profile ? 'saved' : 'rejected');
+    setFormStatus(profile ? 'saving' : 'rejected');
     if (!profile) return;
-    if (student) void dispatch(editStudent(student.id, profile));
-    else void dispatch(addStudent(profile));
+    try {
+      if (student) await dispatch(editStudent(student.id, profile));
+      else await dispatch(addStudent(profile));
+      setFormStatus('saved');
+    } catch {
+      showToast('Could not save. Try again.');
+      setFormStatus('editing');
+    }
   }
 
   return (
@@ -58,7 +69,7 @@ export function StudentEditScreen({
       title={student ? 'Edit student' : 'New student'}
       onBack={navigation.goBack}
       isAnchoredToEnd={isNotesFocused}
-      footer={<Button label="Save" isBusy={formStatus === 'saved'} onPress={saveStudent} />}
+      footer={<Button label="Save" isBusy={isSubmitted} onPress={saveStudent} />}
     >
       <Card>
         <TextField

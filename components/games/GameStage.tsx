@@ -1,4 +1,5 @@
 import { impactAsync } from 'expo-haptics';
+import noop from 'lodash/noop';
 import random from 'lodash/random';
 import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -45,7 +46,7 @@ export function GameStage<State extends GameState>({
   function handleEvent(event: GameEvent, nextScore: number): void {
     setScore(nextScore);
     playSound(getEventSound(event, nextScore));
-    void impactAsync(EVENT_IMPACTS[event]);
+    impactAsync(EVENT_IMPACTS[event]).catch(noop);
   }
 
   function startEnding(): void {

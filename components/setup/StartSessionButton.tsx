@@ -6,7 +6,9 @@ import { DownloadDialog } from '@/components/content/DownloadDialog';
 import { disableSpokenDirections, type SessionSetup } from '@/lib/domain/plans/session-setup';
 import { getShareWarning } from '@/lib/domain/plans/trial-shares';
 import type { ActiveSession } from '@/lib/domain/records/session';
+import { useServices } from '@/lib/hooks/use-services';
 import { useAppDispatch } from '@/lib/hooks/use-store';
+import { useToast } from '@/lib/hooks/use-toast';
 import { findMissingAudio } from '@/lib/store/content/content-thunks';
 import { listSessionAudioKeys } from '@/lib/store/session/session-audio-keys';
 import {
@@ -23,6 +25,8 @@ type Props = { setup: SessionSetup; progress: ProgressByStudentId; onStarted: ()
 export function StartSessionButton({ setup, progress, onStarted }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const { crashReporter } = useServices();
+  const showToast = useToast();
   const [isStarting, setIsStarting] = useState(false);
   const [download, setDownload] = useState<PendingDownload | null>(null);
 
@@ -55,6 +59,12 @@ export function StartSessionButton({ setup, progress, onStarted }: Props): React
     setIsStarting(false);
   }
 
+  function handleFailure(error: unknown): void {
+    crashReporter.reportError(error);
+    showToast('Could not start the session. Try again.');
+    cancelStart();
+  }
+
   return (
     <>
       <Button
@@ -63,7 +73,7 @@ export function StartSessionButton({ setup, progress, onStarted }: Props): React
         icon="play"
         disabled={getShareWarning(setup)?.blocksStart}
         isBusy={isStarting}
-        onPress={prepareSession}
+        onPress={() => prepareSession().catch(handleFailure)}
       />
       {download && (
         <DownloadDialog

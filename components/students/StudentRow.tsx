@@ -1,5 +1,6 @@
 import { Checkbox } from 'expo-checkbox';
 import { selectionAsync } from 'expo-haptics';
+import noop from 'lodash/noop';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -49,7 +50,7 @@ export function StudentRow({
             if (nativeEvent.actionName === 'delete') onDelete(student);
           }}
           onPress={() => {
-            void selectionAsync();
+            selectionAsync().catch(noop);
             onToggle(student);
           }}
           onLongPress={() => onOpenMenu(student)}

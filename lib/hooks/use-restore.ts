@@ -21,7 +21,7 @@ type Restore = {
 
 export function useRestore(): Restore {
   const dispatch = useAppDispatch();
-  const { documentPicker } = useServices();
+  const { documentPicker, crashReporter } = useServices();
   const showToast = useToast();
   const { state: taskState, startTask, resetTask } = useBackupTask<RestorePreview>();
   const [file, setFile] = useState<PickedFile | null>(null);
@@ -29,7 +29,9 @@ export function useRestore(): Restore {
   const [isConfirmed, setIsConfirmed] = useState(false);
 
   // The picker's copy holds student records, so it is deleted as soon as the dialog closes.
-  useEffect(() => () => void file?.release(), [file]);
+  useEffect(() => {
+    return () => void file?.release().catch(crashReporter.reportError);
+  }, [file, crashReporter]);
 
   async function pickFile(): Promise<void> {
     setIsPicking(true);

@@ -1,4 +1,5 @@
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
+import noop from 'lodash/noop';
 import { useEffect, useEffectEvent } from 'react';
 
 import { getFeedbackTrial, type SessionState } from '@/lib/domain/session/session-state';
@@ -19,12 +20,12 @@ export function useTrialFeedback(state: SessionState): void {
     if (trial?.result === 'incorrect') playSound(incorrectSound);
     if (trial?.result === 'correct') {
       playSound(correctSound);
-      void notificationAsync(NotificationFeedbackType.Success);
+      notificationAsync(NotificationFeedbackType.Success).catch(noop);
     }
   });
 
   useEffect(() => {
-    if (tapCount > 0) void selectionAsync();
+    if (tapCount > 0) selectionAsync().catch(noop);
   }, [tapCount]);
 
   useEffect(() => {

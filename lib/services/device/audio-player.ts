@@ -1,4 +1,5 @@
 import { type AudioMode, type AudioSource, setAudioModeAsync } from 'expo-audio';
+import noop from 'lodash/noop';
 
 import type { AudioPlayer } from '../audio-player';
 import type { FileLocation, FileStore } from '../file-store';
@@ -18,12 +19,20 @@ const AUDIO_MODE: AudioMode = {
 const MAX_SOUND_EFFECT_DURATION_MS = 5000;
 
 export function createDeviceAudioPlayer(fileStore: FileStore): AudioPlayer {
-  void setAudioModeAsync(AUDIO_MODE);
+  let isModeSet = false;
+
+  async function setAudioMode(): Promise<void> {
+    await setAudioModeAsync(AUDIO_MODE);
+    isModeSet = true;
+  }
 
   async function resolveSource(location: FileLocation): Promise<AudioSource> {
+    // Without the mode, a muted iPhone would play the whole direction inaudibly.
+    if (!isModeSet) await setAudioMode();
     return { uri: await fileStore.getUri(location) };
   }
 
+  setAudioMode().catch(noop);
   return {
     playSpeech: ({ location, durationMs, onStart, onEnd }) =>
       startPlayback({ source: resolveSource(location), durationMs, onStart, onEnd }),

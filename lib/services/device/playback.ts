@@ -1,4 +1,5 @@
 import { type AudioSource, type AudioStatus, createAudioPlayer } from 'expo-audio';
+import noop from 'lodash/noop';
 
 import type { NoisePlayback, PlaybackOutcome } from '../audio-player';
 import { disposePlayer } from './dispose-player';
@@ -29,7 +30,7 @@ type PlaybackOptions = {
  * Plays `source` on its own player, which is disposed of as soon as it stops for any reason. The
  * system would resume a merely paused player in the middle of a sentence.
  */
-export function startPlayback(options: PlaybackOptions): NoisePlayback {
+function playOnNewPlayer(options: PlaybackOptions): NoisePlayback {
   const { source, durationMs, onStart, onEnd } = options;
   const isLoop = durationMs === null;
   let gain = options.gain ?? 1;
@@ -101,4 +102,14 @@ export function startPlayback(options: PlaybackOptions): NoisePlayback {
 
   source.then(playSource).catch(() => endPlayback('failed'));
   return { stop: stopPlayback, setGain };
+}
+
+/** Never throws: a failure arrives through `onEnd`, after this function has returned. */
+export function startPlayback(options: PlaybackOptions): NoisePlayback {
+  try {
+    return playOnNewPlayer(options);
+  } catch {
+    const timer = setTimeout(() => options.onEnd?.('failed'), 0);
+    return { stop: () => clearTimeout(timer), setGain: noop };
+  }
 }

@@ -70,16 +70,21 @@ async function listAudioPaths(fileStore: FileStore): Promise<string[]> {
   return fileNames.map((fileName) => `${AUDIO_DIRECTORY.path}/${fileName}`);
 }
 
-/** Returns the distinct `audioKeys` that have no playable file. It makes no request. */
+/** Returns the distinct `audioKeys` that have no playable file. It makes no request and never rejects. */
 export function findMissingAudio(audioKeys: string[]): AppThunk<Promise<string[]>> {
-  return async (dispatch, getState, { fileStore }) => {
+  return async (dispatch, getState, { fileStore, crashReporter }) => {
     const distinctKeys = uniq(audioKeys);
     const cacheIndex = await dispatch(loadCacheIndex());
     const entries = distinctKeys.flatMap((audioKey) => cacheIndex[audioKey] ?? []);
-    const hasFiles = await Promise.all(
-      entries.map((entry) => fileStore.hasFile(getClipLocation(entry))),
-    );
-    await dispatch(removeCacheEntries(entries.filter((_, index) => !hasFiles[index])));
+    try {
+      const hasFiles = await Promise.all(
+        entries.map((entry) => fileStore.hasFile(getClipLocation(entry))),
+      );
+      await dispatch(removeCacheEntries(entries.filter((_, index) => !hasFiles[index])));
+    } catch (error) {
+      // The index decides instead. If a file is absent after all, its playback tells the operator.
+      crashReporter.reportError(error);
+    }
     return distinctKeys.filter((audioKey) => !selectCachedClip(getState(), audioKey));
   };
 }

@@ -5,10 +5,11 @@ import { clearExportFiles } from '../storage/storage-thunks';
 import type { AppThunk } from '../store';
 import { selectStudentsById, studentDeleted, studentsSaved } from './students-slice';
 
+/** Lists the student only once stored, since saving a session skips a student who is not. */
 function saveStudent(student: Student): AppThunk<Promise<void>> {
-  return (dispatch, _getState, { storage }) => {
+  return async (dispatch, _getState, { storage }) => {
+    await storage.writeStudent(student);
     dispatch(studentsSaved([student]));
-    return storage.writeStudent(student);
   };
 }
 

@@ -15,7 +15,10 @@ import {
   tapAnswer,
 } from '@/test/support/session-actions';
 
-jest.mock('expo-haptics');
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  selectionAsync: jest.fn(async () => {}),
+}));
 jest.mock('expo-keep-awake');
 // The preset gives every asset the same id.
 jest.mock('@/assets/sounds/boing.wav', () => 'boing');

@@ -13,7 +13,7 @@ import { advanceTime } from '@/test/support/render-app';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
-  impactAsync: jest.fn(),
+  impactAsync: jest.fn(async () => {}),
 }));
 
 async function renderGame(gameId = 'basketball') {

@@ -16,6 +16,9 @@ function createPhone() {
     isRingerSilent: false,
     isFocusRefused: false,
     isSourceCorrupt: false,
+    /** The number of upcoming mode changes that fail. */
+    modeFailureCount: 0,
+    failsPlayerCreation: false,
     isOtherAppPlaying: true,
     sessionDeactivationCount: 0,
   };
@@ -154,6 +157,7 @@ class MockPlayer {
 }
 
 export function createAudioPlayer(source = null, options = {}) {
+  if (phone.failsPlayerCreation) throw new Error('The player could not be created');
   const player = new MockPlayer(source, options);
   phone.players.push(player);
   return player;
@@ -161,5 +165,9 @@ export function createAudioPlayer(source = null, options = {}) {
 
 /** An omitted field returns to its default. */
 export async function setAudioModeAsync(mode) {
+  if (phone.modeFailureCount > 0) {
+    phone.modeFailureCount -= 1;
+    throw new Error('The category could not be set');
+  }
   phone.mode = { ...DEFAULT_MODE, ...mode };
 }

@@ -38,6 +38,30 @@ describe('speech', () => {
     expect(listAudiblePlayers()).toHaveLength(1);
   });
 
+  it('sets the audio mode again after a failure at launch', async () => {
+    Object.assign(phone, { isRingerSilent: true, modeFailureCount: 1 });
+    playSpeech();
+    await jest.advanceTimersByTimeAsync(MIDPOINT_MS);
+
+    expect(listAudiblePlayers()).toHaveLength(1);
+  });
+
+  it('fails when the audio mode cannot be set', async () => {
+    phone.modeFailureCount = Infinity;
+    const { onEnd } = playSpeech();
+    await jest.runAllTimersAsync();
+
+    expect(onEnd.mock.calls).toEqual([['failed']]);
+  });
+
+  it('fails when no player can be created', async () => {
+    phone.failsPlayerCreation = true;
+    const { onEnd } = playSpeech();
+    await jest.runAllTimersAsync();
+
+    expect(onEnd.mock.calls).toEqual([['failed']]);
+  });
+
   it('reports its start once, 100 ms into the clip', async () => {
     const { onStart } = playSpeech();
     await jest.advanceTimersByTimeAsync(END_MS);
