@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '@/constants/colors';
@@ -18,6 +18,8 @@ type Props = {
   onDismiss: () => void;
   /** Pass false when `children` is a list that scrolls by itself. */
   isScrollable?: boolean;
+  /** Places the dialog at the top, since Android may not report a keyboard that opens in a modal. */
+  hasTextField?: boolean;
   children?: ReactNode;
 };
 
@@ -28,6 +30,7 @@ export function Dialog({
   actions,
   onDismiss,
   isScrollable = true,
+  hasTextField = false,
   children,
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
@@ -51,24 +54,32 @@ export function Dialog({
       onRequestClose={onDismiss}
     >
       <View
+        // The gesture travels up the native views, and flattening would move the card out of this one.
+        collapsable={false}
         onAccessibilityEscape={onDismiss}
         style={[styles.scrim, { paddingVertical: verticalPadding }]}
       >
-        <Card style={styles.card}>
-          {isScrollable ? (
-            <ScrollView
-              focusable
-              persistentScrollbar
-              alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}
-            >
-              {content}
-            </ScrollView>
-          ) : (
-            content
-          )}
-          <View style={styles.actions}>{actions}</View>
-        </Card>
+        <KeyboardAvoidingView
+          behavior="padding"
+          enabled={hasTextField}
+          style={[styles.cardArea, !hasTextField && styles.centered]}
+        >
+          <Card style={styles.card}>
+            {isScrollable ? (
+              <ScrollView
+                focusable
+                persistentScrollbar
+                alwaysBounceVertical={false}
+                contentContainerStyle={styles.content}
+              >
+                {content}
+              </ScrollView>
+            ) : (
+              content
+            )}
+            <View style={styles.actions}>{actions}</View>
+          </Card>
+        </KeyboardAvoidingView>
         <DoubleTapGuard key={title} />
       </View>
     </Modal>
@@ -76,13 +87,9 @@ export function Dialog({
 }
 
 const styles = StyleSheet.create({
-  scrim: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
-    backgroundColor: colors.scrim,
-  },
+  scrim: { flex: 1, paddingHorizontal: spacing.lg, backgroundColor: colors.scrim },
+  cardArea: { flex: 1, alignItems: 'center' },
+  centered: { justifyContent: 'center' },
   card: { width: '100%', maxWidth: 440, flexShrink: 1 },
   content: { gap: spacing.md },
   actions: { gap: spacing.sm, paddingTop: spacing.xs },

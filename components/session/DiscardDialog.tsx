@@ -1,39 +1,61 @@
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
+import { commonStyles } from '@/components/common/common-styles';
 import { Dialog } from '@/components/common/Dialog';
+import { TextField } from '@/components/common/TextField';
+import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 import { formatCount } from '@/lib/domain/text/format-count';
 
-export const DISCARD_HOLD_MS = 1500;
-
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
+const CONFIRMATION_WORD = 'discard';
 
 type Props = { trialCount: number; onConfirm: () => void; onCancel: () => void };
 
-/** A child holds the device during a session, so no sequence of taps confirms this dialog. */
+/** A child holds the device during a session, so only a typed word confirms this dialog. */
 export function DiscardDialog({ trialCount, onConfirm, onCancel }: Props): ReactElement {
-  const [isHeld, setIsHeld] = useState(false);
+  const [text, setText] = useState('');
+  const isWordTyped = text.replace(/\s/g, '').toLowerCase() === CONFIRMATION_WORD;
 
   return (
     <Dialog
       title="Discard this session?"
-      message={`${formatCount(trialCount, 'trial')} will be deleted, with no report or progress kept. This cannot be undone.`}
+      message={`${formatCount(trialCount, 'trial')} will be deleted. This cannot be undone.`}
+      hasTextField
       onDismiss={onCancel}
       actions={
         <>
-          <Button
-            label={isHeld ? 'Keep holding…' : 'Hold to discard'}
-            variant="danger"
-            delayLongPress={DISCARD_HOLD_MS}
-            onPressIn={() => setIsHeld(true)}
-            onPressOut={() => setIsHeld(false)}
-            onLongPress={onConfirm}
-            // A screen reader needs no hold: VoiceOver sends the tap, and TalkBack the action.
-            onAccessibilityTap={onConfirm}
-            accessibilityActions={ACCESSIBILITY_ACTIONS}
-            onAccessibilityAction={onConfirm}
+          <TextField
+            label={`Type “${CONFIRMATION_WORD}” to confirm`}
+            autoFocus
+            autoCapitalize="none"
+            // A keyboard's suggestion would enter the word in one tap.
+            autoComplete="off"
+            autoCorrect={false}
+            spellCheck={false}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+            value={text}
+            onChangeText={setText}
+            onSubmitEditing={() => isWordTyped && onConfirm()}
           />
-          <Button label="Cancel" variant="secondary" onPress={onCancel} />
+          <View style={commonStyles.row}>
+            <Button
+              label="Cancel"
+              variant="secondary"
+              maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+              onPress={onCancel}
+              style={commonStyles.fill}
+            />
+            <Button
+              label="Discard"
+              aria-label="Discard session"
+              variant="danger"
+              disabled={!isWordTyped}
+              maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+              onPress={onConfirm}
+              style={commonStyles.fill}
+            />
+          </View>
         </>
       }
     />

@@ -12,6 +12,10 @@ import {
   readStoredSession,
 } from './support/session-actions';
 
+const SMALL_PHONE = { width: 360, height: 640 };
+const KEYBOARD_HEIGHT = 300;
+const STATUS_BAR_HEIGHT = 24;
+
 test('counts a second hand while the first still holds its picture', async ({ page, context }) => {
   await openSeededApp(page, { students: [createStudent({ currentLevels: { basic: 6 } })] });
   await openSetup(page, ['Sam']);
@@ -60,15 +64,27 @@ test.describe('with a live voice', () => {
     expect(firstChange).toBe('touches blocked');
   });
 
-  test('discards the session when its confirmation is held', async ({ page }) => {
-    await answerTrial(page);
-    await getButton(page, 'Stop').tap();
-    await getButton(page, 'Discard').tap();
+  test.describe('Discard', () => {
+    test.beforeEach(async ({ page }) => {
+      await page.setViewportSize(SMALL_PHONE);
+      await answerTrial(page);
+      await getButton(page, 'Stop').press('Enter');
+      await getButton(page, 'Discard').press('Enter');
+    });
 
-    await getButton(page, 'Hold to discard').hover();
-    await page.mouse.down();
+    test('is confirmed with a keyboard alone', async ({ page }) => {
+      await expect(page.getByRole('textbox')).toBeFocused();
+      await page.keyboard.type('discard');
+      await page.keyboard.press('Enter');
 
-    await expect(page.getByRole('heading', { name: 'Students' })).toBeVisible();
+      await expect(page.getByRole('heading', { name: 'Students' })).toBeVisible();
+    });
+
+    test("keeps its buttons above a small phone's keyboard", async ({ page }) => {
+      const { y, height } = await getButton(page, 'Discard session').boundingBox();
+
+      expect(y + height).toBeLessThan(SMALL_PHONE.height - KEYBOARD_HEIGHT - STATUS_BAR_HEIGHT);
+    });
   });
 });
 

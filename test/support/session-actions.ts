@@ -2,7 +2,6 @@ import { act, screen } from '@testing-library/react-native';
 import maxBy from 'lodash/maxBy';
 import { AppState } from 'react-native';
 
-import { DISCARD_HOLD_MS } from '@/components/session/DiscardDialog';
 import { getExercise } from '@/data/catalog';
 import { FAKE_CLIP_DURATION_MS } from '@/dev/stand-ins/fake-content-source';
 import type { CategoryId } from '@/lib/domain/catalog/categories';
@@ -106,10 +105,9 @@ export async function openPartialSummary({ user }: RenderedApp) {
   await pressButton(user, 'Review and save');
 }
 
-export async function confirmDiscard({ user }: RenderedApp) {
-  const button = screen.getByRole('button', { name: 'Hold to discard' });
-  await user.longPress(button, { duration: DISCARD_HOLD_MS });
-  await advanceTime();
+export async function confirmDiscard({ user }: RenderedApp, text = 'discard') {
+  await user.paste(screen.getByLabelText('Type “discard” to confirm'), text);
+  await pressButton(user, 'Discard session');
 }
 
 /** Calls each listener that is still subscribed to the preset's mock of AppState. */

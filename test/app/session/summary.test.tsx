@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { pressButton, pressControl, selectPlacement } from '@/test/support/app-actions';
+import { advanceTime } from '@/test/support/render-app';
 import {
   answerTrials,
   confirmDiscard,
@@ -83,20 +84,35 @@ test('leaves no trial, report or progress after a confirmed Discard', async () =
   expect(keys.filter((key) => /^(active|history|summaries|progress)/.test(key))).toEqual([]);
 });
 
-test('keeps the trials when a child taps Discard and its confirmation', async () => {
-  const app = await renderSummary();
-  await pressButton(app.user, 'Discard');
-  await pressButton(app.user, 'Hold to discard');
-  expect(getActiveTrials(app)).toHaveLength(1);
-});
+test.each(['', 'dddd', 'discards'])(
+  'keeps the trials when Discard is confirmed with "%s"',
+  async (text) => {
+    const app = await renderSummary();
+    await pressButton(app.user, 'Discard');
+    await confirmDiscard(app, text);
+    expect(getActiveTrials(app)).toHaveLength(1);
+  },
+);
 
-test('lets a screen reader confirm Discard without holding', async () => {
-  const { user } = await renderSummary();
+test.each(['DISCARD', ' Discard ', 'dis card'])(
+  'accepts "%s" as the confirmation of Discard',
+  async (text) => {
+    const app = await renderSummary();
+    await pressButton(app.user, 'Discard');
+    await confirmDiscard(app, text);
+    expect(screen.getByRole('heading', { name: 'Students' })).toBeOnTheScreen();
+  },
+);
+
+test.each([
+  ['discards', 'discard', false],
+  ['keeps', 'd', true],
+])('%s the session on Return after "%s"', async (_verb, text, isKept) => {
+  const { services, user } = await renderSummary();
   await pressButton(user, 'Discard');
-  await fireEvent(screen.getByRole('button', { name: 'Hold to discard' }), 'accessibilityAction', {
-    nativeEvent: { actionName: 'activate' },
-  });
-  expect(await screen.findByRole('heading', { name: 'Students' })).toBeOnTheScreen();
+  await user.type(screen.getByLabelText(/^Type/), text, { submitEditing: true });
+  await advanceTime();
+  expect(services.keyValueStore.values.has('active-session')).toBe(isKept);
 });
 
 test('saves the starting level that the operator chose after a placement', async () => {
