@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon, type IconName } from '@/components/common/Icon';
-import { Touchable } from '@/components/common/Touchable';
+import { Tab } from '@/components/common/Tab';
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
 import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
@@ -13,15 +13,16 @@ type Props = BottomTabBarProps & { icons: Record<string, IconName> };
 
 export function TabBar({ state, navigation, insets, icons }: Props): ReactElement {
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View collapsable={false} role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
         const isSelected = index === state.index;
         return (
-          <Touchable
+          <Tab
             key={route.key}
-            role="tab"
-            aria-label={route.name}
-            aria-selected={isSelected}
+            label={route.name}
+            index={index}
+            tabCount={state.routes.length}
+            isSelected={isSelected}
             onPress={() => navigation.navigate(route.name)}
             style={styles.tab}
           >
@@ -35,7 +36,7 @@ export function TabBar({ state, navigation, insets, icons }: Props): ReactElemen
             >
               {route.name}
             </AppText>
-          </Touchable>
+          </Tab>
         );
       })}
     </View>

@@ -1,6 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { advanceTime } from './render-app';
+
+/** iOS maps the tab role to no trait. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** Presses the control with `role` and `name`, and lets what it starts settle. */
 export async function pressControl(user, role: string, name: string | RegExp) {
@@ -13,7 +17,7 @@ export function pressButton(user, name: string | RegExp) {
 }
 
 export function openTab(user, name: string) {
-  return pressControl(user, 'tab', name);
+  return pressControl(user, TAB_ROLE, name);
 }
 
 export async function moveSlider(label: string, value: number) {

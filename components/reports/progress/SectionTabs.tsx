@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { commonStyles } from '@/components/common/common-styles';
-import { Touchable } from '@/components/common/Touchable';
+import { Tab } from '@/components/common/Tab';
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
 import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
@@ -17,12 +17,14 @@ type Props = { value: SectionName; onChange: (section: SectionName) => void };
 export function SectionTabs({ value, onChange }: Props): ReactElement {
   return (
     <View style={commonStyles.centeredColumn}>
-      <View role="tablist" style={styles.tabList}>
-        {SECTIONS.map((section) => (
-          <Touchable
+      <View collapsable={false} role="tablist" style={styles.tabList}>
+        {SECTIONS.map((section, index) => (
+          <Tab
             key={section}
-            role="tab"
-            aria-selected={section === value}
+            label={section}
+            index={index}
+            tabCount={SECTIONS.length}
+            isSelected={section === value}
             onPress={() => onChange(section)}
             style={[styles.tab, section === value && styles.selectedTab]}
           >
@@ -33,7 +35,7 @@ export function SectionTabs({ value, onChange }: Props): ReactElement {
             >
               {section}
             </AppText>
-          </Touchable>
+          </Tab>
         ))}
       </View>
     </View>
