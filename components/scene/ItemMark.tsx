@@ -13,19 +13,21 @@ type Props = {
   /** The one-based tap order, or null where order does not matter. */
   orderNumber: number | null;
   isDimmed?: boolean;
-  testID: string;
+  isDashed?: boolean;
 };
 
-/**
- * An outline around a picture. The variants differ in line style, icon and badge corner as well as
- * color.
- */
-export function ItemMark({ variant, orderNumber, isDimmed = false, testID }: Props): ReactElement {
+/** An outline around a picture. The variants differ in icon and badge corner as well as color. */
+export function ItemMark({
+  variant,
+  orderNumber,
+  isDimmed = false,
+  isDashed = false,
+}: Props): ReactElement {
   const isAnswer = variant === 'answer';
 
   return (
-    <View testID={testID} style={[styles.mark, isDimmed && styles.dimmed]}>
-      <View style={[styles.outline, isAnswer && styles.answerOutline]} />
+    <View style={[styles.mark, isDimmed && styles.dimmed]}>
+      <View style={[styles.outline, isAnswer && styles.answerOutline, isDashed && styles.dashed]} />
       {(isAnswer || orderNumber !== null) && (
         <View style={[styles.badge, isAnswer ? styles.answerBadge : styles.selectionBadge]}>
           {isAnswer && <Icon name="checkmark-sharp" size={18} color="onPrimary" />}
@@ -44,7 +46,8 @@ const styles = StyleSheet.create({
   mark: { position: 'absolute', top: 0, bottom: -2, left: -3, right: -3 },
   dimmed: { opacity: 0.45 },
   outline: { flex: 1, borderColor: colors.primary, borderRadius: radii.card, borderWidth: 5 },
-  answerOutline: { borderColor: colors.success, borderStyle: 'dashed', borderWidth: 4 },
+  answerOutline: { borderColor: colors.success },
+  dashed: { borderStyle: 'dashed', borderWidth: 4 },
   badge: {
     position: 'absolute',
     top: -2,

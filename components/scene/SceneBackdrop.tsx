@@ -37,8 +37,12 @@ export function SceneBackdrop({ scene }: Props): ReactElement {
   const alignment = scene.items.some(coversTopCenter) ? 'xMinYMid' : 'xMidYMid';
 
   return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
+    <View aria-hidden style={styles.backdrop}>
       <BackdropImage width="100%" height="100%" preserveAspectRatio={`${alignment} slice`} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  backdrop: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+});

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { FadeIn, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import type { SceneItem } from '@/lib/domain/catalog/scene';
 
@@ -19,6 +19,7 @@ type Props = {
   selectedIndex: number;
   /** The item's index in the revealed answer, or -1. */
   revealedIndex: number;
+  isSelectionEnabled: boolean;
   isAnswerShown: boolean;
   showsOrder: boolean;
   highlightKey: string | null;
@@ -30,6 +31,7 @@ export function SceneItemView({
   sceneSize,
   selectedIndex,
   revealedIndex,
+  isSelectionEnabled,
   isAnswerShown,
   showsOrder,
   highlightKey,
@@ -41,6 +43,18 @@ export function SceneItemView({
   const revealDelayMs = showsOrder ? revealedIndex * REVEAL_INTERVAL_MS : 0;
   const style = [styles.item, getFrame(item, sceneSize)];
 
+  // The outline is always mounted, so that a touch can show it without a render or a layout.
+  const isOutlined = useSharedValue(isSelected);
+  const outlineStyle = useAnimatedStyle(() => ({ opacity: isOutlined.get() ? 1 : 0 }));
+
+  // `isSelectionEnabled` is a dependency to remove the outline of a touch that came too late to count.
+  useEffect(() => isOutlined.set(isSelected), [isOutlined, isSelected, isSelectionEnabled]);
+
+  function handleActivate(): void {
+    if (isSelectionEnabled) isOutlined.set(true);
+    onPress(item.id);
+  }
+
   const content = (
     <View style={styles.content}>
       <HighlightPulse pulseKey={highlightKey} glowTestID={`highlight-${item.id}`}>
@@ -49,20 +63,23 @@ export function SceneItemView({
           <ItemPicture item={item} sceneSize={sceneSize} />
         </View>
       </HighlightPulse>
-      {isSelected && (
+      <Animated.View testID={`outline-${item.id}`} style={[StyleSheet.absoluteFill, outlineStyle]}>
         <ItemMark
           variant="selection"
-          orderNumber={showsOrder && !isRevealed ? selectedIndex + 1 : null}
+          orderNumber={showsOrder && isSelected && !isRevealed ? selectedIndex + 1 : null}
           isDimmed={isAnswerShown}
-          testID={`outline-${item.id}`}
         />
-      )}
+      </Animated.View>
       {isRevealed && (
-        <Animated.View entering={FadeIn.delay(revealDelayMs)} style={StyleSheet.absoluteFill}>
+        <Animated.View
+          testID={`answer-${item.id}`}
+          entering={FadeIn.delay(revealDelayMs)}
+          style={StyleSheet.absoluteFill}
+        >
           <ItemMark
             variant="answer"
             orderNumber={showsOrder ? revealedIndex + 1 : null}
-            testID={`answer-${item.id}`}
+            isDashed={!isSelected}
           />
         </Animated.View>
       )}
@@ -74,7 +91,7 @@ export function SceneItemView({
       label={item.label}
       isSelected={isSelected}
       style={style}
-      onActivate={() => onPress(item.id)}
+      onActivate={handleActivate}
     >
       {content}
     </ItemButton>

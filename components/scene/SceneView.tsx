@@ -17,6 +17,8 @@ type Props = {
   scene: Scene;
   /** In tap order. */
   selectedItemIds: string[];
+  /** While true, a pressed item is outlined at once, before `selectedItemIds` includes it. */
+  isSelectionEnabled: boolean;
   /** Numbers the selected and the revealed items. */
   showsOrder: boolean;
   highlight: SceneHighlight | null;
@@ -28,6 +30,7 @@ type Props = {
 export function SceneView({
   scene,
   selectedItemIds,
+  isSelectionEnabled,
   showsOrder,
   highlight,
   revealedItemIds,
@@ -52,6 +55,7 @@ export function SceneView({
           sceneSize={sceneSize}
           selectedIndex={selectedItemIds.indexOf(item.id)}
           revealedIndex={revealedItemIds.indexOf(item.id)}
+          isSelectionEnabled={isSelectionEnabled}
           isAnswerShown={revealedItemIds.length > 0}
           showsOrder={showsOrder}
           highlightKey={highlight?.itemIds.includes(item.id) ? highlight.key : null}

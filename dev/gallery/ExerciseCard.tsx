@@ -30,6 +30,7 @@ export function ExerciseCard({ exercise, showsAnswer }: Props): ReactElement {
         <SceneView
           scene={scene}
           selectedItemIds={showsAnswer ? exercise.expectedTaps : tappedItemIds}
+          isSelectionEnabled={!showsAnswer}
           showsOrder={exercise.orderMatters}
           highlight={null}
           revealedItemIds={[]}

@@ -5,6 +5,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { getFakeManifest } from '@/dev/stand-ins/fake-content-source';
 import { pressButton } from '@/test/support/app-actions';
 import { advanceTime } from '@/test/support/render-app';
+import { listOutlinedItemIds } from '@/test/support/scene-queries';
 import {
   answerTrials,
   getActiveTrials,
@@ -183,10 +184,23 @@ test('keeps the screen awake', async () => {
 test('outlines a touched picture before it scores the trial', async () => {
   const app = await renderSession();
   await hearDirection(app);
-  const [name] = getCurrentAnswerKey(app).labels.correct;
+  const { exercise, labels } = getCurrentAnswerKey(app);
 
-  await fireEvent(screen.getByRole('button', { name }), 'touchStart');
+  await fireEvent(screen.getByRole('button', { name: labels.correct[0] }), 'touchStart');
 
-  expect(screen.getByRole('button', { name })).toBeSelected();
+  expect(listOutlinedItemIds()).toEqual(exercise.expectedTaps);
   expect(getActiveTrials(app)).toEqual([]);
+});
+
+test('keeps only the counted outline when two pictures are touched at once', async () => {
+  const app = await renderSession();
+  await hearDirection(app);
+  const { exercise, labels } = getCurrentAnswerKey(app);
+
+  for (const name of [...labels.correct, ...labels.incorrect]) {
+    await fireEvent(screen.getByRole('button', { name }), 'touchStart');
+  }
+  await advanceTime(100);
+
+  expect(listOutlinedItemIds()).toEqual(exercise.expectedTaps);
 });

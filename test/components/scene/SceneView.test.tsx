@@ -1,9 +1,11 @@
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { Profiler } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { PULSE_DURATION_MS } from '@/components/scene/HighlightPulse';
 import { SceneView } from '@/components/scene/SceneView';
 import { createScene, createSceneItem } from '@/test/support/scene-factories';
+import { listOutlinedItemIds } from '@/test/support/scene-queries';
 import SvgMock from '@/test/support/SvgMock';
 
 jest.mock('@/test/support/SvgMock', () => jest.fn(() => null));
@@ -19,12 +21,14 @@ const scene = createScene([
   createSceneItem({ noun: 'pig', y: 0.5, selectable: false }),
 ]);
 const onItemPress = jest.fn();
+const FRAME_MS = 17;
 
 function createView(props = {}) {
   return (
     <SceneView
       scene={scene}
       selectedItemIds={[]}
+      isSelectionEnabled
       showsOrder={false}
       highlight={null}
       revealedItemIds={[]}
@@ -40,6 +44,11 @@ function createHighlightedView(key) {
 
 function advanceTime(durationMs) {
   return act(() => jest.advanceTimersByTime(durationMs));
+}
+
+async function touchItem(name) {
+  await fireEvent(screen.getByRole('button', { name }), 'touchStart');
+  await advanceTime(FRAME_MS);
 }
 
 beforeEach(() => {
@@ -94,7 +103,42 @@ describe('pressing an item', () => {
 describe('selection', () => {
   it('outlines only the selected items', async () => {
     await render(createView({ selectedItemIds: ['key'] }));
-    expect(screen.getByTestId(/^outline-/)).toHaveProp('testID', 'outline-key');
+    expect(listOutlinedItemIds()).toEqual(['key']);
+  });
+
+  it('outlines a touched item without a render', async () => {
+    const onRender = jest.fn();
+    await render(
+      <Profiler id="scene" onRender={onRender}>
+        {createView()}
+      </Profiler>,
+    );
+    onRender.mockClear();
+    await touchItem('key');
+    expect(listOutlinedItemIds()).toEqual(['key']);
+    expect(onRender).not.toHaveBeenCalled();
+  });
+
+  it('outlines no touched item while selection is disabled', async () => {
+    await render(createView({ isSelectionEnabled: false }));
+    await touchItem('key');
+    expect(listOutlinedItemIds()).toEqual([]);
+  });
+
+  it('removes the outline of a touch that came too late to count', async () => {
+    await render(createView());
+    await touchItem('apple');
+    await touchItem('key');
+    await screen.rerender(createView({ selectedItemIds: ['apple'], isSelectionEnabled: false }));
+    await advanceTime(FRAME_MS);
+    expect(listOutlinedItemIds()).toEqual(['apple']);
+  });
+
+  it('removes the outline of an item that is no longer selected', async () => {
+    await render(createView({ selectedItemIds: ['key'] }));
+    await screen.rerender(createView());
+    await advanceTime(FRAME_MS);
+    expect(listOutlinedItemIds()).toEqual([]);
   });
 
   it('exposes the selected state', async () => {

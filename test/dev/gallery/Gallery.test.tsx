@@ -2,6 +2,7 @@ import { render, screen, userEvent } from '@testing-library/react-native';
 
 import { getLevelExercises, getScene } from '@/data/catalog';
 import { Gallery } from '@/dev/gallery/Gallery';
+import { listOutlinedItemIds } from '@/test/support/scene-queries';
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -23,7 +24,7 @@ it('gives no answer away while Show answers is off', async () => {
   await render(<Gallery />);
   await userEvent.press(screen.getByRole('switch', { name: 'Show answers' }));
   expect(screen.queryByText(/^Answer:/)).toBeNull();
-  expect(screen.queryByTestId(/^outline-/)).toBeNull();
+  expect(listOutlinedItemIds()).toEqual([]);
 });
 
 it('ignores a tap while the answers are shown', async () => {
@@ -31,5 +32,5 @@ it('ignores a tap while the answers are shown', async () => {
   await render(<Gallery />);
   await userEvent.press(screen.getAllByRole('button', { name: item.label })[0]);
   await userEvent.press(screen.getByRole('switch', { name: 'Show answers' }));
-  expect(screen.queryByTestId(/^outline-/)).toBeNull();
+  expect(listOutlinedItemIds()).toEqual([]);
 });
