@@ -15,11 +15,16 @@ MIN_PARALLEL_INPUT_COUNT = 12
 def map_in_parallel(
     function: Callable[[Input], Output], inputs: Sequence[Input], description: str
 ) -> list[Output]:
-    """Apply `function` to each of `inputs` on all cores, in order, with a progress bar."""
+    """Apply `function` to each of `inputs` on all cores, in order.
+
+    A progress bar is drawn only when stderr is a terminal.
+    """
 
     def collect_outputs(outputs: Iterable[Output]) -> list[Output]:
-        return list(tqdm(outputs, description, len(inputs), unit="clip", disable=not inputs))
+        return list(tqdm(outputs, description, len(inputs), unit="clip", disable=None))
 
+    if not inputs:
+        return []
     if len(inputs) < MIN_PARALLEL_INPUT_COUNT:
         return collect_outputs(map(function, inputs))
     # A forked process would inherit the publish lock and the database connection.
