@@ -43,8 +43,8 @@ def nginx_client(api_server):
         Path(directory, "nginx.conf").write_text(f"daemon off;\n{config}")
         command = ["nginx", "-p", directory, "-c", "nginx.conf", "-e", "stderr"]
         with subprocess.Popen(command) as process:
-            # The first request retries until nginx listens.
-            retries = urllib3.Retry(connect=8, backoff_factor=0.05)
+            # The first request waits up to 50 seconds for nginx to listen.
+            retries = urllib3.Retry(connect=10, read=0, backoff_factor=0.05)
             yield urllib3.HTTPConnectionPool("127.0.0.1", port, retries=retries)
             process.terminate()
 
