@@ -1,7 +1,8 @@
 const omit = require('lodash/omit');
 
-// Reports show local dates. This zone has a daylight-saving change and differs from UTC.
-process.env.TZ = 'America/New_York';
+const { START_TIME, TIME_ZONE } = require('./test/support/test-time');
+
+process.env.TZ = TIME_ZONE;
 
 const SOURCE_PATTERN = '\\.[jt]sx?$';
 const DEVICE_TESTS = '<rootDir>/test/lib/services/device/';
@@ -29,8 +30,12 @@ const sharedOptions = {
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],
-  // Testing Library's queries hang after a gesture if microtasks are faked.
-  fakeTimers: { doNotFake: ['queueMicrotask'] },
+  setupFilesAfterEnv: ['<rootDir>/test/support/set-up-random.ts'],
+  fakeTimers: {
+    now: START_TIME.getTime(),
+    // With these faked, Testing Library's queries hang after a gesture, and axios reports no progress.
+    doNotFake: ['queueMicrotask', 'nextTick'],
+  },
 };
 
 /** Returns the preset's transforms with React Compiler enabled, as it is in the bundle. */
@@ -58,7 +63,10 @@ function createPhoneProject(platform) {
       ...preset.moduleNameMapper,
     },
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup.js'],
-    setupFilesAfterEnv: ['<rootDir>/test/support/set-up-phone.ts'],
+    setupFilesAfterEnv: [
+      ...sharedOptions.setupFilesAfterEnv,
+      '<rootDir>/test/support/set-up-phone.ts',
+    ],
   };
 }
 
@@ -67,6 +75,7 @@ const unitProject = {
   displayName: 'unit',
   testMatch: ['<rootDir>/test/**/*.test.ts'],
   testPathIgnorePatterns: [DEVICE_TESTS],
+  fakeTimers: { ...sharedOptions.fakeTimers, enableGlobally: true },
   transform: require('jest-expo/ios/jest-preset').transform,
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
 };
@@ -75,4 +84,6 @@ module.exports = {
   projects: [unitProject, createPhoneProject('ios'), createPhoneProject('android')],
   // The first test of a file also compiles the app when the transform cache is empty.
   testTimeout: 120_000,
+  // On a busy machine a worker can need more than the default of 500 ms, which is reported as a leak.
+  workerGracefulExitTimeout: 10_000,
 };

@@ -1,5 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { basename } from 'node:path';
+
+import uniqueId from 'lodash/uniqueId';
 
 import { createFakeContentSource } from '@/dev/stand-ins/fake-content-source';
 import type { FileLocation } from '@/lib/services/file-store';
@@ -101,6 +102,6 @@ export function createFakeServices() {
     mailer: createFakeMailer(fileStore),
     printer: createFakePrinter(fileStore),
     shareSheet: createFakeShareSheet(fileStore),
-    createId: () => randomUUID(),
+    createId: () => uniqueId('id-'),
   } satisfies Services;
 }
