@@ -4,6 +4,14 @@ import * as Sentry from '@sentry/react-native';
 import { startCrashReporter } from '@/lib/services/device/crash-reporter';
 import { createStudent } from '@/test/support/factories';
 
+// The SDK starts a 5-second interval when it is imported, which would keep Jest's worker from exiting.
+jest.mock('@sentry/react-native', () => {
+  jest.useFakeTimers();
+  const sdk = jest.requireActual('@sentry/react-native');
+  jest.useRealTimers();
+  return sdk;
+});
+
 const DSN = 'https://key@sentry.invalid/1';
 
 // The last three lines have the shapes of stack frames.
