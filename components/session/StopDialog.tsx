@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { Dialog } from '@/components/common/Dialog';
+import { canResumeAdaptiveNoise } from '@/lib/domain/session/session-noise';
 import {
   isGroupSession,
   isSummaryShown,
@@ -65,6 +66,13 @@ export function StopDialog({ state }: Props): ReactElement {
             variant={hasTrials ? 'secondary' : 'primary'}
             onPress={closeDialog}
           />
+          {canResumeAdaptiveNoise(state) && !isOnSummary && (
+            <Button
+              label="Resume adaptive noise"
+              variant="secondary"
+              onPress={() => sendEvent(sessionEvents.adaptiveNoiseResumed())}
+            />
+          )}
           {isGroupSession(state) && !isOnSummary && (
             <Button
               label="A student left"

@@ -15,6 +15,16 @@ test('a double tap on Delete does not confirm the deletion', async ({ page }) =>
   await expect(page.getByRole('heading', { name: 'Delete Sam?' })).toBeVisible();
 });
 
+test('a later tap in the place of Delete cannot confirm the deletion', async ({ page }) => {
+  await getButton(page, 'Options for Sam').click();
+  const deleteBox = await getButton(page, 'Delete').boundingBox();
+
+  await getButton(page, 'Delete').click();
+
+  const confirmBox = await getButton(page, 'Delete student').boundingBox();
+  expect(confirmBox.y + confirmBox.height).toBeLessThanOrEqual(deleteBox.y);
+});
+
 test('a double tap on the level does not choose another level', async ({ page }) => {
   await openSetup(page, ['Sam']);
 

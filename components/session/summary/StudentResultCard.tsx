@@ -7,6 +7,7 @@ import { LinkRow } from '@/components/common/LinkRow';
 import { StudentHeading } from '@/components/students/StudentHeading';
 import { CATEGORIES, formatLevel } from '@/lib/domain/catalog/categories';
 import type { SessionPlan } from '@/lib/domain/records/session';
+import type { Trial } from '@/lib/domain/records/trial';
 import type { SessionState } from '@/lib/domain/session/session-state';
 import { formatCount } from '@/lib/domain/text/format-count';
 import { useSessionEvents } from '@/lib/hooks/session/use-session-events';
@@ -19,6 +20,12 @@ import { PracticeResult } from './PracticeResult';
 import { TrialCorrectionRow } from './TrialCorrectionRow';
 
 type Props = { state: SessionState; plan: SessionPlan };
+
+function describeChanges({ originalScores }: SessionState, trials: Trial[]): string {
+  const changedCount = trials.filter((trial) => originalScores[trial.id]).length;
+  if (changedCount === 0) return 'You can change any result before saving.';
+  return `${formatCount(changedCount, 'result was', 'results were')} changed.`;
+}
 
 export function StudentResultCard({ state, plan }: Props): ReactElement {
   const sendEvent = useSessionEvents();
@@ -45,13 +52,18 @@ export function StudentResultCard({ state, plan }: Props): ReactElement {
           )}
           <LinkRow
             label={`Review ${formatCount(record.trials.length, 'trial')}`}
-            description="You can change any result before saving."
+            description={describeChanges(state, record.trials)}
             isExpanded={isExpanded}
             onPress={() => setIsExpanded(!isExpanded)}
           />
           {isExpanded &&
             record.trials.map((trial, index) => (
-              <TrialCorrectionRow key={trial.id} trial={trial} trialIndex={index} />
+              <TrialCorrectionRow
+                key={trial.id}
+                trial={trial}
+                trialIndex={index}
+                originalResult={state.originalScores[trial.id]?.result}
+              />
             ))}
         </>
       ) : (

@@ -7,16 +7,26 @@ import { Caption } from '@/components/common/Caption';
 import { commonStyles } from '@/components/common/common-styles';
 import { ControlRow } from '@/components/common/ControlRow';
 import { Divider } from '@/components/common/Divider';
-import type { Trial } from '@/lib/domain/records/trial';
-import { formatTaps, formatTrialConditions } from '@/lib/domain/reports/format-trial';
+import { Notice } from '@/components/common/Notice';
+import type { Trial, TrialResult } from '@/lib/domain/records/trial';
+import {
+  formatTaps,
+  formatTrialConditions,
+  RESULT_LABELS,
+} from '@/lib/domain/reports/format-trial';
 import { useSessionEvents } from '@/lib/hooks/session/use-session-events';
 import { sessionEvents } from '@/lib/store/session/session-slice';
 
 import { ResultPicker } from './ResultPicker';
 
-type Props = { trial: Trial; trialIndex: number };
+type Props = {
+  trial: Trial;
+  trialIndex: number;
+  /** Set while the result differs from the one that was scored. */
+  originalResult: TrialResult | undefined;
+};
 
-export function TrialCorrectionRow({ trial, trialIndex }: Props): ReactElement {
+export function TrialCorrectionRow({ trial, trialIndex, originalResult }: Props): ReactElement {
   const sendEvent = useSessionEvents();
   const { studentId } = trial;
 
@@ -37,6 +47,7 @@ export function TrialCorrectionRow({ trial, trialIndex }: Props): ReactElement {
           }
         />
       </ControlRow>
+      {originalResult && <Notice message={`Changed from ${RESULT_LABELS[originalResult]}`} />}
     </View>
   );
 }

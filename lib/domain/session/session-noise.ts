@@ -28,6 +28,12 @@ export function getCurrentNoise(state: SessionState): TrialNoise {
   };
 }
 
+/** True after the slider has ended the adaptive noise that the session started with. */
+export function canResumeAdaptiveNoise({ activeSession }: SessionState): boolean {
+  const { session, plans } = activeSession;
+  return !session.adaptiveNoise && plans.some((plan) => plan.startSnrDb !== null);
+}
+
 /** The loop also runs, at gain 0, through a placement turn, so that the next turn need not reload it. */
 export function isNoiseLoopRunning(state: SessionState): boolean {
   const { session, plans } = state.activeSession;

@@ -22,6 +22,8 @@ export type CoverKind = 'handover' | 'waiting' | 'audioFailed' | 'interrupted';
 
 export type TrialNoise = Pick<Trial, 'noiseLevel' | 'adaptiveNoise'>;
 
+export type TrialScore = Pick<Trial, 'result' | 'scoredBy'>;
+
 export type TurnAssignment = Pick<Trial, 'studentId' | 'exerciseId'>;
 
 /** The trial on screen. */
@@ -56,6 +58,8 @@ export type SessionState = StoredSession & {
   isReviewing: boolean;
   /** The placement level that the operator chose for a student id, in place of the suggestion. */
   placementLevels: Record<string, number>;
+  /** The first score of each trial id whose result is now different. */
+  originalScores: Record<string, TrialScore | undefined>;
   saveStatus: 'idle' | 'saving' | 'failed';
 };
 

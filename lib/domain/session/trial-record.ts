@@ -1,13 +1,11 @@
 import keyBy from 'lodash/keyBy';
 
 import { getCurrentNoise } from './session-noise';
-import type { SessionState } from './session-state';
+import type { SessionState, TrialScore } from './session-state';
 import type { Exercise } from '../catalog/exercise';
 import type { Scene } from '../catalog/scene';
 import type { Trial } from '../records/trial';
 import { classifyError } from '../reports/classify-error';
-
-export type TrialScore = Pick<Trial, 'result' | 'scoredBy'>;
 
 export type TrialMetadata = Pick<Trial, 'id' | 'answeredAt'>;
 

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import pick from 'lodash/pick';
 import union from 'lodash/union';
 import without from 'lodash/without';
 
@@ -9,6 +10,7 @@ import {
   type MissingAudio,
   type SessionState,
   type StoredSession,
+  type TrialScore,
 } from '@/lib/domain/session/session-state';
 import { applyScore } from '@/lib/domain/session/trial-record';
 
@@ -59,6 +61,10 @@ export const sessionSlice = createSlice({
     noiseSliderMoved: handleWhileOpen((state, action: PayloadAction<number>) => {
       state.activeSession.session.noiseLevel = action.payload;
       state.activeSession.session.adaptiveNoise = false;
+    }),
+    adaptiveNoiseResumed: handleWhileOpen((state) => {
+      state.activeSession.session.adaptiveNoise = true;
+      state.dialog = null;
     }),
     noiseFailed: handleWhileOpen((state) => {
       state.noiseFailure = 'failed';
@@ -120,8 +126,11 @@ export const sessionSlice = createSlice({
       const trials = getTrials(state, studentId);
       const trial = trials[trialIndex];
       if (trial.result === result) return;
-      const content = findUnchangedContent(trial);
-      trials[trialIndex] = applyScore(trial, { result, scoredBy: 'manual' }, content);
+      const originalScore = state.originalScores[trial.id] ?? pick(trial, 'result', 'scoredBy');
+      const isUndone = result === originalScore.result;
+      const score: TrialScore = isUndone ? originalScore : { result, scoredBy: 'manual' };
+      state.originalScores[trial.id] = isUndone ? undefined : originalScore;
+      trials[trialIndex] = applyScore(trial, score, findUnchangedContent(trial));
       if (state.phase === 'finished') reopenIfUnfinished(state);
     }),
     placementLevelChosen: handleWhileOpen((state, { payload }: PayloadAction<PlacementChoice>) => {

@@ -11,14 +11,11 @@ import {
   type MissingAudio,
   type SessionState,
   type StoredSession,
+  type TrialScore,
   type Turn,
   type TurnAssignment,
 } from '@/lib/domain/session/session-state';
-import {
-  createTrialRecord,
-  type TrialMetadata,
-  type TrialScore,
-} from '@/lib/domain/session/trial-record';
+import { createTrialRecord, type TrialMetadata } from '@/lib/domain/session/trial-record';
 import { findNextTurn } from '@/lib/domain/session/turn-order';
 
 import { getNextExerciseId, getTrialContent } from './session-catalog';
@@ -71,6 +68,7 @@ export function createSessionState(
     interruptedAtMs: null,
     isReviewing: false,
     placementLevels: {},
+    originalScores: {},
     saveStatus: 'idle',
   };
   startGameOrNextTurn(state);

@@ -104,4 +104,18 @@ describe('adaptive noise', () => {
     await finishFeedback(app);
     expect(app.services.audioPlayer.getNoiseGain()).toBe(0.3);
   });
+
+  test('can be resumed after a stray tap on the slider', async () => {
+    const { services, user } = await renderSession({ configure: enableAdaptiveNoise });
+    await moveSlider('Noise level', 90);
+    await pressButton(user, 'Stop');
+    await pressButton(user, 'Resume adaptive noise');
+    expect(services.audioPlayer.getNoiseGain()).toBe(0.1);
+  });
+
+  test('is not offered in a session that started without it', async () => {
+    const { user } = await renderSession({ settings });
+    await pressButton(user, 'Stop');
+    expect(screen.queryByRole('button', { name: 'Resume adaptive noise' })).toBeNull();
+  });
 });

@@ -58,6 +58,35 @@ test('saves a changed result as scored manually', async () => {
   expect(trials).toMatchObject([{ result: 'incorrect', scoredBy: 'manual' }]);
 });
 
+describe('a result that a stray tap changed', () => {
+  async function renderChangedResult() {
+    const app = await renderSummary();
+    await pressButton(app.user, /^Review 1 trial/);
+    await pressControl(app.user, 'radio', 'Trial 1: Skipped');
+    await pressControl(app.user, 'radio', 'Trial 1: Incorrect');
+    return app;
+  }
+
+  test('is counted while the trials are collapsed', async () => {
+    const { user } = await renderChangedResult();
+    await pressButton(user, /^Review 1 trial/);
+    expect(screen.getByText('1 result was changed.')).toBeOnTheScreen();
+  });
+
+  test('shows its original result', async () => {
+    await renderChangedResult();
+    expect(screen.getByText('Changed from Correct')).toBeOnTheScreen();
+  });
+
+  test('is saved as it was scored once it is changed back', async () => {
+    const app = await renderChangedResult();
+    await pressControl(app.user, 'radio', 'Trial 1: Correct');
+    await pressButton(app.user, 'Save');
+    const [{ trials }] = await readSavedRecords(app, 'Sam');
+    expect(trials).toMatchObject([{ result: 'correct', scoredBy: 'auto' }]);
+  });
+});
+
 test('returns to Students after Save, with no session left unfinished', async () => {
   const { user } = await renderSummary();
   await pressButton(user, 'Save');

@@ -33,6 +33,7 @@ const DISRUPTING_STEPS = [
   ['clearPressed'],
   ['textToggled'],
   ['noiseSliderMoved', 40],
+  ['adaptiveNoiseResumed'],
   ['directionFailed'],
   ['liveVoiceChosen'],
   ['appBackgrounded', 0],
