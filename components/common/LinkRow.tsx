@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { commonStyles } from './common-styles';
+import { getExpansionProps } from './expansion-props';
 import { FieldLabel } from './FieldLabel';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -21,7 +22,7 @@ export function LinkRow({ label, description, isExpanded, onPress, style }: Prop
   return (
     <Touchable
       aria-label={compact([label, description]).join(', ')}
-      aria-expanded={isExpanded}
+      {...(isExpanded !== undefined && getExpansionProps(isExpanded, onPress))}
       onPress={onPress}
       style={[commonStyles.row, style]}
     >

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { getExpansionProps } from '@/components/common/expansion-props';
+
 import { ToolButton } from './ToolButton';
 
 /** Longer than a child's stray tap, which must not mark the right pictures. */
@@ -11,18 +13,19 @@ type Props = { value: AnswerDisplay; disabled: boolean; onChange: (value: Answer
 
 /** Holding marks the expected pictures. A plain press, which needs no gesture, names them in text. */
 export function AnswerButton({ value, disabled, onChange }: Props): ReactElement {
+  const toggleText = (): void => onChange(value === 'text' ? 'hidden' : 'text');
   return (
     <ToolButton
       label="Answer"
       icon="eye"
       accessibilityHint="Names the answer above the pictures."
-      aria-expanded={value !== 'hidden'}
+      {...getExpansionProps(value !== 'hidden', toggleText)}
       isActive={value !== 'hidden'}
       disabled={disabled}
       delayLongPress={HOLD_DELAY_MS}
       onLongPress={() => onChange('marks')}
       onPressOut={() => value === 'marks' && onChange('hidden')}
-      onPress={() => onChange(value === 'text' ? 'hidden' : 'text')}
+      onPress={toggleText}
     />
   );
 }

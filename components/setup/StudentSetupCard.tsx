@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { Chip } from '@/components/common/Chip';
 import { commonStyles } from '@/components/common/common-styles';
 import { Divider } from '@/components/common/Divider';
 import { LinkRow } from '@/components/common/LinkRow';
+import { RadioGroup } from '@/components/common/RadioGroup';
 import { StudentHeading } from '@/components/students/StudentHeading';
 import { getLevels } from '@/data/catalog';
 import { CATEGORIES, CATEGORY_IDS } from '@/lib/domain/catalog/categories';
@@ -55,11 +55,7 @@ export function StudentSetupCard({
             : formatCount(trialShare, 'trial')
         }
       />
-      <View
-        role="radiogroup"
-        aria-label={`Category for ${student.name}`}
-        style={commonStyles.wrappingRow}
-      >
+      <RadioGroup label={`Category for ${student.name}`} style={commonStyles.wrappingRow}>
         {CATEGORY_IDS.map((id) => (
           <Chip
             key={id}
@@ -68,7 +64,7 @@ export function StudentSetupCard({
             onPress={() => id !== categoryId && onChange(createStudentSetup(student, id))}
           />
         ))}
-      </View>
+      </RadioGroup>
       <Divider />
       <LinkRow {...levelRowText} onPress={() => setIsPickerOpen(true)} />
       {isPickerOpen && (

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from '@/components/common/Icon';
+import { RadioGroup } from '@/components/common/RadioGroup';
 import { Touchable } from '@/components/common/Touchable';
 import { type ColorName, colors } from '@/constants/colors';
 import { radii } from '@/constants/spacing';
@@ -23,7 +24,7 @@ type Props = {
 
 export function ResultPicker({ label, value, onChange }: Props): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.options}>
+    <RadioGroup label={label} style={styles.options}>
       {TRIAL_RESULTS.map((result) => {
         const { icon, color } = RESULT_OPTIONS[result];
         const isSelected = result === value;
@@ -40,7 +41,7 @@ export function ResultPicker({ label, value, onChange }: Props): ReactElement {
           </Touchable>
         );
       })}
-    </View>
+    </RadioGroup>
   );
 }
 
