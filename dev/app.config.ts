@@ -8,6 +8,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android', 'web'],
   // A symbolic link, since Expo Go requests the icon by a URL path, which cannot contain "..".
   icon: './icon.png',
+  web: { favicon: './icon.png' },
   android: undefined,
   plugins: [],
 };
