@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import flatten from 'lodash/flatten';
+import memoize from 'lodash/memoize';
 import sortBy from 'lodash/sortBy';
 import zip from 'lodash/zip';
 
@@ -111,9 +112,12 @@ async function runScenario({ options, plans, steps }) {
   return { transitions, finalState: driver.getState() };
 }
 
+/** The tests share a seed, so they check the same scenarios. */
+const getOutcome = memoize(runScenario, (scenario) => JSON.stringify(scenario));
+
 function checkScenarios(assertOutcome, scenarioArbitrary = anyScenario) {
   const property = fc.asyncProperty(scenarioArbitrary, async (scenario) =>
-    assertOutcome(await runScenario(scenario)),
+    assertOutcome(await getOutcome(scenario)),
   );
   return fc.assert(property, RUN_OPTIONS);
 }
