@@ -1,5 +1,7 @@
 import { execFileSync, spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { mkdirSync, writeFileSync } from 'node:fs';
+import { createServer } from 'node:net';
 import path from 'node:path';
 
 import waitOn from 'wait-on';
@@ -56,6 +58,13 @@ function exportWebApp() {
   execFileSync('npx', ['expo', 'export', '--platform', 'web'], { env, cwd: 'dev' });
 }
 
+/** Throws EADDRINUSE. Otherwise the tests would run against whichever server already has `port`. */
+async function requireFreePort(port: string) {
+  const server = createServer().listen(Number(port), '127.0.0.1');
+  await once(server, 'listening');
+  await once(server.close(), 'close');
+}
+
 /** Serves a production build of the dev entry and the real API. Returns a function that stops both. */
 export async function startServers() {
   writeCatalogSubset();
@@ -63,6 +72,7 @@ export async function startServers() {
   runFlask('content', 'build');
   exportWebApp();
 
+  await Promise.all([API_PORT, APP_PORT].map(requireFreePort));
   const servers = [
     startPythonServer('flask', 'run', '--port', API_PORT),
     startPythonServer(
