@@ -2,6 +2,10 @@ import { defineConfig } from '@playwright/test';
 
 import { getLaunchOptions, PHONE_OPTIONS } from './test/e2e/support/browser';
 import { APP_URL } from './test/e2e/support/servers';
+import { TIME_ZONE } from './test/support/test-time';
+
+// The factories build local dates, so Node needs the same time zone as the page.
+process.env.TZ = TIME_ZONE;
 
 const runningAppUrl = process.env.E2E_BASE_URL;
 
@@ -17,6 +21,7 @@ export default defineConfig({
   use: {
     ...PHONE_OPTIONS,
     baseURL: runningAppUrl ?? APP_URL,
+    timezoneId: TIME_ZONE,
     actionTimeout: 30_000,
     launchOptions: getLaunchOptions(),
     screenshot: 'only-on-failure',

@@ -1,10 +1,11 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Locator, type Page, test } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { createStudent } from '@/test/support/factories';
 import { createDailyRecord, createGoal } from '@/test/support/report-factories';
 
 import { getButton, openSetup, openTab } from './support/app-actions';
+import { test } from './support/fixtures';
 import { openSeededApp } from './support/seed-browser';
 import { getYourTurnCue } from './support/session-actions';
 

@@ -1,6 +1,7 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { getButton, openAppWithStudents, openTab } from './support/app-actions';
+import { test } from './support/fixtures';
 
 test('moves a student to an empty device through a backup file', async ({ page }) => {
   await openAppWithStudents(page, ['Zoë 李']);

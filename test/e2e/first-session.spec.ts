@@ -1,7 +1,8 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { getButton, openAppWithStudents, openSetup, openTab } from './support/app-actions';
 import { observeSpeech } from './support/audio-observer';
+import { test } from './support/fixtures';
 import { answerTrial } from './support/session-actions';
 
 test('keeps the result of a first session with real speech after a restart', async ({ page }) => {

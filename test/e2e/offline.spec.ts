@@ -1,7 +1,8 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { getButton, openAppWithStudents, openSetup } from './support/app-actions';
 import { observeSpeech } from './support/audio-observer';
+import { test } from './support/fixtures';
 import { answerTrial, dragSlider, hearDirection, killAndResume } from './support/session-actions';
 
 const TRIAL_COUNT = 10;

@@ -1,11 +1,12 @@
 import { readFile } from 'node:fs/promises';
 
-import { expect, type Locator, type Page, test } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { createStudent } from '@/test/support/factories';
 import { createDailyRecord, createGoal, parseCsv } from '@/test/support/report-factories';
 
 import { getButton, openAppWithStudents, openSetup, openTab } from './support/app-actions';
+import { test } from './support/fixtures';
 import { openSeededApp } from './support/seed-browser';
 import { answerTrial } from './support/session-actions';
 

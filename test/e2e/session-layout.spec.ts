@@ -1,4 +1,4 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { getScene } from '@/data/catalog';
 import type { Exercise } from '@/lib/domain/catalog/exercise';
@@ -7,6 +7,7 @@ import { createStudent } from '@/test/support/factories';
 import { getAnswerKey } from '@/test/support/stored-session';
 
 import { getButton, openSetup } from './support/app-actions';
+import { test } from './support/fixtures';
 import { openSeededApp } from './support/seed-browser';
 import { hearDirection, readStoredSession } from './support/session-actions';
 

@@ -1,9 +1,10 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { createStudent } from '@/test/support/factories';
 import { getAnswerKey } from '@/test/support/stored-session';
 
 import { doubleTap, getButton, openSetup } from './support/app-actions';
+import { test } from './support/fixtures';
 import { openSeededApp } from './support/seed-browser';
 import {
   answerTrial,
@@ -23,6 +24,8 @@ test('counts a second hand while the first still holds its picture', async ({ pa
   await hearDirection(page);
   const { labels } = getAnswerKey(await readStoredSession(page));
   const devTools = await context.newCDPSession(page);
+  // Unlike `tap`, a raw touch does not wait until nothing covers its target.
+  await page.getByTestId('scene').tap({ trial: true });
 
   const touchPoints = [];
   for (const [id, label] of labels.correct.entries()) {
@@ -89,7 +92,6 @@ test.describe('with a live voice', () => {
 });
 
 test('does not mark a trial with the second tap of a double tap on Ready', async ({ page }) => {
-  await page.clock.install();
   await openSeededApp(page, {
     students: [createStudent({ name: 'Ana' }), createStudent({ name: 'Ben' })],
     settings: { spokenDirections: false, autoScore: false },
@@ -97,7 +99,7 @@ test('does not mark a trial with the second tap of a double tap on Ready', async
   await openSetup(page, ['Ana', 'Ben']);
   await getButton(page, 'Start session').click();
 
-  await doubleTap(getButton(page, 'Ready'));
+  await doubleTap(getButton(page, 'Ready'), getButton(page, 'Mark correct'));
 
   await expect(getButton(page, 'Mark correct')).toBeVisible();
   expect(await readActiveTrials(page)).toEqual([]);

@@ -1,6 +1,7 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { getButton, openAppWithStudents } from './support/app-actions';
+import { test } from './support/fixtures';
 
 async function swipeRowLeft(page: Page, name: string) {
   const row = page.getByRole('checkbox', { name });

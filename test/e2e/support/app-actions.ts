@@ -1,20 +1,36 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { pauseClock } from './clock';
+
+const DOUBLE_TAP_GAP_MS = 150;
+
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }
 
-/** Unlike `dblclick`, this lets the app render between the taps, while its timers are paused. Needs `page.clock`. */
-export async function doubleTap(control: Locator) {
+async function tapAtPointer(page: Page) {
+  await page.mouse.down();
+  await page.mouse.up();
+  await page.clock.runFor(DOUBLE_TAP_GAP_MS);
+}
+
+/** Unlike `dblclick`, this waits on a paused clock until the first tap has rendered `nextControl`. */
+export async function doubleTap(control: Locator, nextControl: Locator) {
   const page = control.page();
   await control.hover();
-  await page.clock.pauseAt(Date.now() + 60_000);
-  for (let tapIndex = 0; tapIndex < 2; tapIndex += 1) {
-    await page.mouse.down();
-    await page.mouse.up();
-    await page.clock.runFor(150);
-  }
+  await pauseClock(page);
+  await tapAtPointer(page);
+  await nextControl.waitFor();
+  await tapAtPointer(page);
   await page.clock.resume();
+}
+
+/**
+ * Waits for text that disappears by itself. Start it before the action that shows `text`. It checks
+ * every frame, whereas a locator polls from Node and can miss the text on a slow machine.
+ */
+export function waitForTransientText(page: Page, text: string) {
+  return page.waitForFunction((expected) => document.body.textContent.includes(expected), text);
 }
 
 export async function openTab(page: Page, name: string) {

@@ -10,8 +10,10 @@ export async function observeSpeech(page: Page) {
   await page.addInitScript(() => {
     function recordIfEnded({ target: audio }) {
       // A bundled sound effect has an http: URL, and a loop never ends.
-      if (audio.ended && audio.src.startsWith('blob:'))
-        window.recordPlayedClip(audio.duration * 1000);
+      if (!audio.ended || !audio.src.startsWith('blob:')) return;
+      // A periodic `timeupdate` can still be queued when the clip ends, ahead of the final one.
+      audio.removeEventListener('timeupdate', recordIfEnded, { capture: true });
+      window.recordPlayedClip(audio.duration * 1000);
     }
 
     const { play } = HTMLMediaElement.prototype;

@@ -1,29 +1,42 @@
+/** Each game is played on a paused clock, so its outcome does not depend on the machine's speed. */
 import { expect, type Locator, type Page } from '@playwright/test';
 
-const GAME_TIMEOUT_MS = 15_000;
+import { GAME_DURATION_MS } from '@/lib/domain/games/game-clock';
+
+import { pauseClock } from './clock';
+
+const STEP_MS = 200;
+const THROW_DURATION_MS = 2000;
+const DRAG_DURATION_MS = 6000;
 
 async function getCenter(locator: Locator) {
   const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-async function readGameScore(page: Page) {
-  return Number(await page.getByTestId('game-score').innerText());
+/** Waits for the game named `name`, and stops its clock. */
+export async function pauseGame(page: Page, name: string) {
+  await page.getByRole('img', { name }).waitFor();
+  await pauseClock(page);
+  // The sprites are positioned in the first frames.
+  await page.clock.runFor(STEP_MS);
 }
 
-/** Flicks the ball toward the hoop until a throw scores. Call it before any other throw. */
-export async function scoreInBasketball(page: Page) {
-  await expect(page.getByRole('img', { name: 'Basketball game' })).toBeVisible();
-  const ball = await getCenter(page.getByTestId('ball-0'));
+/** Lets the rest of a paused game's time elapse at once, and restarts the clock. */
+export async function finishGame(page: Page) {
+  await page.clock.fastForward(GAME_DURATION_MS);
+  await page.clock.resume();
+}
 
-  await expect(async () => {
-    const hoop = await getCenter(page.getByTestId('hoop'));
-    await page.mouse.move(ball.x, ball.y);
-    await page.mouse.down();
-    await page.mouse.move((ball.x + hoop.x) / 2, (ball.y + hoop.y) / 2, { steps: 4 });
-    await page.mouse.up();
-    await expect.poll(() => readGameScore(page), { timeout: 2000 }).toBeGreaterThan(0);
-  }).toPass({ timeout: GAME_TIMEOUT_MS });
+/** Flicks the first ball toward the hoop, and lets it land. */
+export async function throwBall(page: Page) {
+  const ball = await getCenter(page.getByTestId('ball-0'));
+  const hoop = await getCenter(page.getByTestId('hoop'));
+  await page.mouse.move(ball.x, ball.y);
+  await page.mouse.down();
+  await page.mouse.move((ball.x + hoop.x) / 2, (ball.y + hoop.y) / 2, { steps: 4 });
+  await page.mouse.up();
+  await page.clock.runFor(THROW_DURATION_MS);
 }
 
 /** Returns the center x of the lowest ball above `basketY`, or undefined when there is none. */
@@ -39,21 +52,23 @@ async function findFallingBallX(page: Page, basketY: number) {
   return box && box.x + box.width / 2;
 }
 
-/** Drags the basket under the falling balls until it catches one. */
-export async function scoreInCatch(page: Page) {
-  await expect(page.getByRole('img', { name: 'Catch game' })).toBeVisible();
+/** Drags the basket aside, and then keeps it under the falling balls. */
+export async function dragBasket(page: Page) {
   const basket = page.getByTestId('basket');
   const start = await getCenter(basket);
-  const startScore = await readGameScore(page);
+  async function dragTo(x: number) {
+    await page.mouse.move(x, start.y);
+    await page.clock.runFor(STEP_MS);
+  }
+
   await page.mouse.move(start.x, start.y);
   await page.mouse.down();
+  await dragTo(start.x - 100);
+  // A ball can also fall into a basket that never moved.
+  expect((await getCenter(basket)).x).toBeLessThan(start.x - 80);
 
-  await expect(async () => {
-    const ballX = (await findFallingBallX(page, start.y)) ?? start.x;
-    await page.mouse.move(ballX, start.y, { steps: 4 });
-    expect(await readGameScore(page)).toBeGreaterThan(startScore);
-    // A ball can also fall into a basket that never moved.
-    expect(Math.abs((await getCenter(basket)).x - ballX)).toBeLessThan(20);
-  }).toPass({ timeout: GAME_TIMEOUT_MS, intervals: [100] });
+  for (let elapsedMs = 0; elapsedMs < DRAG_DURATION_MS; elapsedMs += STEP_MS) {
+    await dragTo((await findFallingBallX(page, start.y)) ?? start.x);
+  }
   await page.mouse.up();
 }

@@ -3,7 +3,9 @@ import type { Page } from '@playwright/test';
 import { listTrials } from '@/lib/domain/session/session-state';
 import { getAnswerKey, parseStoredSession } from '@/test/support/stored-session';
 
-import { getButton } from './app-actions';
+import { getButton, waitForTransientText } from './app-actions';
+
+const FEEDBACK_TEXTS = { correct: 'Yes!', incorrect: 'Good try' };
 
 export async function readStoredSession(page: Page) {
   return parseStoredSession(new Map(await page.evaluate(() => Object.entries(localStorage))));
@@ -25,13 +27,14 @@ export async function hearDirection(page: Page) {
   await getYourTurnCue(page).waitFor();
 }
 
-/** Plays one trial with auto-scoring, and returns with its feedback on screen. */
+/** Plays one trial with auto-scoring, and returns once its feedback has appeared. */
 export async function answerTrial(page: Page, result: 'correct' | 'incorrect' = 'correct') {
   await hearDirection(page);
   const { exercise, labels } = getAnswerKey(await readStoredSession(page));
+  const feedback = waitForTransientText(page, FEEDBACK_TEXTS[result]);
   for (const label of labels[result]) await getButton(page, label).tap();
   if (exercise.requiresSubmit) await getButton(page, 'Done').tap();
-  await getYourTurnCue(page).waitFor({ state: 'hidden' });
+  await feedback;
 }
 
 /** Reloads the page, which drops everything in memory as a kill does, and resumes the session. */
