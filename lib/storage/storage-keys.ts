@@ -18,7 +18,7 @@ import {
   trialSchema,
 } from './record-schemas';
 
-type KeyKind =
+export type KeyKind =
   | 'settings'
   | 'audio-cache'
   | 'active-session'

@@ -1,14 +1,11 @@
 import type { KeyValueStore } from '@/lib/services/key-value-store';
 
 import { addIosSafeguards } from './ios-safeguards';
-import { parseJson } from './parse-json';
 import type { StorageKey } from './storage-keys';
+import { createValueParser, type ParseResult } from './value-parser';
 import { createWriteBuffer, type WriteBuffer } from './write-buffer';
 
-type ReadResult<Value> =
-  | { status: 'valid'; value: Value }
-  | { status: 'absent' | 'failed'; value?: undefined }
-  | { status: 'invalid'; value?: undefined; json: unknown };
+type ReadResult<Value> = ParseResult<Value> | { status: 'absent' | 'failed'; value?: undefined };
 
 export type ValueStore = Omit<WriteBuffer, 'readText' | 'writeText'> & {
   /** Marks the key as unreadable when the result is `failed` or `invalid`, and clears the mark otherwise. */
@@ -43,6 +40,7 @@ export async function readValueOrThrow<Value>(
 export function createValueStore(keyValueStore: KeyValueStore): ValueStore {
   const writeBuffer = createWriteBuffer(addIosSafeguards(keyValueStore));
   const { readText, writeText, ...bufferMethods } = writeBuffer;
+  const parseValue = createValueParser();
   const unreadableStatuses = new Map<string, ReadResult<unknown>['status']>();
   const listUnreadableKeyNames = (): string[] => [...unreadableStatuses.keys()];
 
@@ -53,10 +51,7 @@ export function createValueStore(keyValueStore: KeyValueStore): ValueStore {
     } catch {
       return { status: 'failed' };
     }
-    if (text === null) return { status: 'absent' };
-    const json = parseJson(text);
-    const parsed = key.schema.safeParse(json);
-    return parsed.success ? { status: 'valid', value: parsed.data } : { status: 'invalid', json };
+    return text === null ? { status: 'absent' } : parseValue(key, text);
   }
 
   return {
