@@ -32,8 +32,8 @@ const id = z
   .string()
   .regex(/^[^:]{1,64}$/)
   .refine((text) => !(text in Object.prototype));
-/** In UTC, so that timestamps sort as text. */
-const timestamp = z.string().datetime();
+/** In UTC, so that timestamps sort as text. `datetime()` would compile this pattern for each value. */
+const timestamp = z.string().regex(z.datetimeRegex({}));
 const count = z.number().int().nonnegative();
 const level = z.number().int().positive();
 const noiseLevel = z.number().min(0).max(100);
