@@ -22,6 +22,8 @@ export async function readStudentIndex(store: ValueStore): Promise<StudentIndex>
 
 /** Cancels an unfinished deletion, which would otherwise remove a restored student again. */
 export async function addToStudentIndex(store: ValueStore, studentId: string): Promise<void> {
+  const { value: storedIndex } = await store.peekValue(STUDENT_INDEX_KEY);
+  if (storedIndex?.[studentId] === 'current') return;
   const index = await readStudentIndex(store);
   const state = index[studentId] === 'stale' ? 'stale' : 'current';
   await store.writeValue(STUDENT_INDEX_KEY, { ...index, [studentId]: state });

@@ -1,4 +1,4 @@
-import { createEntityAdapter, createSlice } from '@reduxjs/toolkit';
+import { createEntityAdapter, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Student } from '@/lib/domain/records/student';
 
@@ -17,7 +17,13 @@ export const studentsSlice = createSlice({
   name: 'students',
   initialState: studentsAdapter.getInitialState(),
   reducers: {
-    studentsSaved: studentsAdapter.setMany,
+    studentsSaved(state, action: PayloadAction<Student[]>) {
+      for (const student of action.payload) {
+        // setOne sorts every student again, which only a new name requires.
+        if (state.entities[student.id]?.name === student.name) state.entities[student.id] = student;
+        else studentsAdapter.setOne(state, student);
+      }
+    },
     studentDeleted: studentsAdapter.removeOne,
   },
   extraReducers: (builder) => {
