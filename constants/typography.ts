@@ -18,5 +18,8 @@ export type TextVariant = keyof typeof typography;
 /** Caps the system font scale for text in an area that does not scroll, such as a header. */
 export const MAX_FIXED_FONT_SCALE = 1.2;
 
-/** A longer title, such as a student's full name, is set one size smaller so that all of it fits. */
+/** iOS scales text beyond 3, at which a dialog's buttons would leave no room for its message. */
+export const MAX_BUTTON_FONT_SCALE = 2;
+
+/** A longer title, such as a student's full name, is set one size smaller to fit a phone. */
 export const MAX_LARGE_TITLE_LENGTH = 22;

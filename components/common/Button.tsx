@@ -9,6 +9,7 @@ import {
 
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
+import { MAX_BUTTON_FONT_SCALE } from '@/constants/typography';
 
 import { AppText } from './AppText';
 import { BUTTON_VARIANTS, type ButtonVariant } from './button-variants';
@@ -31,7 +32,7 @@ export function Button({
   icon,
   isBusy = false,
   disabled,
-  maxFontSizeMultiplier,
+  maxFontSizeMultiplier = MAX_BUTTON_FONT_SCALE,
   style,
   ...pressableProps
 }: Props): ReactElement {

@@ -2,6 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/spacing';
+import { useIsTablet } from '@/lib/hooks/use-is-tablet';
+import { useIsTextLarge } from '@/lib/hooks/use-is-text-large';
 
 import { AppText } from './AppText';
 import { Mascot, type MascotPose } from './Mascot';
@@ -16,10 +18,12 @@ type Props = {
 
 /** An empty or error state that fills its parent. */
 export function MessageView({ pose = 'greeting', title, message, children }: Props): ReactElement {
+  const isTablet = useIsTablet();
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.container}>
-      <Mascot pose={pose} size={150} />
-      <AppText role="heading" variant="heading" isCentered>
+      {!isTextLarge && <Mascot pose={pose} size={isTablet ? 240 : 150} />}
+      <AppText role="heading" variant={isTablet ? 'title' : 'heading'} isCentered>
         {title}
       </AppText>
       <AppText color="mutedText" isCentered style={styles.message}>
@@ -36,7 +40,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,
-    padding: spacing.lg,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.lg,
   },
-  message: { maxWidth: 400 },
+  message: { maxWidth: 520 },
 });

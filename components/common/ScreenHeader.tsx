@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '@/constants/spacing';
 import { MAX_FIXED_FONT_SCALE, MAX_LARGE_TITLE_LENGTH } from '@/constants/typography';
+import { useIsTablet } from '@/lib/hooks/use-is-tablet';
 
 import { AppText } from './AppText';
 import { commonStyles } from './common-styles';
@@ -16,6 +17,7 @@ export type ScreenHeaderProps = {
 };
 
 export function ScreenHeader({ title, onBack, headerAction }: ScreenHeaderProps): ReactElement {
+  const isTablet = useIsTablet();
   return (
     <View style={[commonStyles.centeredColumn, commonStyles.row, styles.header]}>
       {onBack && (
@@ -29,7 +31,7 @@ export function ScreenHeader({ title, onBack, headerAction }: ScreenHeaderProps)
       )}
       <AppText
         role="heading"
-        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+        variant={isTablet || title.length <= MAX_LARGE_TITLE_LENGTH ? 'title' : 'heading'}
         color="primary"
         numberOfLines={3}
         maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
+import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 import { ToastContext } from '@/lib/hooks/use-toast';
 
 import { AppText } from './AppText';
@@ -31,7 +32,12 @@ export function ToastProvider({ children }: Props): ReactElement {
       {children}
       {toast && (
         <View style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-          <AppText role="alert" color="onPrimary" isCentered>
+          <AppText
+            role="alert"
+            color="onPrimary"
+            isCentered
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          >
             {toast.message}
           </AppText>
         </View>

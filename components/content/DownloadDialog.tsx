@@ -8,6 +8,7 @@ import { Dialog } from '@/components/common/Dialog';
 import { Mascot } from '@/components/common/Mascot';
 import { isNoiseAudioKey } from '@/lib/domain/noise/noise-level';
 import { useDownload } from '@/lib/hooks/use-download';
+import { useIsTextLarge } from '@/lib/hooks/use-is-text-large';
 import { useAppSelector } from '@/lib/hooks/use-store';
 import { selectCachedClip } from '@/lib/store/content/content-slice';
 import { downloadMissingAudio } from '@/lib/store/content/download-thunks';
@@ -38,6 +39,7 @@ export function DownloadDialog({
   const isSpeechMissing = useAppSelector((state) =>
     audioKeys.some((audioKey) => !isNoiseAudioKey(audioKey) && !selectCachedClip(state, audioKey)),
   );
+  const isTextLarge = useIsTextLarge();
   const { errorCode } = download;
 
   return (
@@ -63,7 +65,7 @@ export function DownloadDialog({
       ) : (
         <>
           <View style={commonStyles.row}>
-            <Mascot pose="listening" size={72} />
+            {!isTextLarge && <Mascot pose="listening" size={72} />}
             <AppText style={commonStyles.fill}>
               Each clip is downloaded only once. After that, it plays without the internet.
             </AppText>

@@ -7,6 +7,8 @@ import { commonStyles } from '@/components/common/common-styles';
 import { Mascot } from '@/components/common/Mascot';
 import { spacing } from '@/constants/spacing';
 import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
+import { getFirstName } from '@/lib/domain/students/student-name';
+import { useIsTablet } from '@/lib/hooks/use-is-tablet';
 
 import { GameScore } from './GameScore';
 
@@ -16,18 +18,19 @@ type Props = { studentName: string; score: number };
 
 /** Every game ends in praise, and a score of 0 is not shown. */
 export function GameEnding({ studentName, score }: Props): ReactElement {
+  const isTablet = useIsTablet();
   return (
     <Animated.View entering={FADE_IN} style={[StyleSheet.absoluteFill, styles.ending]}>
       <View style={[commonStyles.card, styles.card]}>
-        <Mascot pose="celebrating" size={180} />
+        <Mascot pose="celebrating" size={isTablet ? 300 : 180} />
         <AppText
           role="heading"
-          variant="title"
+          variant={isTablet ? 'display' : 'title'}
           isCentered
           maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           style={styles.praise}
         >
-          Great job, {studentName}!
+          Great job, {getFirstName(studentName)}!
         </AppText>
         {score > 0 && <GameScore score={score} variant="display" />}
       </View>
@@ -37,6 +40,6 @@ export function GameEnding({ studentName, score }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   ending: { alignItems: 'center', justifyContent: 'center', padding: spacing.xxl },
-  card: { width: '100%', maxWidth: 400, alignItems: 'center', padding: spacing.xl },
+  card: { width: '100%', maxWidth: 520, alignItems: 'center', padding: spacing.xl },
   praise: { alignSelf: 'stretch' },
 });

@@ -6,7 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Tab } from '@/components/common/Tab';
 import { colors } from '@/constants/colors';
-import { radii, spacing } from '@/constants/spacing';
+import { MAX_CONTENT_WIDTH, radii, spacing } from '@/constants/spacing';
 import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 
 type Props = BottomTabBarProps & { icons: Record<string, IconName> };
@@ -24,7 +24,7 @@ export function TabBar({ state, navigation, insets, icons }: Props): ReactElemen
             tabCount={state.routes.length}
             isSelected={isSelected}
             onPress={() => navigation.navigate(route.name)}
-            style={styles.tab}
+            style={[styles.tab, { maxWidth: MAX_CONTENT_WIDTH / state.routes.length }]}
           >
             <View style={[styles.pill, isSelected && styles.selectedPill]}>
               <Icon name={icons[route.name]} color={isSelected ? 'onPrimary' : 'primary'} />
@@ -46,6 +46,7 @@ export function TabBar({ state, navigation, insets, icons }: Props): ReactElemen
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
+    justifyContent: 'center',
     borderTopWidth: 2,
     borderTopColor: colors.primary,
     backgroundColor: colors.surface,

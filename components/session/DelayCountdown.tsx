@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
 import { formatCount } from '@/lib/domain/text/format-count';
-
-const DOT_SIZE = 20;
+import { useIsTablet } from '@/lib/hooks/use-is-tablet';
 
 type Props = { remainingSeconds: number; totalSeconds: number };
 
 /** Dots and not digits, because counting along would displace the direction from memory. */
 export function DelayCountdown({ remainingSeconds, totalSeconds }: Props): ReactElement {
+  const dotSize = useIsTablet() ? 36 : 20;
   return (
     <View
       accessible
@@ -20,7 +20,14 @@ export function DelayCountdown({ remainingSeconds, totalSeconds }: Props): React
       style={styles.row}
     >
       {times(totalSeconds, (index) => (
-        <View key={index} style={[styles.dot, index < remainingSeconds && styles.remainingDot]} />
+        <View
+          key={index}
+          style={[
+            styles.dot,
+            { width: dotSize, height: dotSize },
+            index < remainingSeconds && styles.remainingDot,
+          ]}
+        />
       ))}
     </View>
   );
@@ -28,12 +35,6 @@ export function DelayCountdown({ remainingSeconds, totalSeconds }: Props): React
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.md },
-  dot: {
-    width: DOT_SIZE,
-    height: DOT_SIZE,
-    borderRadius: radii.pill,
-    borderWidth: 2,
-    borderColor: colors.primary,
-  },
+  dot: { borderRadius: radii.pill, borderWidth: 2, borderColor: colors.primary },
   remainingDot: { backgroundColor: colors.primary },
 });

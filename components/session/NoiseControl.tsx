@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { commonStyles } from '@/components/common/common-styles';
 import { IntegerSlider } from '@/components/common/IntegerSlider';
 import { spacing } from '@/constants/spacing';
 import { formatNoiseSnr, MAX_NOISE_LEVEL } from '@/lib/domain/noise/noise-level';
@@ -52,7 +51,7 @@ export function NoiseControl({
         max={MAX_NOISE_LEVEL}
         disabled={disabledReason !== null}
         onChange={onChange}
-        style={commonStyles.fill}
+        style={styles.slider}
       />
     </View>
   );
@@ -61,5 +60,6 @@ export function NoiseControl({
 const styles = StyleSheet.create({
   control: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
   // A fixed width keeps the track still under a dragging finger while the label changes.
-  label: { width: 100 },
+  label: { width: 104 },
+  slider: { flex: 1, maxWidth: 360 },
 });

@@ -5,15 +5,17 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
+import { useIsTablet } from '@/lib/hooks/use-is-tablet';
 
-const TOKEN_SIZE = 18;
-const MAX_TOKENS_PER_ROW = 5;
+const PHONE_LAYOUT = { tokenSize: 18, maxColumnCount: 5 };
+const TABLET_LAYOUT = { tokenSize: 30, maxColumnCount: 10 };
 
 type Props = { earnedCount: number; totalCount: number };
 
 /** Stars that fill toward the student's next game. */
 export function RewardTokens({ earnedCount, totalCount }: Props): ReactElement {
-  const columnCount = totalCount > MAX_TOKENS_PER_ROW ? Math.ceil(totalCount / 2) : totalCount;
+  const { tokenSize, maxColumnCount } = useIsTablet() ? TABLET_LAYOUT : PHONE_LAYOUT;
+  const columnCount = totalCount > maxColumnCount ? Math.ceil(totalCount / 2) : totalCount;
   return (
     <View
       accessible
@@ -21,18 +23,22 @@ export function RewardTokens({ earnedCount, totalCount }: Props): ReactElement {
       aria-label={`${earnedCount} of ${totalCount} stars toward the next game`}
       style={styles.container}
     >
-      <View style={[styles.tokens, { width: columnCount * TOKEN_SIZE }]}>
+      <View style={[styles.tokens, { width: columnCount * tokenSize }]}>
         {times(totalCount, (index) => (
-          <View key={index} style={styles.token}>
+          <View key={index} style={[styles.token, { width: tokenSize }]}>
             <Icon
               name={index < earnedCount ? 'star' : 'star-outline'}
               color={index < earnedCount ? 'reward' : 'accent'}
-              size={TOKEN_SIZE - 1}
+              size={tokenSize - 1}
             />
           </View>
         ))}
       </View>
-      <Icon name="basketball" color={earnedCount < totalCount ? 'accent' : 'reward'} size={20} />
+      <Icon
+        name="basketball"
+        color={earnedCount < totalCount ? 'accent' : 'reward'}
+        size={tokenSize + 2}
+      />
     </View>
   );
 }
@@ -49,5 +55,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.text,
   },
   tokens: { flexDirection: 'row', flexWrap: 'wrap' },
-  token: { width: TOKEN_SIZE, alignItems: 'center' },
+  token: { alignItems: 'center' },
 });

@@ -9,11 +9,12 @@ import { MAX_LARGE_TITLE_LENGTH } from '@/constants/typography';
 import type { CoverKind, SessionState } from '@/lib/domain/session/session-state';
 import { useStudentName } from '@/lib/hooks/session/use-student-name';
 import { useAnnouncement } from '@/lib/hooks/use-announcement';
+import { useIsTablet } from '@/lib/hooks/use-is-tablet';
 
 import { DelayCountdown } from './DelayCountdown';
 import { FixedText } from './FixedText';
 
-const MASCOT_HEIGHT_FRACTION = 0.22;
+const MASCOT_HEIGHT_FRACTIONS = { phone: 0.22, tablet: 0.32 };
 
 type CoverContent = { pose: MascotPose; title: string; message: string };
 
@@ -27,9 +28,9 @@ function getCoverContent(kind: CoverKind, studentName: string): CoverContent {
       return { pose: 'greeting', title: 'Paused', message: 'The sound was interrupted.' };
     case 'audioFailed':
       return {
-        pose: 'encouraging',
+        pose: 'listening',
         title: 'No sound',
-        message: 'Try again, read the direction aloud, or skip this trial.',
+        message: 'Try again, read it aloud, or skip.',
       };
   }
 }
@@ -41,22 +42,24 @@ export function SceneCover({ kind, state }: Props): ReactElement {
   const { pose, title, message } = getCoverContent(kind, useStudentName(state.turn.studentId));
 
   const { height: windowHeight } = useWindowDimensions();
+  const isTablet = useIsTablet();
+  const mascotSize = windowHeight * MASCOT_HEIGHT_FRACTIONS[isTablet ? 'tablet' : 'phone'];
   useAnnouncement(title);
   return (
     <LinearGradient
       testID="scene-cover"
       colors={[colors.surface, colors.noticeTint]}
-      style={styles.cover}
+      style={[styles.cover, kind === 'audioFailed' && styles.aboveToast]}
     >
-      <Mascot pose={pose} size={MASCOT_HEIGHT_FRACTION * windowHeight} />
+      <Mascot pose={pose} size={mascotSize} />
       <FixedText
-        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'display'}
+        variant={isTablet || title.length <= MAX_LARGE_TITLE_LENGTH ? 'display' : 'title'}
         isCentered
         style={styles.title}
       >
         {title}
       </FixedText>
-      <FixedText variant="label" color="mutedText" isCentered>
+      <FixedText variant={isTablet ? 'title' : 'label'} color="mutedText" isCentered>
         {message}
       </FixedText>
       {kind === 'waiting' && (
@@ -77,8 +80,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.xl,
-    // Keeps the message above a toast on a small phone.
-    paddingBottom: 3 * spacing.xxl,
   },
+  aboveToast: { paddingBottom: 4 * spacing.xxl },
   title: { alignSelf: 'stretch' },
 });

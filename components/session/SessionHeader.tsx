@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { commonStyles } from '@/components/common/common-styles';
 import { spacing } from '@/constants/spacing';
 import { countTokens } from '@/lib/domain/session/rewards';
 import { getPlan, getTrials, type SessionState } from '@/lib/domain/session/session-state';
@@ -31,12 +32,14 @@ export function SessionHeader({ state }: Props): ReactElement {
 
   return (
     <View style={styles.header}>
-      <FixedText role="heading" variant="heading" numberOfLines={1} style={styles.name}>
-        {studentName}
-      </FixedText>
-      <FixedText variant="caption" color="mutedText" style={styles.progress}>
-        {formatTrialProgress(state)}
-      </FixedText>
+      <View style={commonStyles.fill}>
+        <FixedText role="heading" variant="heading" numberOfLines={1}>
+          {studentName}
+        </FixedText>
+        <FixedText variant="caption" color="mutedText">
+          {formatTrialProgress(state)}
+        </FixedText>
+      </View>
       {rewardInterval !== null && (
         <RewardTokens earnedCount={countTokens(state, studentId)} totalCount={rewardInterval} />
       )}
@@ -57,6 +60,4 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingLeft: spacing.sm,
   },
-  name: { flexShrink: 1 },
-  progress: { flexGrow: 1, flexShrink: 0 },
 });

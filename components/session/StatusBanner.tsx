@@ -12,11 +12,14 @@ import { Icon } from '@/components/common/Icon';
 import { Mascot } from '@/components/common/Mascot';
 import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/spacing';
+import { useIsTablet } from '@/lib/hooks/use-is-tablet';
 
 import { FixedText } from './FixedText';
 import type { TrialStatus } from './trial-status';
 
-const MASCOT_SIZE = 96;
+/** With a taller banner, the smallest scene items would fall below 120 dp on a 390x844 phone. */
+const PHONE_SIZES = { height: 28, mascotSize: 96, iconSize: 22, textVariant: 'heading' } as const;
+const TABLET_SIZES = { height: 48, mascotSize: 156, iconSize: 32, textVariant: 'title' } as const;
 /** The fox is drawn at its largest size and scaled down, since scaling up would blur it. */
 const RESTING_SCALE = 0.54;
 const SCALE_TIMING = { duration: 200 };
@@ -29,6 +32,7 @@ type Props = {
 };
 
 export function StatusBanner({ status, emphasisCount }: Props): ReactElement {
+  const { height, mascotSize, iconSize, textVariant } = useIsTablet() ? TABLET_SIZES : PHONE_SIZES;
   const scale = useSharedValue(RESTING_SCALE);
   const mascotStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
@@ -43,13 +47,13 @@ export function StatusBanner({ status, emphasisCount }: Props): ReactElement {
   }, [emphasisCount, scale]);
 
   return (
-    <View style={styles.banner}>
+    <View style={[styles.banner, { height }]}>
       <Animated.View style={[styles.mascot, mascotStyle]}>
         <View style={styles.halo} />
-        <Mascot pose={status.pose} size={MASCOT_SIZE} />
+        <Mascot pose={status.pose} size={mascotSize} />
       </Animated.View>
-      <Icon name={status.icon} color={status.contentColor} />
-      <FixedText variant="heading" color={status.contentColor}>
+      <Icon name={status.icon} color={status.contentColor} size={iconSize} />
+      <FixedText variant={textVariant} color={status.contentColor}>
         {status.label}
       </FixedText>
     </View>
@@ -58,8 +62,6 @@ export function StatusBanner({ status, emphasisCount }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   banner: {
-    // Any taller, and the smallest scene items would fall below 120 dp on a 390x844 phone.
-    height: 28,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -71,7 +73,7 @@ const styles = StyleSheet.create({
   halo: {
     position: 'absolute',
     inset: 2,
-    borderRadius: MASCOT_SIZE,
+    borderRadius: '50%',
     backgroundColor: colors.surface,
   },
 });

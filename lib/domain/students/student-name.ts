@@ -30,14 +30,15 @@ export function filterByName<Item extends { name: string }>(items: Item[], query
     : items.filter((item) => getSearchKey(item.name).includes(queryKey));
 }
 
+export function getFirstName(name: string): string {
+  return name.split(' ')[0];
+}
+
 const MAX_LISTED_NAME_COUNT = 3;
 
 /** Returns "Ana, Ben, Sam" or "Ana, Ben, Sam +2". */
 export function formatGroupName(names: string[]): string {
-  const firstNames = names
-    .slice(0, MAX_LISTED_NAME_COUNT)
-    .map((name) => name.split(' ')[0])
-    .join(', ');
+  const firstNames = names.slice(0, MAX_LISTED_NAME_COUNT).map(getFirstName).join(', ');
   const otherCount = names.length - MAX_LISTED_NAME_COUNT;
   return otherCount > 0 ? `${firstNames} +${otherCount}` : firstNames;
 }
