@@ -2,11 +2,13 @@ import isEqual from 'lodash/isEqual';
 import { type ReactElement, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Screen } from '@/components/common/Screen';
 import { TextField } from '@/components/common/TextField';
 import { UnsavedChangesGuard } from '@/components/common/UnsavedChangesGuard';
+import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 import {
   getStudentFormValues,
   MAX_NOTES_LENGTH,
@@ -69,7 +71,27 @@ export function StudentEditScreen({
       title={student ? 'Edit student' : 'New student'}
       onBack={navigation.goBack}
       isAnchoredToEnd={isNotesFocused}
-      footer={<Button label="Save" isBusy={isSubmitted} onPress={saveStudent} />}
+      footer={
+        <>
+          {/* The invalid field can be scrolled out of view. */}
+          {formStatus === 'rejected' && !profile && (
+            <AppText
+              variant="caption"
+              color="error"
+              isCentered
+              maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+            >
+              Not saved. Check the fields above.
+            </AppText>
+          )}
+          <Button
+            label="Save"
+            isBusy={isSubmitted}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+            onPress={saveStudent}
+          />
+        </>
+      }
     >
       <Card>
         <TextField

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/spacing';
@@ -14,9 +14,17 @@ type Props = {
   icon?: IconName;
   isSelected: boolean;
   onPress: () => void;
+  style?: StyleProp<ViewStyle>;
 };
 
-export function Chip({ label, role = 'radio', icon, isSelected, onPress }: Props): ReactElement {
+export function Chip({
+  label,
+  role = 'radio',
+  icon,
+  isSelected,
+  onPress,
+  style,
+}: Props): ReactElement {
   const contentColor = isSelected ? 'onPrimary' : 'primary';
   return (
     <Touchable
@@ -24,10 +32,10 @@ export function Chip({ label, role = 'radio', icon, isSelected, onPress }: Props
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.chip, isSelected && styles.selectedChip]}
+      style={[styles.chip, isSelected && styles.selectedChip, style]}
     >
       {icon && <Icon name={icon} color={contentColor} size={18} />}
-      <AppText variant="label" color={contentColor} style={styles.label}>
+      <AppText variant="label" color={contentColor} isCentered style={styles.label}>
         {label}
       </AppText>
     </Touchable>
@@ -36,12 +44,15 @@ export function Chip({ label, role = 'radio', icon, isSelected, onPress }: Props
 
 const styles = StyleSheet.create({
   chip: {
+    flexGrow: 1,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.md,
+    // Any wider, and the four incorrect sounds would wrap on a 360 dp phone.
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
     borderRadius: radii.card,
     backgroundColor: colors.surfaceTint,
   },

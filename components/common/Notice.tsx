@@ -11,33 +11,32 @@ import { Icon, type IconName } from './Icon';
 
 const TONES = {
   info: { icon: 'information-circle', color: 'text', tint: 'noticeTint' },
-  success: { icon: 'checkmark-circle', color: 'success', tint: 'successTint' },
   error: { icon: 'alert-circle', color: 'error', tint: 'errorTint' },
 } satisfies Record<string, { icon: IconName; color: ColorName; tint: ColorName }>;
 
 type Props = {
   tone?: keyof typeof TONES;
   message: string;
+  /** The cause or the next step, under `message`. */
+  detail?: string;
   /** Buttons that act on the message. */
   children?: ReactNode;
 };
 
-export function Notice({ tone = 'info', message, children }: Props): ReactElement {
+export function Notice({ tone = 'info', message, detail, children }: Props): ReactElement {
   const { icon, color, tint } = TONES[tone];
   const isError = tone === 'error';
   useAnnouncement(isError ? message : undefined);
   return (
     <View style={[styles.notice, { backgroundColor: colors[tint] }]}>
       <View style={styles.messageRow}>
-        <Icon name={icon} color={color} size={20} />
-        <AppText
-          role={isError ? 'alert' : undefined}
-          variant="caption"
-          color={color}
-          style={commonStyles.fill}
-        >
-          {message}
-        </AppText>
+        <Icon name={icon} color={color} size={20} allowFontScaling />
+        <View style={commonStyles.fill}>
+          <AppText role={isError ? 'alert' : undefined} variant="caption" color={color}>
+            {message}
+          </AppText>
+          {detail !== undefined && <AppText variant="caption">{detail}</AppText>}
+        </View>
       </View>
       {children}
     </View>

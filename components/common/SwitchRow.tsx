@@ -11,6 +11,8 @@ import { Touchable } from './Touchable';
 
 const THUMB_SIZE = 24;
 const THUMB_TRAVEL = 20;
+const TRACK_BORDER_WIDTH = 2;
+const INACTIVE_THUMB_SCALE = 0.7;
 
 type Props = {
   label: string;
@@ -35,8 +37,12 @@ export function SwitchRow({ label, description, value, onChange }: Props): React
         <Animated.View
           style={[
             styles.thumb,
+            value && styles.activeThumb,
             {
-              transform: [{ translateX: value ? THUMB_TRAVEL : 0 }],
+              transform: [
+                { translateX: value ? THUMB_TRAVEL : 0 },
+                { scale: value ? 1 : INACTIVE_THUMB_SCALE },
+              ],
               transitionProperty: 'transform',
               transitionDuration: 120,
             },
@@ -50,15 +56,18 @@ export function SwitchRow({ label, description, value, onChange }: Props): React
 const styles = StyleSheet.create({
   track: {
     width: THUMB_SIZE + THUMB_TRAVEL + 2 * spacing.xs,
-    padding: spacing.xs,
+    padding: spacing.xs - TRACK_BORDER_WIDTH,
+    borderWidth: TRACK_BORDER_WIDTH,
+    borderColor: colors.outline,
     borderRadius: radii.pill,
-    backgroundColor: colors.outline,
+    backgroundColor: colors.surfaceTint,
   },
-  activeTrack: { backgroundColor: colors.primary },
+  activeTrack: { borderColor: colors.primary, backgroundColor: colors.primary },
   thumb: {
     width: THUMB_SIZE,
     height: THUMB_SIZE,
     borderRadius: radii.pill,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.outline,
   },
+  activeThumb: { backgroundColor: colors.surface },
 });

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, type TextStyle, View } from 'react-native';
 
 import { colors } from '@/constants/colors';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/constants/spacing';
@@ -15,6 +15,8 @@ type Props = TextInputProps & {
   isLabelHidden?: boolean;
   description?: string;
   error?: string;
+  /** Applies to the label too. */
+  maxFontSizeMultiplier?: number;
 };
 
 export function TextField({
@@ -22,21 +24,41 @@ export function TextField({
   isLabelHidden = false,
   description,
   error,
+  onFocus,
+  onBlur,
+  style,
   ...inputProps
 }: Props): ReactElement {
+  const [isFocused, setIsFocused] = useState(false);
   useAnnouncement(error);
   return (
     <View style={commonStyles.field}>
-      {!isLabelHidden && <FieldLabel label={label} description={description} />}
+      {!isLabelHidden && (
+        <FieldLabel
+          label={label}
+          description={description}
+          maxLabelFontScale={inputProps.maxFontSizeMultiplier}
+        />
+      )}
       <TextInput
         aria-label={label}
         accessibilityHint={error ?? description}
         placeholderTextColor={colors.mutedText}
         {...inputProps}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
         style={[
           styles.input,
           inputProps.multiline && styles.multilineInput,
+          isFocused && styles.focusedInput,
           error !== undefined && styles.invalidInput,
+          style,
         ]}
       />
       {error !== undefined && (
@@ -46,6 +68,11 @@ export function TextField({
       )}
     </View>
   );
+}
+
+/** Unlike a wider border, an outline does not shift the text. */
+function getOutlineStyle(color: string): TextStyle {
+  return { borderColor: color, outlineColor: color, outlineStyle: 'solid', outlineWidth: 1 };
 }
 
 const styles = StyleSheet.create({
@@ -63,5 +90,6 @@ const styles = StyleSheet.create({
   },
   // Longer text scrolls inside the field, which then still fits above the keyboard of a small phone.
   multilineInput: { minHeight: 96, maxHeight: 140, textAlignVertical: 'top' },
-  invalidInput: { borderWidth: 2, borderColor: colors.error },
+  focusedInput: getOutlineStyle(colors.primary),
+  invalidInput: getOutlineStyle(colors.error),
 });

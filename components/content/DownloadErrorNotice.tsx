@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/common/AppText';
 import { Notice } from '@/components/common/Notice';
 import type { DownloadErrorCode } from '@/lib/services/download-error';
 
@@ -21,9 +20,5 @@ const CAUSES: Record<DownloadErrorCode, string> = {
 type Props = { errorCode: DownloadErrorCode };
 
 export function DownloadErrorNotice({ errorCode }: Props): ReactElement {
-  return (
-    <Notice tone="error" message="Download failed, try again">
-      <AppText variant="caption">{CAUSES[errorCode]}</AppText>
-    </Notice>
-  );
+  return <Notice tone="error" message="Download failed, try again" detail={CAUSES[errorCode]} />;
 }

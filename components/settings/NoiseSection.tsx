@@ -37,6 +37,7 @@ export function NoiseSection(): ReactElement {
         options={NOISE_TYPES}
         getOptionLabel={(type) => NOISE_TYPE_LABELS[type]}
         value={noiseType}
+        hasWideChips
         onChange={changeNoiseType}
       />
       <View>

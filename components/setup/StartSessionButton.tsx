@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { DownloadDialog } from '@/components/content/DownloadDialog';
+import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 import { disableSpokenDirections, type SessionSetup } from '@/lib/domain/plans/session-setup';
 import { getShareWarning } from '@/lib/domain/plans/trial-shares';
 import type { ActiveSession } from '@/lib/domain/records/session';
@@ -73,6 +74,7 @@ export function StartSessionButton({ setup, progress, onStarted }: Props): React
         icon="play"
         disabled={getShareWarning(setup)?.blocksStart}
         isBusy={isStarting}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         onPress={() => prepareSession().catch(handleFailure)}
       />
       {download && (

@@ -3,7 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { commonStyles } from '@/components/common/common-styles';
 import { FieldLabel } from '@/components/common/FieldLabel';
-import { TextField } from '@/components/common/TextField';
+import { SearchField } from '@/components/common/SearchField';
 import { spacing } from '@/constants/spacing';
 import type { Student } from '@/lib/domain/records/student';
 import { filterByName } from '@/lib/domain/students/student-name';
@@ -34,20 +34,12 @@ export function SearchableStudentList({
       maxToRenderPerBatch={initialRowCount}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={commonStyles.scrollContent}
       ListHeaderComponent={
         <View style={styles.header}>
           {isSearchable && (
-            <TextField
-              label="Search students"
-              isLabelHidden
-              placeholder="Search students"
-              autoCorrect={false}
-              clearButtonMode="while-editing"
-              enterKeyHint="search"
-              value={query}
-              onChangeText={setQuery}
-            />
+            <SearchField label="Search students" value={query} onChange={setQuery} />
           )}
           {query === '' && header}
         </View>
@@ -57,7 +49,7 @@ export function SearchableStudentList({
         <FieldLabel
           label="No match"
           description="Check the spelling, or clear the search."
-          style={commonStyles.card}
+          style={[commonStyles.card, styles.emptyCard]}
         />
       }
     />
@@ -66,4 +58,5 @@ export function SearchableStudentList({
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md },
+  emptyCard: { gap: 0 },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { Caption } from '@/components/common/Caption';
 import type { Student } from '@/lib/domain/records/student';
 
 import { RecentGroups } from './RecentGroups';
@@ -18,11 +19,17 @@ export function StudentList({
   onSelectGroup,
   ...rowActions
 }: Props): ReactElement {
+  const hasSessions = students.some((student) => student.lastSessionAt !== null);
   return (
     <SearchableStudentList
       students={students}
       initialRowCount={6}
-      header={<RecentGroups selectedIds={selectedIds} onSelect={onSelectGroup} />}
+      header={
+        <>
+          {!hasSessions && <Caption text="Select who is practicing, then tap Start." />}
+          <RecentGroups selectedIds={selectedIds} onSelect={onSelectGroup} />
+        </>
+      }
       renderStudent={(student) => (
         <StudentRow
           student={student}

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/common/IconButton';
 import { Touchable } from '@/components/common/Touchable';
 import { colors } from '@/constants/colors';
-import { spacing } from '@/constants/spacing';
+import { radii, spacing } from '@/constants/spacing';
 import type { Student } from '@/lib/domain/records/student';
 import { describeStudent } from '@/lib/domain/students/describe-student';
 
@@ -71,6 +71,7 @@ export function StudentRow({
           label={`Options for ${student.name}`}
           onPress={() => onOpenMenu(student)}
         />
+        {isSelected && <View style={styles.selectionOutline} />}
       </View>
     </SwipeActions>
   );
@@ -88,6 +89,14 @@ const styles = StyleSheet.create({
     start: spacing.md,
     width: CHECKBOX_SIZE,
     height: CHECKBOX_SIZE,
+    pointerEvents: 'none',
+  },
+  selectionOutline: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: 2,
+    borderColor: colors.primary,
+    borderRadius: radii.card,
     pointerEvents: 'none',
   },
 });

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
-import { Caption } from '@/components/common/Caption';
 import { commonStyles } from '@/components/common/common-styles';
 import { Notice } from '@/components/common/Notice';
 import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
@@ -17,9 +16,11 @@ export function ExportActions({ studentName, createExport }: Props): ReactElemen
   return (
     <>
       {isMailUnavailable && (
-        <Notice tone="error" message="Mail is not set up on this device.">
-          <Caption text="Tap Share to send the file with another app." />
-        </Notice>
+        <Notice
+          tone="error"
+          message="Mail is not set up on this device."
+          detail="Tap Share to send the file with another app."
+        />
       )}
       {outcome === 'failed' && (
         <Notice

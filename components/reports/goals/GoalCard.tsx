@@ -43,7 +43,11 @@ export function GoalCard({ progress, onEdit }: Props): ReactElement {
         )}
       </View>
       <View style={styles.row}>
-        <Icon name={metAt ? 'checkmark-circle' : 'flag-outline'} color={statusColor} />
+        <Icon
+          name={metAt ? 'checkmark-circle' : 'flag-outline'}
+          color={statusColor}
+          allowFontScaling
+        />
         <AppText variant="label" color={statusColor} style={commonStyles.fill}>
           {formatGoalStatus(progress)}
         </AppText>

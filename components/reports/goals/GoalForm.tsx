@@ -4,6 +4,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
 import { UnsavedChangesGuard } from '@/components/common/UnsavedChangesGuard';
+import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 import type { Goal } from '@/lib/domain/records/progress';
 import type { Student } from '@/lib/domain/records/student';
 import { createDefaultGoal, evaluateGoal } from '@/lib/domain/reports/goal-progress';
@@ -69,7 +70,14 @@ export function GoalForm({ title, student, history, goalId, onClose }: Props): R
           />
         )
       }
-      footer={<Button label="Save" isBusy={isSaved} onPress={saveGoal} />}
+      footer={
+        <Button
+          label="Save"
+          isBusy={isSaved}
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          onPress={saveGoal}
+        />
+      }
     >
       <GoalFields
         currentLevels={student.currentLevels}

@@ -13,10 +13,16 @@ type Props = {
 };
 
 export function GoalList({ goals, onEdit }: Props): ReactElement {
+  const isEmpty = goals.length === 0;
   const addButton = (
-    <Button label="Add goal" icon="add" variant="secondary" onPress={() => onEdit()} />
+    <Button
+      label="Add goal"
+      icon="add"
+      variant={isEmpty ? 'primary' : 'secondary'}
+      onPress={() => onEdit()}
+    />
   );
-  if (goals.length === 0) {
+  if (isEmpty) {
     return (
       <MessageView
         pose="pointing"

@@ -28,7 +28,7 @@ export function TrialRow({ trial, trialNumber, showsLevel }: Props): ReactElemen
   const conditions = compact([showsLevel && `Level ${trial.level}`, formatTrialConditions(trial)]);
   return (
     <View accessible style={styles.row}>
-      <Icon name={icon} color={color} />
+      <Icon name={icon} color={color} allowFontScaling />
       <View style={commonStyles.fill}>
         <AppText variant="label">{`${trialNumber}. ${trial.text}`}</AppText>
         <AppText variant="caption" color={color}>

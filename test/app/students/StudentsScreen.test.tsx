@@ -60,6 +60,22 @@ test('searches a long list', async () => {
   expect(screen.getByRole('checkbox')).toHaveAccessibleName('Zoë');
 });
 
+test('clears the search', async () => {
+  const students = times(20, (index) => createStudent({ name: `Child ${index}` }));
+  const { user } = await renderApp({ students });
+  await user.paste(screen.getByLabelText('Search students'), 'zoe');
+
+  await pressButton(user, 'Clear search');
+
+  expect(getRow('Child 0')).toBeOnTheScreen();
+});
+
+test('says how to start before the first session', async () => {
+  await renderApp({ students: [ana] });
+
+  expect(screen.getByText('Select who is practicing, then tap Start.')).toBeOnTheScreen();
+});
+
 test('renders only the first rows of 550 students', async () => {
   await renderApp({ students: times(550, (index) => createStudent({ name: `Child ${index}` })) });
 
