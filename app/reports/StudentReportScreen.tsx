@@ -26,6 +26,7 @@ export function StudentReportScreen({
   const { studentId } = route.params;
   const student = useAppSelector((state) => selectStudentsById(state)[studentId]);
   const { name } = student;
+  const hasSessions = student.lastSessionAt !== null;
   const [section, setSection] = useState<SectionName>('Overview');
   const [selection, setSelection] = useState(() =>
     getDefaultSelection(student, getLocalDate(new Date())),
@@ -48,7 +49,7 @@ export function StudentReportScreen({
       );
     }
     if (report) return <OverviewCards studentName={name} report={report} />;
-    return selection.range ? (
+    return hasSessions && selection.range ? (
       <MessageView title="No sessions on these dates" message="Choose another date range above." />
     ) : (
       <MessageView title="No sessions recorded" message="Start one from the Students tab." />
@@ -71,7 +72,7 @@ export function StudentReportScreen({
         />
       ) : (
         <ScrollView key={section} contentContainerStyle={commonStyles.scrollContent}>
-          {rangeField}
+          {hasSessions && rangeField}
           {renderCards()}
         </ScrollView>
       )}

@@ -1,13 +1,26 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import clamp from 'lodash/clamp';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '@/constants/colors';
-import { spacing } from '@/constants/spacing';
+import { MAX_CONTENT_WIDTH, spacing } from '@/constants/spacing';
+import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
+import { DialogScrollView } from './DialogScrollView';
 import { DoubleTapGuard } from './DoubleTapGuard';
+
+/** At the default text size. */
+const MAX_WIDTH = 440;
 
 type Props = {
   title: string;
@@ -35,14 +48,22 @@ export function Dialog({
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const verticalPadding = Math.max(insets.top, insets.bottom) + spacing.lg;
-  // The title scrolls too, since a long name in large text can take all the room above the buttons.
-  const content = (
+  const { fontScale } = useWindowDimensions();
+  const maxWidth = clamp(MAX_WIDTH * fontScale, MAX_WIDTH, MAX_CONTENT_WIDTH);
+
+  useEffect(() => {
+    // The keyboard of the screen underneath could cover the buttons.
+    if (!hasTextField) Keyboard.dismiss();
+  }, [hasTextField]);
+
+  // Larger text would push a text field under the keyboard.
+  const maxFontScale = hasTextField ? MAX_FIXED_FONT_SCALE : undefined;
+  const header = (
     <>
-      <AppText role="heading" variant="heading">
+      <AppText role="heading" variant="heading" maxFontSizeMultiplier={maxFontScale}>
         {title}
       </AppText>
-      {message !== undefined && <AppText>{message}</AppText>}
-      {children}
+      {message !== undefined && <AppText maxFontSizeMultiplier={maxFontScale}>{message}</AppText>}
     </>
   );
   return (
@@ -64,18 +85,18 @@ export function Dialog({
           enabled={hasTextField}
           style={[styles.cardArea, !hasTextField && styles.centered]}
         >
-          <Card style={styles.card}>
+          <Card style={[styles.card, { maxWidth }]}>
             {isScrollable ? (
-              <ScrollView
-                focusable
-                persistentScrollbar
-                alwaysBounceVertical={false}
-                contentContainerStyle={styles.content}
-              >
-                {content}
-              </ScrollView>
+              // The title scrolls too, since a long name in large text can fill the card.
+              <DialogScrollView>
+                {header}
+                {children}
+              </DialogScrollView>
             ) : (
-              content
+              <>
+                {header}
+                <View style={styles.list}>{children}</View>
+              </>
             )}
             <View style={styles.actions}>{actions}</View>
           </Card>
@@ -90,7 +111,13 @@ const styles = StyleSheet.create({
   scrim: { flex: 1, paddingHorizontal: spacing.lg, backgroundColor: colors.scrim },
   cardArea: { flex: 1, alignItems: 'center' },
   centered: { justifyContent: 'center' },
-  card: { width: '100%', maxWidth: 440, flexShrink: 1 },
-  content: { gap: spacing.md },
-  actions: { gap: spacing.sm, paddingTop: spacing.xs },
+  card: { width: '100%', flexShrink: 1, boxShadow: `0 8px 24px ${colors.scrim}` },
+  list: {
+    flexShrink: 1,
+    marginHorizontal: -spacing.lg,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.accent,
+  },
+  actions: { gap: spacing.sm },
 });

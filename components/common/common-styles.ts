@@ -28,4 +28,10 @@ export const commonStyles = StyleSheet.create({
   centeredColumn,
   /** The `contentContainerStyle` of a screen's ScrollView or FlatList. */
   scrollContent: { ...centeredColumn, flexGrow: 1, gap: spacing.md, paddingBottom: spacing.lg },
+  /** The `contentContainerStyle` of a list in a Dialog. */
+  dialogListContent: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
 });

@@ -29,7 +29,7 @@ export function RosterDialog({ state }: Props): ReactElement {
       <FlatList
         data={plans}
         keyExtractor={(plan) => plan.studentId}
-        contentContainerStyle={commonStyles.field}
+        contentContainerStyle={commonStyles.dialogListContent}
         ListHeaderComponent={
           <AppText color="mutedText">
             Turn off a student who left. Their finished trials are kept.

@@ -1,9 +1,10 @@
 import { type ReactElement, useRef } from 'react';
-import { type LayoutChangeEvent, ScrollView, type ScrollViewInstance, View } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, type ScrollViewInstance } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { commonStyles } from '@/components/common/common-styles';
 import { Dialog } from '@/components/common/Dialog';
+import { RadioGroup } from '@/components/common/RadioGroup';
 import { MIN_TOUCH_SIZE } from '@/constants/spacing';
 import { getLevels } from '@/data/catalog';
 import { CATEGORIES, type CategoryId } from '@/lib/domain/catalog/categories';
@@ -53,8 +54,8 @@ export function LevelPickerDialog({
         </>
       }
     >
-      <ScrollView ref={scrollViewRef}>
-        <View role="radiogroup" aria-label="Level" style={commonStyles.field}>
+      <ScrollView ref={scrollViewRef} contentContainerStyle={commonStyles.dialogListContent}>
+        <RadioGroup label="Level" style={commonStyles.field}>
           {getLevels(categoryId).map(({ level, title, example }) => (
             <LevelOption
               key={level}
@@ -69,7 +70,7 @@ export function LevelPickerDialog({
               onPress={() => onSelectLevel(level)}
             />
           ))}
-        </View>
+        </RadioGroup>
       </ScrollView>
     </Dialog>
   );

@@ -20,8 +20,14 @@ export function StudentMenuDialog({ student, onEdit, onDelete, onCancel }: Props
       actions={
         <>
           <Button label="Edit" icon="pencil" onPress={() => onEdit(student)} />
-          <Button label="Delete" icon="trash" variant="danger" onPress={() => onDelete(student)} />
           <Button label="Cancel" variant="secondary" onPress={onCancel} />
+          {/* Last, so that the next dialog does not put its confirm button under the finger. */}
+          <Button
+            label="Delete"
+            icon="trash"
+            variant="plainDanger"
+            onPress={() => onDelete(student)}
+          />
         </>
       }
     />

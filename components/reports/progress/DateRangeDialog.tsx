@@ -25,48 +25,54 @@ type Props = {
   onCancel: () => void;
 };
 
+/** The custom dates replace the periods, so that the calendar of iOS opens in view on a small phone. */
 export function DateRangeDialog({ initialValue, onApply, onCancel }: Props): ReactElement {
-  const [selection, setSelection] = useState(initialValue);
+  const [customRange, setCustomRange] = useState<DateRange | null>(null);
   const [openField, setOpenField] = useState<keyof DateRange | null>(null);
-  const customRange = selection.period === 'custom' ? selection.range : null;
+  const cancelButton = <Button label="Cancel" variant="plain" onPress={onCancel} />;
 
   function selectPeriod(period: Period): void {
-    const periodSelection = { period, range: getPeriodRange(period, getLocalDate(new Date())) };
-    if (period !== 'custom') onApply(periodSelection);
-    else setSelection({ period, range: selection.range ?? periodSelection.range });
+    const range = getPeriodRange(period, getLocalDate(new Date()));
+    if (period === 'custom') setCustomRange(initialValue.range ?? range);
+    else onApply({ period, range });
+  }
+
+  if (!customRange) {
+    return (
+      <Dialog title="Date range" onDismiss={onCancel} actions={cancelButton}>
+        <ChipGroup
+          label="Period"
+          options={PERIODS}
+          getOptionLabel={(period) => PERIOD_LABELS[period]}
+          value={initialValue.period}
+          hasWideChips
+          onChange={selectPeriod}
+        />
+      </Dialog>
+    );
   }
 
   return (
     <Dialog
-      title="Date range"
+      title={PERIOD_LABELS.custom}
       onDismiss={onCancel}
       actions={
         <>
-          {customRange && <Button label="Apply" onPress={() => onApply(selection)} />}
-          <Button label="Cancel" variant="plain" onPress={onCancel} />
+          <Button label="Apply" onPress={() => onApply({ period: 'custom', range: customRange })} />
+          {cancelButton}
         </>
       }
     >
-      <ChipGroup
-        label="Period"
-        options={PERIODS}
-        getOptionLabel={(period) => PERIOD_LABELS[period]}
-        value={selection.period}
-        onChange={selectPeriod}
-      />
-      {customRange &&
-        DATE_FIELDS.map(({ field, label }) => (
-          <DateField
-            key={field}
-            label={label}
-            value={customRange[field]}
-            isOpen={field === openField}
-            onOpenChange={(isOpen) => setOpenField(isOpen ? field : null)}
-            onChange={(date) =>
-              setSelection({ period: 'custom', range: setRangeDate(customRange, field, date) })
-            }
-          />
-        ))}
+      {DATE_FIELDS.map(({ field, label }) => (
+        <DateField
+          key={field}
+          label={label}
+          value={customRange[field]}
+          isOpen={field === openField}
+          onOpenChange={(isOpen) => setOpenField(isOpen ? field : null)}
+          onChange={(date) => setCustomRange(setRangeDate(customRange, field, date))}
+        />
+      ))}
     </Dialog>
   );
 }

@@ -46,6 +46,18 @@ describe('the date range', () => {
     expect(screen.getByText('First day: Aug 1, 2026')).toBeOnTheScreen();
   });
 
+  it('is not offered for a student without sessions', async () => {
+    await renderStudentReport({ records: [] });
+    expect(screen.queryByRole('button', { name: /^Date range/ })).toBeNull();
+  });
+
+  it('replaces the periods with the custom dates', async () => {
+    const { user } = await renderStudentReport();
+    await pressButton(user, /^Date range/);
+    await pressControl(user, 'radio', 'Custom dates');
+    expect(screen.queryByRole('radio')).toBeNull();
+  });
+
   it('offers no export when it holds no session', async () => {
     const { user } = await renderStudentReport();
     await selectDates(user, '2026-10-01', '2026-10-31');

@@ -53,6 +53,26 @@ test('closes the keyboard so that it hides no error', async () => {
   expect(dismissKeyboard).toHaveBeenCalled();
 });
 
+test('says beside Save that an invalid form was not saved', async () => {
+  const { user } = await renderEditor();
+  await user.paste(screen.getByLabelText('Notes'), 'x'.repeat(501));
+
+  await pressButton(user, 'Save');
+
+  expect(screen.getByText('Not saved. Check the fields above.')).toBeOnTheScreen();
+});
+
+test('closes the keyboard so that it covers no dialog', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  const { user } = await renderEditor();
+  await user.paste(screen.getByLabelText('Name'), 'Samuel');
+  dismissKeyboard.mockClear();
+
+  await pressButton(user, 'Back');
+
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
+
 test('scrolls Notes into view when the keyboard shrinks the form', async () => {
   await renderEditor();
   await fireEvent(screen.getByLabelText('Notes'), 'focus');
