@@ -4,6 +4,7 @@ import { AppText } from '@/components/common/AppText';
 import { Caption } from '@/components/common/Caption';
 import { Notice } from '@/components/common/Notice';
 import { ProgressBar } from '@/components/common/ProgressBar';
+import { typography } from '@/constants/typography';
 import { getNextLevel, isLevelPassed } from '@/lib/domain/progress/level-advance';
 import { summarizeSession } from '@/lib/domain/progress/session-summary';
 import type { SessionRecord } from '@/lib/domain/records/session';
@@ -24,7 +25,8 @@ export function PracticeResult({ record }: Props): ReactElement {
       {isLevelPassed(summary) && (
         <LevelPassBanner level={summary.level} nextLevel={getNextLevel(summary)} />
       )}
-      <AppText color="mutedText">
+      {/* Android applies both line heights to the shared line, so a smaller one can clip the number. */}
+      <AppText color="mutedText" style={{ lineHeight: typography.display.lineHeight }}>
         <AppText variant="display">{formatPercent(summary.counts)}</AppText>
         {` (${formatCounts(summary.counts)})`}
       </AppText>
