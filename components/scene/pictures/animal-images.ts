@@ -2,7 +2,6 @@ import BearFace from 'fluentui-emoji/icons/flat/bear.svg';
 import CatFace from 'fluentui-emoji/icons/flat/cat-face.svg';
 import DogFace from 'fluentui-emoji/icons/flat/dog-face.svg';
 import PigFace from 'fluentui-emoji/icons/flat/pig-face.svg';
-import RabbitFace from 'fluentui-emoji/icons/flat/rabbit-face.svg';
 
 import BearLying from '@/assets/images/animals/bear-lying.svg';
 import BearUpright from '@/assets/images/animals/bear-upright.svg';
@@ -29,6 +28,7 @@ import MonkeyWalking from '@/assets/images/animals/monkey-walking.svg';
 import PigLying from '@/assets/images/animals/pig-lying.svg';
 import PigUpright from '@/assets/images/animals/pig-upright.svg';
 import PigWalking from '@/assets/images/animals/pig-walking.svg';
+import RabbitFace from '@/assets/images/animals/rabbit-face.svg';
 import RabbitLying from '@/assets/images/animals/rabbit-lying.svg';
 import RabbitUpright from '@/assets/images/animals/rabbit-upright.svg';
 import RabbitWalking from '@/assets/images/animals/rabbit-walking.svg';
