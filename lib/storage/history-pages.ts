@@ -1,3 +1,5 @@
+import { z } from 'zod/v3';
+
 import type { SessionRecord } from '@/lib/domain/records/session';
 
 import { sessionRecordSchema } from './record-schemas';
@@ -6,6 +8,9 @@ import { isUnreadable, type ValueStore } from './value-store';
 
 /** In UTF-16 code units: about 500 trials, and at most 900 KB as UTF-8. */
 const MAX_PAGE_LENGTH = 300_000;
+
+/** Finds the sessions of a page without the cost of validating their trials. */
+const sessionIdsSchema = z.array(z.object({ session: z.object({ id: z.string() }) }));
 
 export type HistoryPage = {
   pageIndex: number;
@@ -74,15 +79,16 @@ export function omitSession(records: SessionRecord[], sessionId: string): Sessio
   return records.filter((record) => record.session.id !== sessionId);
 }
 
-/** Writes nothing when the page lacks the session. */
+/** Writes nothing when the page lacks the session or is unreadable. */
 export async function removeFromHistoryPage(
   store: ValueStore,
   studentId: string,
   pageIndex: number,
   sessionId: string,
 ): Promise<void> {
-  const { records } = await readHistoryPage(store, studentId, pageIndex);
-  const otherRecords = omitSession(records, sessionId);
-  if (otherRecords.length === records.length) return;
-  await store.writeValue(getHistoryKey(studentId, pageIndex), otherRecords);
+  const historyKey = getHistoryKey(studentId, pageIndex);
+  const { value: entries } = await store.peekValue({ ...historyKey, schema: sessionIdsSchema });
+  if (!entries?.some(({ session }) => session.id === sessionId)) return;
+  const { value: records } = await store.readValue(historyKey);
+  if (records) await store.writeValue(historyKey, omitSession(records, sessionId));
 }

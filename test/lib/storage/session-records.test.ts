@@ -1,4 +1,5 @@
 import { getLevelExercises } from '@/data/catalog';
+import { getHistoryKey } from '@/lib/storage/storage-keys';
 import {
   deleteSessionRecord,
   readProgress,
@@ -134,6 +135,15 @@ describe('deleting a session', () => {
     await app.dispatch(deleteSessionRecord('sam', pass.session.id));
     const expectedCaseload = await readCaseload(await launchSeededStore({ students, records }));
     expect(await readCaseload(app)).toEqual(expectedCaseload);
+  });
+
+  it('validates its page before and after the change, and every other page once', async () => {
+    const pageCount = 6;
+    const records = createPagedHistory('sam', pageCount);
+    const app = await launchSeededStore({ students, records });
+    const validatePage = jest.spyOn(getHistoryKey('sam', 0).schema, 'safeParse');
+    await app.dispatch(deleteSessionRecord('sam', records[0].session.id));
+    expect(validatePage).toHaveBeenCalledTimes(pageCount + 1);
   });
 
   it('removes a summary page that is no longer needed', async () => {
