@@ -9,6 +9,7 @@ import { CATEGORIES, formatLevel } from '@/lib/domain/catalog/categories';
 import type { SessionPlan } from '@/lib/domain/records/session';
 import type { Trial } from '@/lib/domain/records/trial';
 import type { SessionState } from '@/lib/domain/session/session-state';
+import { getFirstName } from '@/lib/domain/students/student-name';
 import { formatCount } from '@/lib/domain/text/format-count';
 import { useSessionEvents } from '@/lib/hooks/session/use-session-events';
 import { useStudentName } from '@/lib/hooks/session/use-student-name';
@@ -71,7 +72,8 @@ export function StudentResultCard({ state, plan }: Props): ReactElement {
       )}
       {canReturn && (
         <Button
-          label={`Continue with ${studentName}`}
+          label={`Continue with ${getFirstName(studentName)}`}
+          aria-label={`Continue with ${studentName}`}
           variant="secondary"
           onPress={() => sendEvent(sessionEvents.studentReturned(plan.studentId))}
         />
