@@ -11,6 +11,7 @@ import {
 } from '@/lib/domain/session/session-state';
 import { formatAnswer } from '@/lib/domain/session/trial-record';
 import { useAnnouncement } from '@/lib/hooks/use-announcement';
+import { useIsTablet } from '@/lib/hooks/use-is-tablet';
 import { getTrialContent } from '@/lib/store/session/session-catalog';
 
 import type { AnswerDisplay } from './AnswerButton';
@@ -36,6 +37,8 @@ export function SceneFrame({ state, answerDisplay }: Props): ReactElement {
   const answerText =
     answerDisplay === 'text' ? `Answer: ${formatAnswer({ exercise, scene })}` : undefined;
   useAnnouncement(answerText);
+  const isTablet = useIsTablet();
+  const textProps = { color: status.contentColor, isCentered: true, style: styles.text };
 
   return (
     <View style={styles.container}>
@@ -49,12 +52,12 @@ export function SceneFrame({ state, answerDisplay }: Props): ReactElement {
         ]}
       >
         {isTextShown(state) && (
-          <FixedText variant="heading" color={status.contentColor} isCentered style={styles.text}>
+          <FixedText variant={isTablet ? 'title' : 'heading'} {...textProps}>
             {exercise.text}
           </FixedText>
         )}
         {answerText !== undefined && (
-          <FixedText role="alert" color={status.contentColor} isCentered style={styles.text}>
+          <FixedText role="alert" variant={isTablet ? 'heading' : 'body'} {...textProps}>
             {answerText}
           </FixedText>
         )}
