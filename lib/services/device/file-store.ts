@@ -56,7 +56,11 @@ export const fileStore: FileStore = {
   async listFileNames(location) {
     const directory = getDirectory(location);
     // `Directory.list()` blocks the JavaScript thread while it creates a native object for each file.
-    return directory.exists ? readDirectoryAsync(directory.uri) : [];
+    return readDirectoryAsync(directory.uri).catch((error: unknown) => {
+      // Checked after the read, since a pending `deleteDirectory` runs before it.
+      if (directory.exists) throw error;
+      return [];
+    });
   },
   getUri: async (location) => getFile(location).uri,
 };

@@ -86,14 +86,19 @@ export const FileMode = { ReadOnly: 'r' };
 /** `temporary` is iOS's tmp directory, for which expo-file-system has no path. */
 export const Paths = {} as Record<'document' | 'cache' | 'temporary', Directory>;
 
-/** From expo-file-system/legacy. Rejects for an absent directory. */
-export function readDirectoryAsync(uri: string) {
-  return fs.promises.readdir(new Directory(uri).path);
+/** The native functions of expo-file-system/legacy run later, one at a time and in call order. */
+function runOnNativeQueue<Result>(operation: () => Result) {
+  return Promise.resolve().then(operation);
 }
 
-/** From expo-file-system/legacy. */
+/** Rejects for an absent directory. */
+export function readDirectoryAsync(uri: string) {
+  return runOnNativeQueue(() => fs.readdirSync(new Directory(uri).path));
+}
+
 export function deleteAsync(uri: string, { idempotent = false } = {}) {
-  return fs.promises.rm(new Entry(uri).path, { recursive: true, force: idempotent });
+  const { path } = new Entry(uri);
+  return runOnNativeQueue(() => fs.rmSync(path, { recursive: true, force: idempotent }));
 }
 
 /** Gives each test of the calling file an empty directory for each of `Paths`. */

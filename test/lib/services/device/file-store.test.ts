@@ -80,3 +80,19 @@ it('ignores the deletion of an absent directory', async () => {
 it('lists no files for an absent directory', async () => {
   expect(await fileStore.listFileNames(DIRECTORY)).toEqual([]);
 });
+
+it('lists no files in a directory that is being deleted', async () => {
+  await fileStore.writeFile(FILE, 'abc');
+  void fileStore.deleteDirectory(DIRECTORY);
+
+  expect(await fileStore.listFileNames(DIRECTORY)).toEqual([]);
+});
+
+it('rejects when an existing directory cannot be read', async () => {
+  await fileStore.writeFile(FILE, 'abc');
+  jest
+    .spyOn(jest.requireMock('expo-file-system/legacy'), 'readDirectoryAsync')
+    .mockRejectedValueOnce(new Error('EIO'));
+
+  await expect(fileStore.listFileNames(DIRECTORY)).rejects.toThrow('EIO');
+});
