@@ -40,7 +40,7 @@ export async function readValueOrThrow<Value>(
 export function createValueStore(keyValueStore: KeyValueStore): ValueStore {
   const writeBuffer = createWriteBuffer(addIosSafeguards(keyValueStore));
   const { readText, writeText, ...bufferMethods } = writeBuffer;
-  const parseValue = createValueParser();
+  let parseValue = createValueParser();
   const unreadableStatuses = new Map<string, ReadResult<unknown>['status']>();
   const listUnreadableKeyNames = (): string[] => [...unreadableStatuses.keys()];
 
@@ -84,6 +84,8 @@ export function createValueStore(keyValueStore: KeyValueStore): ValueStore {
 
     async purgeKeys(keyNames) {
       for (const keyName of keyNames) unreadableStatuses.delete(keyName);
+      // The parser's cache would keep the purged values in memory.
+      parseValue = createValueParser();
       await writeBuffer.purgeKeys(keyNames);
     },
   };

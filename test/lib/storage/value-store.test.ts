@@ -50,3 +50,12 @@ it('does not keep every page of a long history in memory', async () => {
   for (const pageIndex of times(pageCount)) await store.readValue(getHistoryKey('sam', pageIndex));
   expect(await store.readValue(firstPageKey)).not.toBe(result);
 });
+
+it('does not keep a purged value in memory', async () => {
+  const { store, keyValueStore } = await createSeededStore();
+  const text = keyValueStore.values.get(firstPageKey.name);
+  const result = await store.readValue(firstPageKey);
+  await store.purgeKeys([firstPageKey.name]);
+  keyValueStore.values.set(firstPageKey.name, text);
+  expect(await store.readValue(firstPageKey)).not.toBe(result);
+});
