@@ -7,6 +7,8 @@ import { spacing } from '@/constants/spacing';
 export function LoadingView(): ReactElement {
   return (
     <ActivityIndicator
+      accessible
+      role="progressbar"
       aria-label="Loading"
       size="large"
       color={colors.primary}

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -26,7 +27,7 @@ type Props = {
 export function Notice({ tone = 'info', message, detail, children }: Props): ReactElement {
   const { icon, color, tint } = TONES[tone];
   const isError = tone === 'error';
-  useAnnouncement(isError ? message : undefined);
+  useAnnouncement(isError ? compact([message, detail]).join('\n') : undefined);
   return (
     <View style={[styles.notice, { backgroundColor: colors[tint] }]}>
       <View style={styles.messageRow}>

@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, {
+  type SharedValue,
+  useAnimatedProps,
+  useAnimatedStyle,
+  useDerivedValue,
+} from 'react-native-reanimated';
 
 import { Icon } from '@/components/common/Icon';
 import { colors } from '@/constants/colors';
@@ -16,14 +21,28 @@ export function GameTimer<State extends GameState>({ state }: Props<State>): Rea
   const barStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: `${(-100 * state.get().timeMs) / PLAY_DURATION_MS}%` }],
   }));
+  const remainingSeconds = useDerivedValue(() =>
+    Math.max(Math.round((PLAY_DURATION_MS - state.get().timeMs) / 1000), 0),
+  );
+  // Animated props go straight to the native view, which does not know `aria-valuetext`.
+  const valueProps = useAnimatedProps(() => {
+    const seconds = remainingSeconds.get();
+    return { accessibilityValue: { text: seconds === 1 ? '1 second' : `${seconds} seconds` } };
+  });
 
   return (
-    <View accessible role="timer" aria-label="Time left" style={styles.timer}>
+    <Animated.View
+      accessible
+      role="timer"
+      aria-label="Time left"
+      animatedProps={valueProps}
+      style={styles.timer}
+    >
       <Icon name="timer-outline" />
       <View style={styles.track}>
         <Animated.View testID="timer-bar" style={[styles.bar, barStyle]} />
       </View>
-    </View>
+    </Animated.View>
   );
 }
 

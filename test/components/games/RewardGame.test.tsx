@@ -146,6 +146,14 @@ describe('the ending', () => {
   });
 });
 
+it('gives a screen reader the remaining seconds', async () => {
+  await renderGame();
+  await advanceTime(PLAY_DURATION_MS - 15_000);
+  expect(screen.getByRole('timer', { name: 'Time left' })).toHaveAnimatedProps({
+    accessibilityValue: { text: '15 seconds' },
+  });
+});
+
 it('animates without a React render', async () => {
   const { onRender } = await renderGame();
   await advanceTime(100);
