@@ -38,4 +38,6 @@ export type Variant = {
 export type LevelDefinition = Pick<Level, 'title' | 'concepts' | 'keywordCount'> & {
   /** Used in rotation, so their order and repetitions determine the balance of each block. */
   variants: Variant[];
+  /** Set when only some of the level's sentences show its concept. The example must match it. */
+  examplePattern?: RegExp;
 };

@@ -26,6 +26,11 @@ it('gives a level one of its own sentences as the example', () => {
   expect(getLevels('conditional')[4].example).toBe(getExercise('conditional-5-01').text);
 });
 
+it('gives "Negative condition" a negated example', () => {
+  const level = getLevels('conditional').find(({ title }) => title === 'Negative condition');
+  expect(level.example).toContain('is not');
+});
+
 it("loads a category's file only when it is first needed", () => {
   const loadTemporal = jest.fn(() => ({ levels: [], exercises: [], scenes: [] }));
   jest.resetModules();

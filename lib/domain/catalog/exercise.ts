@@ -9,7 +9,7 @@ export type Level = {
   concepts: string[];
   /** The number of words in a direction that the child must remember. */
   keywordCount: number;
-  /** The text of the level's first exercise. */
+  /** The text of one of the level's exercises. */
   example: string;
 };
 

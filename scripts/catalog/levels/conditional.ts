@@ -95,6 +95,7 @@ export const CONDITIONAL_LEVELS: LevelDefinition[] = [
     title: 'Negative condition',
     concepts: ['not'],
     keywordCount: 5,
+    examplePattern: /is not/,
     variants: mixConditionalVariants(
       { form: IF_OTHERWISE, createCondition: createActionCondition, pickChoices: pickFourObjects },
       { createCondition: createNegatedActionCondition },
