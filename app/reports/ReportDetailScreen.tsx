@@ -28,7 +28,7 @@ export function ReportDetailScreen({
   function deleteSession(): void {
     dispatch(deleteSessionRecord(studentId, sessionId)).then(
       () => navigation.goBack(),
-      () => showToast('The session could not be deleted. Try again.'),
+      () => showToast('Could not delete. Try again.'),
     );
   }
 

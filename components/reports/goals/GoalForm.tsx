@@ -47,7 +47,7 @@ export function GoalForm({ title, student, history, goalId, onClose }: Props): R
   function submitGoals(changedGoals: Goal[]): void {
     dispatch(saveGoals(student.id, changedGoals)).then(
       () => setIsSaved(true),
-      () => showToast('The change could not be saved. Try again.'),
+      () => showToast('Could not save. Try again.'),
     );
   }
 

@@ -33,7 +33,7 @@ export function describeBackupError(error: unknown): string {
     case 'countMismatch':
       return `Records were removed from this backup, or added to it, after it was made. ${USE_ORIGINAL}`;
     case 'recordsTooLarge':
-      return 'There are more records than one backup can hold, so it could not be restored. Export the reports of former students, delete those students, then try again.';
+      return 'There are more records than one backup can hold. Export the reports of former students, delete those students, then try again.';
     case 'writeFailed':
       return 'This device could not save the data, most likely because it is full. Free up some space, then try again.';
   }

@@ -58,7 +58,7 @@ it('says when a session could not be deleted', async () => {
   services.keyValueStore.failsReads = true;
   await pressButton(user, 'Delete session');
   await pressButton(user, 'Delete');
-  expect(screen.getByText('The session could not be deleted. Try again.')).toBeOnTheScreen();
+  expect(screen.getByText('Could not delete. Try again.')).toBeOnTheScreen();
 });
 
 describe('a group session', () => {
