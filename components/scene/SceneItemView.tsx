@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import type { SceneItem } from '@/lib/domain/catalog/scene';
+import type { Point } from '@/lib/domain/games/game-math';
 
 import { HighlightPulse } from './HighlightPulse';
 import { ItemButton } from './ItemButton';
@@ -24,6 +25,7 @@ type Props = {
   showsOrder: boolean;
   highlightKey: string | null;
   onPress: (itemId: string) => void;
+  onTouchOutside: (point: Point) => void;
 };
 
 export function SceneItemView({
@@ -36,12 +38,13 @@ export function SceneItemView({
   showsOrder,
   highlightKey,
   onPress,
+  onTouchOutside,
 }: Props): ReactElement {
   const isSelected = selectedIndex >= 0;
   const isRevealed = revealedIndex >= 0;
   const isDimmed = isAnswerShown && item.selectable && !isRevealed;
   const revealDelayMs = showsOrder ? revealedIndex * REVEAL_INTERVAL_MS : 0;
-  const style = [styles.item, getFrame(item, sceneSize)];
+  const frame = getFrame(item, sceneSize);
 
   // The outline is always mounted, so that a touch can show it without a render or a layout.
   const isOutlined = useSharedValue(isSelected);
@@ -90,13 +93,20 @@ export function SceneItemView({
     <ItemButton
       label={item.label}
       isSelected={isSelected}
-      style={style}
+      frame={frame}
+      style={styles.item}
       onActivate={handleActivate}
+      onTouchOutside={onTouchOutside}
     >
       {content}
     </ItemButton>
   ) : (
-    <View accessible role="img" aria-label={item.label} style={[style, styles.conditionItem]}>
+    <View
+      accessible
+      role="img"
+      aria-label={item.label}
+      style={[styles.item, styles.conditionItem, frame]}
+    >
       {content}
     </View>
   );

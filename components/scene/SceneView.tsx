@@ -4,9 +4,10 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { LEFT_TO_RIGHT } from '@/components/common/common-styles';
 import { radii } from '@/constants/spacing';
 import type { Scene } from '@/lib/domain/catalog/scene';
+import type { Point } from '@/lib/domain/games/game-math';
 
 import { Decoration } from './Decoration';
-import type { Size } from './scene-layout';
+import { getFrame, isOutsideFrame, type Size } from './scene-layout';
 import { SceneBackdrop } from './SceneBackdrop';
 import { SceneItemView } from './SceneItemView';
 
@@ -42,6 +43,13 @@ export function SceneView({
     setSceneSize(event.nativeEvent.layout);
   }
 
+  function pressItemAt(point: Point): void {
+    const touchedItem = scene.items.find(
+      (item) => item.selectable && !isOutsideFrame(point, getFrame(item, sceneSize)),
+    );
+    if (touchedItem) onItemPress(touchedItem.id);
+  }
+
   return (
     <View testID="scene" style={[styles.scene, LEFT_TO_RIGHT]} onLayout={handleLayout}>
       <SceneBackdrop scene={scene} />
@@ -60,6 +68,7 @@ export function SceneView({
           showsOrder={showsOrder}
           highlightKey={highlight?.itemIds.includes(item.id) ? highlight.key : null}
           onPress={onItemPress}
+          onTouchOutside={pressItemAt}
         />
       ))}
     </View>

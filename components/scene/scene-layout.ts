@@ -1,4 +1,5 @@
 import type { Bounds, SceneItem } from '@/lib/domain/catalog/scene';
+import type { Point } from '@/lib/domain/games/game-math';
 
 import { composePicture } from './pictures/compose-picture';
 import {
@@ -44,6 +45,10 @@ export function getFrame({ x, y, w, h }: Bounds, sceneSize: Size): Frame {
     w * contentWidth,
     h * sceneSize.height,
   );
+}
+
+export function isOutsideFrame({ x, y }: Point, { left, top, width, height }: Frame): boolean {
+  return x < left || x > left + width || y < top || y > top + height;
 }
 
 /**

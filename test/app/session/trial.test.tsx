@@ -5,6 +5,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { getFakeManifest } from '@/dev/stand-ins/fake-content-source';
 import { pressButton } from '@/test/support/app-actions';
 import { advanceTime } from '@/test/support/render-app';
+import { createTouchEvent } from '@/test/support/scene-factories';
 import { listOutlinedItemIds } from '@/test/support/scene-queries';
 import {
   answerTrials,
@@ -186,7 +187,11 @@ test('outlines a touched picture before it scores the trial', async () => {
   await hearDirection(app);
   const { exercise, labels } = getCurrentAnswerKey(app);
 
-  await fireEvent(screen.getByRole('button', { name: labels.correct[0] }), 'touchStart');
+  await fireEvent(
+    screen.getByRole('button', { name: labels.correct[0] }),
+    'touchStart',
+    createTouchEvent(),
+  );
 
   expect(listOutlinedItemIds()).toEqual(exercise.expectedTaps);
   expect(getActiveTrials(app)).toEqual([]);
@@ -198,7 +203,7 @@ test('keeps only the counted outline when two pictures are touched at once', asy
   const { exercise, labels } = getCurrentAnswerKey(app);
 
   for (const name of [...labels.correct, ...labels.incorrect]) {
-    await fireEvent(screen.getByRole('button', { name }), 'touchStart');
+    await fireEvent(screen.getByRole('button', { name }), 'touchStart', createTouchEvent());
   }
   await advanceTime(100);
 

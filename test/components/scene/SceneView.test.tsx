@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { PULSE_DURATION_MS } from '@/components/scene/HighlightPulse';
 import { SceneView } from '@/components/scene/SceneView';
-import { createScene, createSceneItem } from '@/test/support/scene-factories';
+import { createScene, createSceneItem, createTouchEvent } from '@/test/support/scene-factories';
 import { listOutlinedItemIds } from '@/test/support/scene-queries';
 import SvgMock from '@/test/support/SvgMock';
 
@@ -46,8 +46,12 @@ function advanceTime(durationMs) {
   return act(() => jest.advanceTimersByTime(durationMs));
 }
 
+function layOutScene(layout) {
+  return fireEvent(screen.getByTestId('scene'), 'layout', { nativeEvent: { layout } });
+}
+
 async function touchItem(name) {
-  await fireEvent(screen.getByRole('button', { name }), 'touchStart');
+  await fireEvent(screen.getByRole('button', { name }), 'touchStart', createTouchEvent());
   await advanceTime(FRAME_MS);
 }
 
@@ -60,7 +64,7 @@ beforeEach(() => {
 describe('pressing an item', () => {
   it('reports a tap once', async () => {
     await render(createView());
-    await fireEvent(screen.getByRole('button', { name: 'key' }), 'touchStart');
+    await fireEvent(screen.getByRole('button', { name: 'key' }), 'touchStart', createTouchEvent());
     await userEvent.press(screen.getByRole('button', { name: 'key' }));
     expect(onItemPress.mock.calls).toEqual([['key']]);
   });
@@ -73,14 +77,14 @@ describe('pressing an item', () => {
 
   it('reports a touch before its release', async () => {
     await render(createView());
-    await fireEvent(screen.getByRole('button', { name: 'key' }), 'touchStart');
+    await fireEvent(screen.getByRole('button', { name: 'key' }), 'touchStart', createTouchEvent());
     expect(onItemPress.mock.calls).toEqual([['key']]);
   });
 
   it("reports a screen reader's activation, also after a tap", async () => {
     await render(createView());
     const button = screen.getByRole('button', { name: 'key' });
-    await fireEvent(button, 'touchStart');
+    await fireEvent(button, 'touchStart', createTouchEvent());
     await userEvent.press(button);
     await fireEvent(button, 'click', { nativeEvent: {} });
     expect(onItemPress).toHaveBeenCalledTimes(2);
@@ -94,10 +98,27 @@ describe('pressing an item', () => {
 
   it("uses the item's whole bounds as the touch target", async () => {
     await render(createView());
-    const layout = { width: 300, height: 400 };
-    await fireEvent(screen.getByTestId('scene'), 'layout', { nativeEvent: { layout } });
+    await layOutScene({ width: 300, height: 400 });
     expect(screen.getByRole('button', { name: 'key' })).toHaveStyle({ width: 141, height: 100 });
   });
+});
+
+describe("a second finger that Android sends to the first finger's item", () => {
+  it.each([
+    { target: 'another item', locationX: -100, locationY: 50, expectedIds: ['apple'] },
+    { target: 'the same item', locationX: 50, locationY: 50, expectedIds: ['key'] },
+    { target: 'a condition item', locationX: -100, locationY: 250, expectedIds: [] },
+    { target: 'the backdrop', locationX: 50, locationY: 150, expectedIds: [] },
+  ])(
+    'reports $expectedIds when it is on $target',
+    async ({ locationX, locationY, expectedIds }) => {
+      await render(createView());
+      await layOutScene({ width: 300, height: 400 });
+      const event = createTouchEvent({ fingerCount: 2, locationX, locationY });
+      await fireEvent(screen.getByRole('button', { name: 'key' }), 'touchStart', event);
+      expect(onItemPress.mock.calls.flat()).toEqual(expectedIds);
+    },
+  );
 });
 
 describe('selection', () => {
