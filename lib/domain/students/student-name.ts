@@ -1,5 +1,4 @@
 import deburr from 'lodash/deburr';
-import memoize from 'lodash/memoize';
 
 /** Returns the first letter or digit of the first and of the last word: "SL" for "Sam de Leon". */
 export function getInitials(name: string): string {
@@ -23,15 +22,12 @@ function getSearchKey(text: string): string {
   return deburr(normalizeName(text).normalize('NFD')).toLowerCase().replaceAll('’', "'");
 }
 
-/** Each keystroke of a search needs the key of every name. */
-const getNameSearchKey = memoize(getSearchKey);
-
 /** Ignores letter case, accents and extra spaces. */
 export function filterByName<Item extends { name: string }>(items: Item[], query: string): Item[] {
   const queryKey = getSearchKey(query);
   return queryKey === ''
     ? items
-    : items.filter((item) => getNameSearchKey(item.name).includes(queryKey));
+    : items.filter((item) => getSearchKey(item.name).includes(queryKey));
 }
 
 export function getFirstName(name: string): string {
