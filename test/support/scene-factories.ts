@@ -15,12 +15,6 @@ export function createSceneItem(overrides: Partial<SceneItem> = {}): SceneItem {
   };
 }
 
-/** Returns the event of the newest of `fingerCount` fingers, located in dp from its target's corner. */
-export function createTouchEvent({ fingerCount = 1, locationX = 0, locationY = 0 } = {}) {
-  const touches = Array.from({ length: fingerCount }, (_, identifier) => ({ identifier }));
-  return { nativeEvent: { touches, locationX, locationY } };
-}
-
 export function createScene(items: SceneItem[]): Scene {
   return { id: 'scene-1', imageAsset: 'farm', items, decorations: [] };
 }

@@ -5,8 +5,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { getFakeManifest } from '@/dev/stand-ins/fake-content-source';
 import { pressButton } from '@/test/support/app-actions';
 import { advanceTime } from '@/test/support/render-app';
-import { createTouchEvent } from '@/test/support/scene-factories';
-import { listOutlinedItemIds } from '@/test/support/scene-queries';
+import { listOutlinedItemIds, touchItem } from '@/test/support/scene-actions';
 import {
   answerTrials,
   getActiveTrials,
@@ -187,11 +186,7 @@ test('outlines a touched picture before it scores the trial', async () => {
   await hearDirection(app);
   const { exercise, labels } = getCurrentAnswerKey(app);
 
-  await fireEvent(
-    screen.getByRole('button', { name: labels.correct[0] }),
-    'touchStart',
-    createTouchEvent(),
-  );
+  await touchItem(labels.correct[0]);
 
   expect(listOutlinedItemIds()).toEqual(exercise.expectedTaps);
   expect(getActiveTrials(app)).toEqual([]);
@@ -202,9 +197,7 @@ test('keeps only the counted outline when two pictures are touched at once', asy
   await hearDirection(app);
   const { exercise, labels } = getCurrentAnswerKey(app);
 
-  for (const name of [...labels.correct, ...labels.incorrect]) {
-    await fireEvent(screen.getByRole('button', { name }), 'touchStart', createTouchEvent());
-  }
+  for (const name of [...labels.correct, ...labels.incorrect]) await touchItem(name);
   await advanceTime(100);
 
   expect(listOutlinedItemIds()).toEqual(exercise.expectedTaps);

@@ -2,7 +2,7 @@ import { render, screen, userEvent } from '@testing-library/react-native';
 
 import { getLevelExercises, getScene } from '@/data/catalog';
 import { Gallery } from '@/dev/gallery/Gallery';
-import { listOutlinedItemIds } from '@/test/support/scene-queries';
+import { listOutlinedItemIds } from '@/test/support/scene-actions';
 
 beforeEach(() => jest.useFakeTimers());
 
