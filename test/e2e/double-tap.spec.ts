@@ -15,7 +15,7 @@ test('a double tap on Delete does not confirm the deletion', async ({ page }) =>
   await expect(page.getByRole('heading', { name: 'Delete Sam?' })).toBeVisible();
 });
 
-test('a later tap in the place of Delete cannot confirm the deletion', async ({ page }) => {
+test('a later tap at the position of Delete cannot confirm the deletion', async ({ page }) => {
   await getButton(page, 'Options for Sam').click();
   const deleteBox = await getButton(page, 'Delete').boundingBox();
 

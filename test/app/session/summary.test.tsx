@@ -133,15 +133,24 @@ test.each(['DISCARD', ' Discard ', 'dis card'])(
   },
 );
 
-test.each([
-  ['discards', 'discard', false],
-  ['keeps', 'd', true],
-])('%s the session on Return after "%s"', async (_verb, text, isKept) => {
-  const { services, user } = await renderSummary();
-  await pressButton(user, 'Discard');
-  await user.type(screen.getByLabelText(/^Type/), text, { submitEditing: true });
-  await advanceTime();
-  expect(services.keyValueStore.values.has('active-session')).toBe(isKept);
+describe("Return in Discard's text field", () => {
+  async function submitText(text: string) {
+    const { services, user } = await renderSummary();
+    await pressButton(user, 'Discard');
+    await user.type(screen.getByLabelText(/^Type/), text, { submitEditing: true });
+    await advanceTime();
+    return services;
+  }
+
+  test('discards the session after the confirmation word', async () => {
+    const { keyValueStore } = await submitText('discard');
+    expect(keyValueStore.values.has('active-session')).toBe(false);
+  });
+
+  test('keeps the session after other text', async () => {
+    const { keyValueStore } = await submitText('d');
+    expect(keyValueStore.values.has('active-session')).toBe(true);
+  });
 });
 
 test('saves the starting level that the operator chose after a placement', async () => {
