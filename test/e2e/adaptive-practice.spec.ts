@@ -55,6 +55,7 @@ test('Find my level suggests a level that the operator can change', async ({ pag
 
   const { ana, ben } = (await readStoredSession(page)).trialsByStudentId;
   expect(ana.filter((trial) => trial.highlighted || trial.noiseLevel > 0)).toEqual([]);
+  expect(ben[0].noiseLevel).toBe(30);
   expect(ben).toContainEqual(expect.objectContaining({ highlighted: true, noiseLevel: 30 }));
   await expect(page.getByText('a starting point, not a test')).toBeVisible();
   const suggestedLevel = Number((await page.getByText('Suggested:').innerText()).match(/\d+/));
